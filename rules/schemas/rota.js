@@ -1,0 +1,80 @@
+import { LIMITS } from '../limits.js';
+import { buildInterval, getDurationMs, HOUR_MS } from '../time.js';
+import {
+  booleanField,
+  createArrayField,
+  createObjectSchema,
+  dateField,
+  instantField,
+  timeField,
+  uuidField,
+  versionField,
+} from './fields.js';
+
+// The length of the day on which British Summer Time ends.
+const MAX_SHIFT_DURATION_MS = 25 * HOUR_MS;
+
+const assignmentFields = {
+  postId: uuidField.required('Choose a post.'),
+  teamId: uuidField.required('Choose a team.'),
+  userId: uuidField.nullable().default(null),
+};
+
+function validateDuration(end, { parent, createError }) {
+  const durationMs = getDurationMs({ start: parent.start, end });
+  if (durationMs <= 0) return createError({ message: 'A shift must end after it starts.' });
+  if (durationMs > MAX_SHIFT_DURATION_MS) {
+    return createError({ message: 'A shift can last a day at most.' });
+  }
+  return true;
+}
+
+const shiftSchema = createObjectSchema({
+  ...assignmentFields,
+  id: uuidField.required('${path} is required.'),
+  version: versionField.nullable(),
+  start: instantField.required('${path} is required.'),
+  end: instantField.required('${path} is required.').test('duration', validateDuration),
+  cancelled: booleanField.default(false),
+});
+
+const hasUniqueIds = (shifts) => new Set(shifts.map((shift) => shift?.id)).size === shifts.length;
+
+export const rotaSchema = createObjectSchema({
+  shifts: createArrayField(shiftSchema, LIMITS.shiftsPerSave).required('shifts is required.').test({
+    name: 'unique',
+    message: 'shifts must not contain the same id twice.',
+    skipAbsent: true,
+    test: hasUniqueIds,
+  }),
+});
+
+const localIntervalSchema = createObjectSchema({
+  date: dateField.required(),
+  startTime: timeField.required(),
+  endTime: timeField.required(),
+});
+
+/** A time field that rejects the spring DST gap. `boundary` is "start" or "end". */
+const createBoundaryTimeField = (boundary) =>
+  timeField.test(
+    'exists',
+    'That time doesn’t exist: the clocks go forward that night.',
+    (time, { parent }) =>
+      !localIntervalSchema.isValidSync(parent) ||
+      buildInterval(parent.date, parent.startTime, parent.endTime)[boundary] !== null,
+  );
+
+/** A shift as entered in a form: a London date and two local times. */
+export const shiftFormSchema = createObjectSchema({
+  ...assignmentFields,
+  date: dateField.required('Choose the day.'),
+  startTime: createBoundaryTimeField('start').required('Enter the start time.'),
+  endTime: createBoundaryTimeField('end')
+    .required('Enter the end time.')
+    .test(
+      'distinct',
+      'The end can’t be the same as the start.',
+      (endTime, { parent }) => endTime !== parent.startTime,
+    ),
+});
