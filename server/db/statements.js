@@ -1,0 +1,26 @@
+import { computeSha256 } from '../hashing.js';
+
+/**
+ * Returns `(db, bindings) => rows` for `sql` with :named bindings. The statement is prepared once
+ * per connection. Use it on hot paths, and where SQL reads better than the query builder.
+ */
+export function prepareStatement(sql) {
+  const name = computeSha256(sql).slice(0, 32);
+  return async (db, bindings) => (await db.raw(sql, bindings).options({ name })).rows;
+}
+
+/** Returns `(db, rows) => returnedRows`, which inserts any number of rows in one statement. */
+export function prepareBulkInsert(table, columns, suffixSql = '') {
+  const columnList = columns.map((column) => `"${column}"`).join(', ');
+  const insertRows = prepareStatement(`
+    insert into ${table} (${columnList})
+    select ${columnList} from json_populate_recordset(null::${table}, :rows) ${suffixSql}`);
+  return async (db, rows) =>
+    rows.length > 0 ? insertRows(db, { rows: JSON.stringify(rows) }) : [];
+}
+
+/** Builds a `suffixSql` that updates `columns` when `conflictTarget` already exists. */
+export function buildUpsertClause(conflictTarget, columns) {
+  const assignments = columns.map((column) => `"${column}" = excluded."${column}"`);
+  return `on conflict (${conflictTarget}) do update set ${assignments.join(', ')}`;
+}

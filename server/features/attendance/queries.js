@@ -1,0 +1,33 @@
+import { prepareStatement } from '../../db/statements.js';
+import { buildLicenceColumnsSql } from '../certificates/licenceEvaluator.js';
+
+/** The `entries` columns that rules/attendance.js and the attendance history need. */
+export const ATTENDANCE_COLUMNS_SQL = `
+  id, action, "shiftId", "userId", "actorId", "actorName", "occurredAt", "deviceAt", "receivedAt",
+  "clockFlag", "deviceId", "sequenceNumber", "voidedEntryId", flags, "licenceState",
+  detail ->> 'reason' as reason, detail #>> '{location,postName}' as "postName"`;
+
+/**
+ * Selects all inputs of an attendance entry in one round trip. Prefers the assignment of
+ * `:userId`, then the current one. `location` is that of `:postId`, or of the booked post if null.
+ */
+export const selectAssignment = prepareStatement(`
+  select a."shiftId", a."eventId", a."userId", a."postId", a.start, a."end",
+    a.cancelled or a.former as removed, u.name, u.role, u."tabardNumber",
+    json_build_object('id', t.id, 'name', t.name, 'captainId', c.id, 'captainName', c.name) as team,
+    (select to_json(p) from post_locations p
+      where p."postId" = coalesce(:postId, a."postId") and p."venueId" = e."venueId") as location,
+    ${buildLicenceColumnsSql('a."userId"')}
+  from assignments a
+  join events e on e.id = a."eventId"
+  join teams t on t.id = a."teamId"
+  join users c on c.id = t."captainId"
+  left join users u on u.id = a."userId"
+  where a."shiftId" = :shiftId and a."orgId" = :orgId
+  order by a."userId" is not distinct from :userId desc, a.former
+  limit 1`);
+
+export const selectAttendanceEntries = prepareStatement(`
+  select ${ATTENDANCE_COLUMNS_SQL} from entries
+  where "eventId" = :eventId and kind = 'attendance' and "userId" = :userId and "shiftId" = :shiftId
+  order by number`);

@@ -1,0 +1,88 @@
+import { deriveAttendance, getBadgeActionError, isBadgeAction } from '../../../rules/attendance.js';
+import { isLapsed } from '../../../rules/licences.js';
+import { isAdmin } from '../../../rules/roles.js';
+import { deriveUuid } from '../../hashing.js';
+import { ApiError } from '../../http/errors.js';
+import { appendEntries } from '../record/append.js';
+import { buildAttendanceEntry } from './entries.js';
+import { selectAssignment, selectAttendanceEntries } from './queries.js';
+
+function assertAuthorised(actor, assignment, input) {
+  if (isBadgeAction(input)) {
+    if (assignment.userId === actor.id && (input.userId ?? actor.id) === actor.id) return;
+    throw new ApiError('forbidden', 'A badge only works for its owner’s own shifts.');
+  }
+  const isTeamCaptain = actor.role === 'captain' && assignment.team.captainId === actor.id;
+  if (!isTeamCaptain && !isAdmin(actor)) {
+    throw new ApiError('forbidden', 'Only this team’s captain, or control, can mark its stewards.');
+  }
+}
+
+/** Authorises `input`, and returns the `assignment` that it refers to with its `entries`. */
+export async function loadAttendance({ db, actor }, input) {
+  const userId = isBadgeAction(input) ? actor.id : (input.userId ?? null);
+  const { shiftId, postId = null } = input;
+  const [assignment] = await selectAssignment(db, { orgId: actor.orgId, shiftId, userId, postId });
+  if (!assignment) throw new ApiError('not_found', 'That shift can’t be found.');
+  assertAuthorised(actor, assignment, input);
+
+  if (userId && assignment.userId !== userId) {
+    throw new ApiError('not_found', 'That person has never been booked on this shift.');
+  }
+  if (!assignment.userId) throw new ApiError('rule_violation', 'Nobody is booked on this shift.');
+  if (!assignment.location) {
+    throw new ApiError('not_found', 'That post isn’t at this event’s venue.');
+  }
+
+  const filter = { eventId: assignment.eventId, shiftId, userId: assignment.userId };
+  return { assignment, entries: await selectAttendanceEntries(db, filter) };
+}
+
+function assertUndoable(entries, entryId) {
+  const entry = entries.find(({ id }) => id === entryId);
+  if (!entry) throw new ApiError('not_found', 'The mark to undo can’t be found.');
+  if (isBadgeAction(entry) || entry.action === 'undo' || entry.flags.includes('correction')) {
+    const message = 'Only a captain’s mark can be undone. Ask control to correct it.';
+    throw new ApiError('rule_violation', message);
+  }
+}
+
+/** A 409 that also appends a "refused" entry to the event's record. */
+function createRecordedError(entry, reason) {
+  const refusedEntry = {
+    ...entry,
+    id: deriveUuid(entry.id, 'refused'),
+    kind: 'refused',
+    detail: { ...entry.detail, reason },
+  };
+  return new ApiError('rule_violation', reason, {
+    afterRollback: (context) => appendEntries(context, [refusedEntry]),
+  });
+}
+
+export async function recordAttendance(context) {
+  const { clientId, input, provenance } = context;
+  const { assignment, entries } = await loadAttendance(context, input);
+  const newEntry = {
+    id: clientId,
+    ...provenance,
+    ...buildAttendanceEntry(assignment, input, provenance.occurredAt),
+  };
+
+  if (input.voidedEntryId) assertUndoable(entries, input.voidedEntryId);
+  const errorMessage = getBadgeActionError(assignment, entries, newEntry);
+  if (errorMessage) throw createRecordedError(newEntry, errorMessage);
+
+  const [{ detail, ...entry }] = await appendEntries(context, [newEntry]);
+  const { status, checkInAt, checkOutAt, markedBy } = deriveAttendance([...entries, entry]);
+  return {
+    ...entry,
+    reason: detail.reason,
+    postName: detail.location.postName,
+    licenceLapsed: isLapsed(entry.licenceState),
+    status,
+    checkInAt,
+    checkOutAt,
+    markedBy,
+  };
+}

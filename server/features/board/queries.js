@@ -1,0 +1,16 @@
+import { prepareStatement } from '../../db/statements.js';
+import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
+
+export const selectTeamAssignments = prepareStatement(`
+  select a."shiftId", a."userId", a."postId", a."teamId", a.start, a."end",
+    a.cancelled or a.former as removed, u.name, u."tabardNumber", u.phone, u."photoFileId"
+  from assignments a
+  left join users u on u.id = a."userId"
+  where a."eventId" = :eventId and a."teamId" = any(:teamIds)
+  order by a.start, a."shiftId", a.former, a."userId"`);
+
+export const selectEventAttendance = prepareStatement(`
+  select ${ATTENDANCE_COLUMNS_SQL} from entries
+  where "eventId" = :eventId and kind = 'attendance'
+    and "userId" in (select unnest(cast(:userIds as uuid[])))
+  order by number`);

@@ -1,0 +1,37 @@
+import { deriveAttendance } from '../../../rules/attendance.js';
+import { getFileUrl } from '../../../rules/files.js';
+import { isLapsed } from '../../../rules/licences.js';
+
+/**
+ * After an arrival, `licenceState` is the state recorded at that arrival. `entries` lets a client
+ * merge its own queued actions and derive the status with the same rule.
+ */
+export function serialiseBoardRow({ assignment, location, team, licence, entries }) {
+  const { status, checkInAt, checkOutAt, markedBy, arrival } = deriveAttendance(entries);
+  const licenceState = arrival?.licenceState ?? licence?.state ?? null;
+  return {
+    shiftId: assignment.shiftId,
+    userId: assignment.userId,
+    name: assignment.name,
+    tabardNumber: assignment.tabardNumber,
+    phone: assignment.phone,
+    photoUrl: getFileUrl(assignment.photoFileId),
+    start: assignment.start,
+    end: assignment.end,
+    removed: assignment.removed,
+    postId: location.postId,
+    postName: location.postName,
+    zoneId: location.zoneId,
+    zoneName: location.zoneName,
+    critical: location.critical,
+    teamId: team.id,
+    teamName: team.name,
+    status,
+    checkInAt,
+    checkOutAt,
+    markedBy,
+    licenceState,
+    licenceLapsed: isLapsed(licenceState),
+    entries,
+  };
+}

@@ -1,0 +1,13 @@
+import { compareByName } from '../../../rules/collections.js';
+import { insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
+
+export async function listCertificateTypes(context) {
+  const types = await queryOrgRows(context, 'certificate_types');
+  return { items: types.sort(compareByName) };
+}
+
+export const createCertificateType = (context) =>
+  insertOrgRow(context, 'certificate_types', context.input);
+
+export const updateCertificateType = (context) =>
+  updateOrgRow(context, 'certificate_types', context.params.id, context.input);

@@ -1,0 +1,31 @@
+import { compareByName } from '../../../rules/collections.js';
+import { LEADER_ROLES } from '../../../rules/roles.js';
+import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
+import { createFieldError } from '../../http/errors.js';
+
+export async function listTeams(context, eventId) {
+  const teams = await queryOrgRows(context, 'teams')
+    .join('users', 'users.id', 'teams.captainId')
+    .where({ eventId })
+    .select('teams.*', 'users.name as captainName');
+  return teams.sort(compareByName);
+}
+
+async function assertCanLeadTeam(context, userId) {
+  const { name, role, active } = await getOrgRow(context, 'users', userId);
+  if (!active || !LEADER_ROLES.includes(role)) {
+    const message = `${name} needs an active captain’s account to lead a team.`;
+    throw createFieldError('captainId', message, 'rule_violation');
+  }
+}
+
+export async function createTeam(context) {
+  await getOrgRow(context, 'events', context.input.eventId);
+  await assertCanLeadTeam(context, context.input.captainId);
+  return insertOrgRow(context, 'teams', context.input);
+}
+
+export async function updateTeam(context) {
+  if (context.input.captainId) await assertCanLeadTeam(context, context.input.captainId);
+  return updateOrgRow(context, 'teams', context.params.id, context.input);
+}

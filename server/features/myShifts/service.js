@@ -1,0 +1,51 @@
+import { deriveAttendance } from '../../../rules/attendance.js';
+import { getDistinctValues, groupBy } from '../../../rules/collections.js';
+import { getFileUrl } from '../../../rules/files.js';
+import { DAY_MS, getLondonDate, getStartOfDay, toIso, toMillis } from '../../../rules/time.js';
+import { ApiError } from '../../http/errors.js';
+import { selectOwnEntries, selectOwnShifts } from './queries.js';
+
+const HISTORY_MS = 7 * DAY_MS;
+
+function serialiseShift(shift, eventEntries = []) {
+  const shiftEntries = eventEntries.filter((entry) => entry.shiftId === shift.id);
+  const entries = shiftEntries.filter((entry) => entry.kind === 'attendance');
+  const { status, checkInAt, checkOutAt } = deriveAttendance(entries);
+  return Object.assign(shift, {
+    role: shift.captainId === shift.userId ? 'captain' : 'steward',
+    pdfUrl: getFileUrl(shift.briefingFileId),
+    briefedAt: eventEntries.find((entry) => entry.kind === 'briefed')?.occurredAt ?? null,
+    preCheckedAt: shiftEntries.findLast((entry) => entry.kind === 'pre_check')?.occurredAt ?? null,
+    status,
+    checkInAt,
+    checkOutAt,
+    entries,
+  });
+}
+
+export async function listOwnShifts({ db, actor, now }) {
+  // Derived from the date alone, because the ETag changes with the date but not with the time.
+  const since = toIso(toMillis(getStartOfDay(getLondonDate(now))) - HISTORY_MS);
+  const shifts = await selectOwnShifts(db, { userId: actor.id, since });
+  const eventIds = getDistinctValues(shifts.map((shift) => shift.eventId));
+  const entries = await selectOwnEntries(db, { userId: actor.id, eventIds });
+  const entriesByEvent = groupBy(entries, (entry) => entry.eventId);
+  return { items: shifts.map((shift) => serialiseShift(shift, entriesByEvent.get(shift.eventId))) };
+}
+
+/** Applies only if `input.version` is current, so a newer change stays unseen. */
+export async function markShiftSeen({ db, actor, params, input, invalidateTopics }) {
+  const shiftId = params.id;
+  const assignment = await db('assignments').where({ shiftId, userId: actor.id }).first();
+  if (!assignment) throw new ApiError('not_found', 'That shift can’t be found.');
+
+  const query = assignment.former
+    ? db('former_assignments').where({ shiftId })
+    : db('shifts').where({ id: shiftId });
+  const updatedCount = await query
+    .where({ userId: actor.id, version: input.version })
+    .update({ seenByUser: true });
+  invalidateTopics([assignment.eventId]);
+  const seenByUser = assignment.seenByUser || updatedCount > 0;
+  return { id: shiftId, version: assignment.version, seenByUser };
+}

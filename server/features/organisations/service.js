@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { SetupError } from '../../settings.js';
+
+/** Returns the first admin's `users` row. */
+export function createOrganisation(db, { name, adminName, adminEmail }) {
+  return db.transaction(async (transaction) => {
+    const duplicate = await transaction('organisations')
+      .join('users', 'users.orgId', 'organisations.id')
+      .where({ 'organisations.name': name, email: adminEmail })
+      .first();
+    if (duplicate) {
+      throw new SetupError(`Organisation "${name}" already exists with the account ${adminEmail}.`);
+    }
+
+    const orgId = randomUUID();
+    await transaction('organisations').insert({ id: orgId, name });
+    const [admin] = await transaction('users').insert(
+      { id: randomUUID(), orgId, name: adminName, email: adminEmail, role: 'admin' },
+      '*',
+    );
+    return admin;
+  });
+}

@@ -1,0 +1,53 @@
+import { compareByName } from '../../../rules/collections.js';
+import { isAdmin } from '../../../rules/roles.js';
+import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
+import { ApiError, createFieldError } from '../../http/errors.js';
+import { revokeUserSessions } from '../auth/sessions.js';
+import { lockOrganisation } from '../organisations/lock.js';
+import { unassignFutureShifts } from '../rota/service.js';
+import { sendInvitations } from './invitations.js';
+import { serialiseUser } from './serialise.js';
+
+const isActiveAdmin = (user) => user.active && isAdmin(user);
+
+async function assertEmailUnused(context, email) {
+  const existingUser = await queryOrgRows(context, 'users').where({ email }).first();
+  if (existingUser) {
+    const message = `${existingUser.name} already has this e-mail address.`;
+    throw createFieldError('email', message, 'already_exists');
+  }
+}
+
+async function assertActiveAdminExists(context) {
+  const admin = await queryOrgRows(context, 'users').where({ role: 'admin', active: true }).first();
+  if (!admin) throw new ApiError('last_admin');
+}
+
+export async function listUsers(context) {
+  const users = await queryOrgRows(context, 'users');
+  return { items: users.map(serialiseUser).sort(compareByName) };
+}
+
+export async function inviteUser(context) {
+  await assertEmailUnused(context, context.input.email);
+  const user = await insertOrgRow(context, 'users', context.input);
+  if (user.active) await sendInvitations(context, [user]);
+  return serialiseUser(user);
+}
+
+export async function updateUser(context) {
+  const { input, params } = context;
+  await lockOrganisation(context);
+  const previousUser = await getOrgRow(context, 'users', params.id);
+  const hasNewEmail = input.email && input.email !== previousUser.email;
+  if (hasNewEmail) await assertEmailUnused(context, input.email);
+  const user = await updateOrgRow(context, 'users', params.id, input);
+
+  if (isActiveAdmin(previousUser) && !isActiveAdmin(user)) await assertActiveAdminExists(context);
+  if (previousUser.active && !user.active) {
+    await revokeUserSessions(context, user.id);
+    await unassignFutureShifts(context, user.id);
+  }
+  if (hasNewEmail && user.active) await sendInvitations(context, [user]);
+  return serialiseUser(user);
+}

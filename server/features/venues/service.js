@@ -1,0 +1,102 @@
+import { compareByName, groupBy } from '../../../rules/collections.js';
+import { getFileUrl } from '../../../rules/files.js';
+import { DEFAULT_PLAN_SIZE } from '../../../rules/plans.js';
+import {
+  getOrgRow,
+  getOrgRowsById,
+  insertOrgRow,
+  queryOrgRows,
+  updateOrgRow,
+} from '../../db/orgScope.js';
+import { createFieldError } from '../../http/errors.js';
+import { attachFile } from '../files/attachments.js';
+
+const serialiseFloor = (floor) => ({ ...floor, planImageUrl: getFileUrl(floor.planFileId) });
+
+function nestChildren(parents, propertyName, children, foreignKey) {
+  const childrenByParent = groupBy(children, (child) => child[foreignKey]);
+  return parents.map((parent) => ({
+    ...parent,
+    [propertyName]: childrenByParent.get(parent.id) ?? [],
+  }));
+}
+
+/** Returns every venue with nested `floors`, `zones` and `posts`. */
+export async function listVenues(context) {
+  const selectSorted = async (table) => (await queryOrgRows(context, table)).sort(compareByName);
+  const [venueRows, floorRows, zoneRows, posts] = await Promise.all([
+    selectSorted('venues'),
+    queryOrgRows(context, 'floors').orderBy('createdAt'),
+    selectSorted('zones'),
+    selectSorted('posts'),
+  ]);
+  const zones = nestChildren(zoneRows, 'posts', posts, 'zoneId');
+  const floors = nestChildren(floorRows.map(serialiseFloor), 'zones', zones, 'floorId');
+  return { items: nestChildren(venueRows, 'floors', floors, 'venueId') };
+}
+
+export const createVenue = (context) => insertOrgRow(context, 'venues', context.input);
+
+export const updateVenue = (context) =>
+  updateOrgRow(context, 'venues', context.params.id, context.input);
+
+/** Returns the floor's `widthPx` and `heightPx`. */
+async function attachPlan(context, floorId) {
+  const { planFileId } = context.input;
+  if (!planFileId) return DEFAULT_PLAN_SIZE;
+  const { storedAt, widthPx, heightPx } = await attachFile(context, planFileId, 'plan', floorId);
+  return storedAt ? { widthPx, heightPx } : DEFAULT_PLAN_SIZE;
+}
+
+export async function createFloor(context) {
+  await getOrgRow(context, 'venues', context.input.venueId);
+  const planSize = await attachPlan(context, context.clientId);
+  return serialiseFloor(await insertOrgRow(context, 'floors', { ...context.input, ...planSize }));
+}
+
+export async function updateFloor(context) {
+  const { input, params } = context;
+  const planSize = 'planFileId' in input ? await attachPlan(context, params.id) : {};
+  return serialiseFloor(
+    await updateOrgRow(context, 'floors', params.id, { ...input, ...planSize }),
+  );
+}
+
+export async function createZone(context) {
+  await getOrgRow(context, 'floors', context.input.floorId);
+  return insertOrgRow(context, 'zones', context.input);
+}
+
+export const updateZone = (context) =>
+  updateOrgRow(context, 'zones', context.params.id, context.input);
+
+async function getZoneVenueId(context, zoneId) {
+  const zone = await getOrgRow(context, 'zones', zoneId);
+  const floor = await getOrgRow(context, 'floors', zone.floorId);
+  return floor.venueId;
+}
+
+async function assertPostReferencesExist(context) {
+  const { checklistTemplateId, requiredTypeIds = [] } = context.input;
+  await getOrgRowsById(context, 'checklist_templates', [checklistTemplateId]);
+  await getOrgRowsById(context, 'certificate_types', requiredTypeIds);
+}
+
+export async function createPost(context) {
+  await getOrgRow(context, 'zones', context.input.zoneId);
+  await assertPostReferencesExist(context);
+  return insertOrgRow(context, 'posts', context.input);
+}
+
+export async function updatePost(context) {
+  const post = await getOrgRow(context, 'posts', context.params.id);
+  if (context.input.zoneId) {
+    const newVenueId = await getZoneVenueId(context, context.input.zoneId);
+    if (newVenueId !== (await getZoneVenueId(context, post.zoneId))) {
+      const message = 'A post can only move within its own venue.';
+      throw createFieldError('zoneId', message, 'rule_violation');
+    }
+  }
+  await assertPostReferencesExist(context);
+  return updateOrgRow(context, 'posts', post.id, context.input);
+}

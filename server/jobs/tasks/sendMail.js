@@ -1,0 +1,11 @@
+export const name = 'send_mail';
+
+export async function runTask(message, { mailer, log }) {
+  try {
+    await mailer.send(message);
+  } catch (error) {
+    const isRecipientRejected = error.command === 'RCPT TO' && error.responseCode >= 500;
+    if (!isRecipientRejected) throw error;
+    log.warn({ err: error }, 'SMTP server permanently rejected a recipient; not retrying');
+  }
+}
