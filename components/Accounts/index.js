@@ -1,0 +1,1 @@
+export { UserSheet } from './UserSheet';

@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { BRAND } from '../../constants/palettes';
+import { CORNER, GAP } from '../../constants/tokens';
+import { useBadgeCode } from '../../hooks/steward/useBadgeCode';
+import { Column, Meter, StyledText } from '../common';
+
+const QR_SIZE = 220;
+const MemoisedQrCode = memo(QRCode);
+
+export function RotatingCode() {
+  const { code, remainingSeconds, remainingFraction } = useBadgeCode();
+  return (
+    <Column gap="sm" style={styles.container}>
+      <View accessible role="img" aria-label="Badge QR code" style={styles.background}>
+        <MemoisedQrCode value={code} size={QR_SIZE} ecl="L" />
+      </View>
+      <Meter label="Time until the code changes" fraction={remainingFraction} />
+      <StyledText variant="support" color="second" isCentred isNumeric>
+        New code in {remainingSeconds} s
+      </StyledText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'center' },
+  background: { padding: GAP.lg, borderRadius: CORNER.field, backgroundColor: BRAND.white },
+});

@@ -1,0 +1,2 @@
+export { LockedBadge } from './LockedBadge';
+export { UnlockedBadge } from './UnlockedBadge';

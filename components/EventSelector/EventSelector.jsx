@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { usePalette } from '../../hooks/common/usePalette';
+import { formatDate } from '../../rules/time';
+import { joinParts } from '../../utils/text';
+import { Button, Icon, SelectSheet, StyledText, Tappable } from '../common';
+
+const toOption = (event) => ({
+  value: event.id,
+  label: event.name,
+  description: joinParts(
+    formatDate(event.date, 'EEE d MMM yyyy'),
+    event.venueName,
+    event.cancelled && 'Cancelled',
+  ),
+});
+
+/** `selection` is the result of useSelectedEvent. */
+export function EventSelector({ selection, style }) {
+  const { event, events, selectEvent, loadHistory } = selection;
+  const { surface, fieldEdge } = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  const eventName = event?.name ?? 'Choose an event';
+
+  return (
+    <>
+      <Tappable
+        aria-label={`Event: ${eventName}`}
+        onPress={() => setIsOpen(true)}
+        style={[styles.button, { backgroundColor: surface, borderColor: fieldEdge }, style]}
+      >
+        <Icon name="calendar-outline" />
+        <StyledText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {eventName}
+        </StyledText>
+        {event && (
+          <StyledText variant="support" color="second">
+            {formatDate(event.date)}
+          </StyledText>
+        )}
+        <Icon name="chevron-down" size={16} />
+      </Tappable>
+      {isOpen && (
+        <SelectSheet
+          title="Event"
+          options={events.map(toOption)}
+          value={event?.id}
+          emptyMessage="There are no recent or upcoming events."
+          footer={
+            loadHistory && <Button label="Show earlier events" tone="brand" onPress={loadHistory} />
+          }
+          onChange={selectEvent}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    maxWidth: 480,
+    minHeight: MIN_HEIGHT.button,
+    paddingHorizontal: GAP.lg,
+    borderRadius: CORNER.field,
+    borderWidth: 1,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { EventSelector } from './EventSelector';
+export { NoEventMessage } from './NoEventMessage';

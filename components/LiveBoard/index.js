@@ -1,0 +1,2 @@
+export { BoardFilters } from './BoardFilters';
+export { BoardList } from './BoardList';

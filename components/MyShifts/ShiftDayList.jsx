@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { SectionList, StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
+import { usePalette } from '../../hooks/common/usePalette';
+import { getDisplayStatus } from '../../rules/attendance';
+import { ROLE_LABELS } from '../../rules/roles';
+import { getLondonTime } from '../../rules/time';
+import { formatRelativeDate, getChangeTag } from '../../utils/shifts';
+import { joinParts } from '../../utils/text';
+import { Chip, Column, ListItem, PanelSegment, Row, StyledText } from '../common';
+import { AttendanceChip } from '../Status';
+
+function ShiftItem({ shift, now }) {
+  const navigation = useNavigation();
+  const changeTag = getChangeTag(shift);
+  const status = getDisplayStatus(shift, now);
+  const showsStatus = !shift.removed && status !== 'expected';
+
+  return (
+    <ListItem
+      leading={
+        <Column gap={null} style={styles.times}>
+          <StyledText variant="section" isNumeric>
+            {getLondonTime(shift.start)}
+          </StyledText>
+          <StyledText color="second" isNumeric>
+            {getLondonTime(shift.end)}
+          </StyledText>
+        </Column>
+      }
+      title={shift.eventName}
+      subtitle={joinParts(shift.postName, shift.venueName, ROLE_LABELS[shift.role])}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    >
+      {(changeTag || showsStatus) && (
+        <Row gap="xs" wraps style={styles.chips}>
+          {changeTag && <Chip {...changeTag} />}
+          {showsStatus && <AttendanceChip status={status} />}
+        </Row>
+      )}
+    </ListItem>
+  );
+}
+
+export function ShiftDayList({ days, now, header, empty, footer }) {
+  const { page } = usePalette();
+  return (
+    <SectionList
+      sections={days.map(({ date, shifts }) => ({ key: shifts[0].id, date, data: shifts }))}
+      stickySectionHeadersEnabled
+      showsVerticalScrollIndicator={false}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
+      renderSectionHeader={({ section }) => (
+        <StyledText
+          role="heading"
+          aria-level={2}
+          variant="bodyStrong"
+          color="second"
+          style={[styles.date, { backgroundColor: page }]}
+        >
+          {formatRelativeDate(section.date, now)}
+        </StyledText>
+      )}
+      renderItem={({ item, index, section }) => (
+        <PanelSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+          <ShiftItem shift={item} now={now} />
+        </PanelSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { minWidth: 52 },
+  chips: { marginTop: GAP.xs },
+  date: { paddingTop: GAP.xl, paddingBottom: GAP.sm, paddingHorizontal: GAP.xs },
+  footer: { paddingVertical: GAP.md },
+});

@@ -1,0 +1,3 @@
+export { CurrentShiftPanel } from './CurrentShiftPanel';
+export { ShiftDayList } from './ShiftDayList';
+export { UserGreeting } from './UserGreeting';

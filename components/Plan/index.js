@@ -1,0 +1,2 @@
+export { FloorSwitcher } from './FloorSwitcher';
+export { PlanView } from './PlanView';

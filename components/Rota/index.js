@@ -1,0 +1,1 @@
+export { ShiftSheet } from './ShiftSheet';

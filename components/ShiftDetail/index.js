@@ -1,0 +1,2 @@
+export { ShiftFacts } from './ShiftFacts';
+export { ShiftStatusPanel } from './ShiftStatusPanel';

@@ -1,0 +1,48 @@
+import { formatCount } from '../../utils/text';
+import { SignedOutPage } from '../AppFrame';
+import { Button, Column, Notice, Panel, StyledText, TextField } from '../common';
+
+export function EmailStep({ signIn }) {
+  const { emailForm, signOutNotice, serverUrl, clearServerUrl } = signIn;
+  return (
+    <SignedOutPage
+      title="Sign in to Tabard"
+      subtitle="Use the e-mail address that your venue has for you."
+    >
+      <Notice tone="caution" message={signOutNotice?.message} />
+      {signOutNotice?.unsentCount > 0 && (
+        <Notice
+          message={`${formatCount(signOutNotice.unsentCount, 'unsent item')} will be kept on this device, and sent when the same account signs in again.`}
+        />
+      )}
+      <Panel>
+        <TextField
+          label="Work e-mail"
+          placeholder="name@example.org"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={emailForm.submitForm}
+          {...emailForm.getFieldProps('email')}
+        />
+        <Notice tone="danger" message={emailForm.formError} />
+        <Button
+          label="Send me a code"
+          size="large"
+          isBusy={emailForm.isSubmitting}
+          onPress={emailForm.submitForm}
+        />
+      </Panel>
+      {clearServerUrl && (
+        <Column gap={null}>
+          <StyledText variant="support" color="second" isCentred>
+            Connected to {serverUrl}
+          </StyledText>
+          <Button label="Change server" tone="brand" isPlain onPress={clearServerUrl} />
+        </Column>
+      )}
+    </SignedOutPage>
+  );
+}

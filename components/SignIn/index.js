@@ -1,0 +1,3 @@
+export { CodeStep } from './CodeStep';
+export { EmailStep } from './EmailStep';
+export { OrganisationStep } from './OrganisationStep';

@@ -1,0 +1,15 @@
+import { STATUS_LABELS } from '../../rules/attendance';
+import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
+import { LICENCE_TONES, STATUS_TONES } from '../../utils/tones';
+import { Chip } from '../common';
+
+/** `status` is a display status, or "open" for an unfilled slot. */
+export function AttendanceChip({ status }) {
+  if (status === 'open') return <Chip label="Unfilled" tone="caution" />;
+  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}
+
+export function LicenceChip({ state }) {
+  const icon = isLapsed(state) ? 'alert-circle' : 'shield-checkmark';
+  return <Chip label={LICENCE_LABELS[state]} tone={LICENCE_TONES[state]} icon={icon} />;
+}

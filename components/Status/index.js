@@ -1,0 +1,1 @@
+export { AttendanceChip, LicenceChip } from './StatusChips';

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
+import { usePalette } from '../../hooks/common/usePalette';
+import { Row } from './Layout';
+import { StyledText } from './StyledText';
+import { Tappable } from './Tappable';
+
+function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
+  const { surface, edge, tones } = usePalette();
+  const isWide = useIsWide();
+  const Container = onPress ? Tappable : View;
+  const colours = isSelected
+    ? { backgroundColor: tones[tone].fill, borderColor: tones[tone].ink }
+    : { backgroundColor: surface, borderColor: edge };
+  return (
+    <Container
+      accessible
+      role={onPress ? 'checkbox' : 'group'}
+      aria-label={`${label}: ${value}`}
+      aria-checked={onPress ? Boolean(isSelected) : undefined}
+      onPress={onPress}
+      style={[styles.figure, colours]}
+    >
+      <StyledText
+        variant={isWide ? 'hero' : 'name'}
+        color={value && tone !== 'neutral' ? tone : 'strong'}
+        isNumeric
+      >
+        {value.toLocaleString('en-GB')}
+      </StyledText>
+      <StyledText variant="label" color="second" isCentred>
+        {label}
+      </StyledText>
+    </Container>
+  );
+}
+
+/** A row of headline numbers. Each of `figures` is `{ label, value, tone, isSelected, onPress }`. */
+export function Figures({ figures }) {
+  return (
+    <Row gap="sm" align="stretch" wraps>
+      {figures.map((figure) => (
+        <Figure key={figure.label} {...figure} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {
+    flexGrow: 1,
+    flexBasis: 72,
+    alignItems: 'center',
+    paddingVertical: GAP.md,
+    paddingHorizontal: GAP.xs,
+    borderRadius: CORNER.field,
+    borderWidth: 1,
+  },
+});

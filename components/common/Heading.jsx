@@ -1,0 +1,20 @@
+import { Column, Row } from './Layout';
+import { StyledText } from './StyledText';
+
+export function Heading({ title, subtitle, action }) {
+  return (
+    <Row>
+      <Column flex={1} gap={null}>
+        <StyledText role="heading" aria-level={2} variant="section">
+          {title}
+        </StyledText>
+        {Boolean(subtitle) && (
+          <StyledText variant="support" color="second">
+            {subtitle}
+          </StyledText>
+        )}
+      </Column>
+      {action}
+    </Row>
+  );
+}

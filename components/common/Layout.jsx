@@ -1,0 +1,40 @@
+import { Children, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/tokens';
+
+/** `gap` is a key of GAP. */
+export function Column({ gap = 'md', flex, align, style, ...props }) {
+  return <View style={[{ gap: GAP[gap], flex, alignItems: align }, style]} {...props} />;
+}
+
+export function Row({ gap = 'md', flex, align = 'center', justify, wraps, style, ...props }) {
+  const layout = { gap: GAP[gap], flex, alignItems: align, justifyContent: justify };
+  return <View style={[styles.row, wraps && styles.wrapping, layout, style]} {...props} />;
+}
+
+/** Lays out children in as many equal columns of at least `minColumnWidth` as fit. */
+export function Grid({ minColumnWidth, children }) {
+  const [width, setWidth] = useState(minColumnWidth * 2);
+  const columnCount = Math.max(1, Math.floor(width / minColumnWidth));
+  return (
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+      }
+    >
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP.md / 2 },
+  cell: { padding: GAP.md / 2 },
+});

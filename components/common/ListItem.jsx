@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { Icon, IconWell } from './Icon';
+import { StyledText } from './StyledText';
+import { Tappable } from './Tappable';
+
+/** `overline` is a small label above `title`. `children` go below `subtitle`. */
+export function ListItem({
+  icon,
+  tone,
+  leading,
+  overline,
+  title,
+  subtitle,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  children,
+  ...props
+}) {
+  const Container = onPress ? Tappable : View;
+  return (
+    <Container style={styles.item} onPress={onPress} {...props}>
+      {icon ? <IconWell icon={icon} tone={tone} /> : leading}
+      <View style={styles.text}>
+        {Boolean(overline) && (
+          <StyledText variant="support" color="second">
+            {overline}
+          </StyledText>
+        )}
+        <StyledText variant="bodyStrong">{title}</StyledText>
+        {Boolean(subtitle) && (
+          <StyledText variant="support" color="second">
+            {subtitle}
+          </StyledText>
+        )}
+        {children}
+      </View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="faint" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.md,
+    minHeight: MIN_HEIGHT.row,
+    paddingVertical: GAP.md,
+    paddingHorizontal: GAP.lg,
+  },
+  text: { flex: 1, gap: 2 },
+  trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: GAP.xs },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { usePalette } from '../../hooks/common/usePalette';
+import { FieldFrame } from './FieldFrame';
+import { StyledText } from './StyledText';
+import { Tappable } from './Tappable';
+
+/** A segmented control. Each of `options` is `{ value, label, tone }`. */
+export function Segments({
+  label,
+  isLabelHidden,
+  options,
+  value,
+  onChange,
+  disabled,
+  ...frameProps
+}) {
+  const { edge, tones } = usePalette();
+  return (
+    <FieldFrame label={isLabelHidden ? null : label} {...frameProps}>
+      <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: edge }]}>
+        {options.map(({ tone = 'primary', ...option }) => {
+          const isSelected = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={disabled}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && { backgroundColor: tones[tone].fill }]}
+            >
+              <StyledText variant="bodyStrong" color={isSelected ? tone : 'second'} isCentred>
+                {option.label}
+              </StyledText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', padding: GAP.xs, borderRadius: CORNER.field },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: MIN_HEIGHT.target,
+    paddingHorizontal: GAP.sm,
+    borderRadius: CORNER.well,
+  },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { createSearchMatcher } from '../../utils/text';
+import { EmptyMessage } from './EmptyMessage';
+import { Icon } from './Icon';
+import { ListItem } from './ListItem';
+import { Panel, PanelSegment } from './Panel';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+import { VirtualList } from './VirtualList';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+function SearchableOptions({ options, renderOption }) {
+  const [searchText, setSearchText] = useState('');
+  const matchesSearch = createSearchMatcher(searchText);
+  const matches = options.filter((option) => matchesSearch(option.label, option.description));
+  return (
+    <>
+      <SearchField label="Search" value={searchText} onChange={setSearchText} />
+      <VirtualList
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        empty={<EmptyMessage icon="search" title="No matches" message="Try fewer letters." />}
+        renderItem={({ item, index }) => (
+          <PanelSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+            {renderOption(item)}
+          </PanelSegment>
+        )}
+      />
+    </>
+  );
+}
+
+/** Each of `options` is `{ value, label, description }`. A long list gets a search field. */
+export function SelectSheet({ options, value, emptyMessage, onChange, onClose, ...sheetProps }) {
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+
+  function selectOption(option) {
+    onClose();
+    onChange(option.value);
+  }
+
+  const renderOption = (option) => (
+    <ListItem
+      key={String(option.value)}
+      role="radio"
+      aria-checked={option.value === value}
+      title={option.label}
+      subtitle={option.description}
+      trailing={option.value === value && <Icon name="checkmark-circle" size={24} color="brand" />}
+      hasChevron={false}
+      onPress={() => selectOption(option)}
+    />
+  );
+
+  return (
+    <Sheet {...sheetProps} scrolls={!isSearchable} onClose={onClose}>
+      {isSearchable && <SearchableOptions options={options} renderOption={renderOption} />}
+      {!isSearchable && options.length > 0 && <Panel isList>{options.map(renderOption)}</Panel>}
+      {options.length === 0 && (
+        <EmptyMessage icon="list-outline" title="Nothing to choose yet" message={emptyMessage} />
+      )}
+    </Sheet>
+  );
+}

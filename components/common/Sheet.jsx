@@ -1,0 +1,100 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP, WIDTH } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
+import { usePalette } from '../../hooks/common/usePalette';
+import { IconButton } from './Button';
+import { Heading } from './Heading';
+
+/**
+ * A bottom sheet on phones and a dialog on wide screens. It is open while it is mounted. With
+ * `scrolls={false}` it has a fixed height, for a VirtualList.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  scrolls = true,
+  maxWidth = WIDTH.dialog,
+  onClose,
+  children,
+}) {
+  const { surface, backdrop } = usePalette();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const sheetStyle = { maxWidth, backgroundColor: surface, paddingBottom: insets.bottom };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: backdrop }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            style={[
+              styles.overlay,
+              { paddingTop: insets.top + GAP.section },
+              isWide && styles.centred,
+            ]}
+          >
+            <View
+              style={[styles.sheet, sheetStyle, isWide && styles.dialog, !scrolls && styles.tall]}
+            >
+              <View style={styles.header}>
+                <Heading
+                  title={title}
+                  subtitle={subtitle}
+                  action={<IconButton label="Close" icon="close" onPress={onClose} />}
+                />
+              </View>
+              {scrolls ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.content, styles.scrollContent]}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.fill, styles.content]}>{children}</View>
+              )}
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </View>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => onClose()}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', paddingBottom: GAP.section },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+    overflow: 'hidden',
+  },
+  dialog: { borderRadius: CORNER.sheet },
+  tall: { height: 720 },
+  header: { paddingLeft: GAP.xl, paddingRight: GAP.sm, paddingVertical: GAP.md },
+  content: { gap: GAP.lg, paddingHorizontal: GAP.xl },
+  scrollContent: { paddingBottom: GAP.xl },
+  footer: { gap: GAP.sm, paddingHorizontal: GAP.xl, paddingTop: GAP.sm, paddingBottom: GAP.xl },
+});

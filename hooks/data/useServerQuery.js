@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { ACTION_KINDS } from '../../services/offline/actionKinds';
+import { applyActions } from '../../services/offline/queryStore';
+import { useIsScreenFocused } from '../common/useIsScreenFocused';
+import { useSession } from './useSession';
+
+const DEFAULT_POLL_MS = 5 * 60_000;
+
+// Ignores retry bookkeeping, which changes an action's object but not its effect.
+const haveSameClientIds = (a, b) =>
+  a.length === b.length && a.every((action, index) => action.clientId === b[index].clientId);
+
+/**
+ * Returns the cached response of `query` with queued actions applied. Polls while the screen is
+ * focused. `error` is set only when there is no data to show.
+ */
+export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}) {
+  const { queries } = useSession();
+  const options = queries.buildQueryOptions(query, args);
+  const result = useQuery({
+    ...options,
+    enabled,
+    subscribed: useIsScreenFocused(),
+    refetchInterval: pollMs ?? query.pollMs ?? DEFAULT_POLL_MS,
+  });
+
+  const pendingActions = useSelector(
+    (state) =>
+      state.sync.actions.filter(
+        (action) => action.state !== 'refused' && ACTION_KINDS[action.kind].applyTo?.[query.name],
+      ),
+    haveSameClientIds,
+  );
+
+  const body = result.data?.body;
+  const queryKeyJson = JSON.stringify(options.queryKey);
+  const data = useMemo(
+    () => body && applyActions(body, pendingActions, ACTION_KINDS, JSON.parse(queryKeyJson)),
+    [body, pendingActions, queryKeyJson],
+  );
+  return { data, error: data ? null : result.error, refetch: result.refetch };
+}
+
+/** Merges useServerQuery results for QueryBoundary. `data` is truthy once all have loaded. */
+export const combineQueries = (...results) => ({
+  data: results.every((result) => result.data),
+  error: results.find((result) => result.error)?.error ?? null,
+  refetch: () => Promise.all(results.map((result) => result.refetch())),
+});

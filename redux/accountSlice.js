@@ -1,0 +1,21 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState = {
+  // { serverUrl, user } while signed in.
+  current: null,
+  // { message, unsentCount }, shown on the sign-in screen.
+  signOutNotice: null,
+  selectedEventId: null,
+};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    setAccount: (state, { payload }) => ({ ...initialState, current: payload }),
+    clearAccount: (state, { payload }) => ({ ...initialState, signOutNotice: payload }),
+    setSelectedEventId: (state, { payload }) => ({ ...state, selectedEventId: payload }),
+  },
+});
+
+export const { setAccount, clearAccount, setSelectedEventId } = accountSlice.actions;

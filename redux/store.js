@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { preferencesSlice } from '../settings/preferencesSlice';
+import { accountSlice } from './accountSlice';
+import { draftsSlice } from './draftsSlice';
+import { syncSlice } from './syncSlice';
+
+// timeout: 0 disables redux-persist's default of discarding stored state after a slow read.
+const persistSlice = (slice, options) =>
+  persistReducer({ key: slice.name, storage: AsyncStorage, timeout: 0, ...options }, slice.reducer);
+
+export function createAppStore() {
+  const store = configureStore({
+    reducer: {
+      account: persistSlice(accountSlice, { whitelist: ['current'] }),
+      drafts: persistSlice(draftsSlice),
+      preferences: persistSlice(preferencesSlice),
+      sync: syncSlice.reducer,
+    },
+    devTools: false,
+    middleware: () => [],
+  });
+  return { store, persistor: persistStore(store) };
+}

@@ -1,0 +1,25 @@
+import { MenuTiles, Notice, Page } from '../../components/common';
+import { ShiftBoundary } from '../../components/Shift';
+import { ShiftFacts, ShiftStatusPanel } from '../../components/ShiftDetail';
+import { useShiftDetail } from '../../hooks/steward/useShiftDetail';
+
+export function ShiftDetail({ route }) {
+  const { shiftId } = route.params;
+  const { query, now, shift, changes } = useShiftDetail(shiftId);
+  return (
+    <Page title={shift?.eventName ?? 'Shift'} subtitle={shift?.venueName}>
+      <ShiftBoundary query={query} shift={shift}>
+        {() => (
+          <>
+            {changes.length > 0 && (
+              <Notice tone="caution" title="This shift has changed" message={changes.join('\n')} />
+            )}
+            <ShiftStatusPanel shift={shift} now={now} />
+            <MenuTiles menuName="shift" params={{ shiftId }} />
+            <ShiftFacts shift={shift} />
+          </>
+        )}
+      </ShiftBoundary>
+    </Page>
+  );
+}

@@ -1,0 +1,16 @@
+/** The server's record once `action` is sent. Until then, its payload with `isPending` set. */
+export const getActionRecord = (action) =>
+  action.record ?? { id: action.clientId, ...action.payload, isPending: true };
+
+/** An action kind that POSTs its payload to `path`. */
+export const definePostAction = (path, options) => ({
+  buildRequest: (payload) => ({ method: 'POST', path, body: payload }),
+  ...options,
+});
+
+/** An action kind that PATCHes `path`/:id if the payload has an `id`, and otherwise POSTs. */
+export const defineSaveAction = (path, options) => ({
+  buildRequest: ({ id, ...body }) =>
+    id ? { method: 'PATCH', path: `${path}/${id}`, body } : { method: 'POST', path, body },
+  ...options,
+});

@@ -1,0 +1,5 @@
+export const boardQuery = {
+  name: 'board',
+  getPath: ({ eventId }) => `/events/${eventId}/board`,
+  pollMs: 3000,
+};

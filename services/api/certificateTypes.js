@@ -1,0 +1,6 @@
+export const certificateTypesQuery = {
+  name: 'certificateTypes',
+  getPath: () => '/certificate-types',
+};
+
+export const certificateTypeActions = {};

@@ -1,0 +1,3 @@
+export const myCertificatesQuery = { name: 'myCertificates', getPath: () => '/me/certificates' };
+
+export const certificateActions = {};

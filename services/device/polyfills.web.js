@@ -1,0 +1,1 @@
+// Browsers implement the Intl APIs that polyfills.js adds to Hermes.

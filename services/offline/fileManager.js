@@ -1,0 +1,77 @@
+import { createStorageError } from '../api/RequestError';
+import { createReplayer } from './replayer';
+
+/** One account's local files. Uploads use their own `queue`, so they never delay an action. */
+export function createFileManager({ fileStorage, queue, sendRequest, onProgress }) {
+  const activeDownloads = new Map();
+
+  async function sendUpload({ clientId: fileId, payload }) {
+    try {
+      await sendRequest({
+        method: 'PUT',
+        path: `/files/${fileId}`,
+        params: { kind: payload.fileKind },
+        body: await fileStorage.readFile(fileId),
+        onProgress: (fraction) => onProgress({ fileId, fraction }),
+      });
+    } finally {
+      onProgress(null);
+    }
+  }
+
+  const { drainQueue, stopReplay } = createReplayer({ queue, sendItem: sendUpload });
+
+  function throwStorageError() {
+    throw createStorageError();
+  }
+
+  /** Stores `bytes` (a Uint8Array) locally without uploading them. */
+  const storeFile = (fileId, bytes) =>
+    fileStorage.writeFile(fileId, bytes).catch(throwStorageError);
+
+  /** Queues a stored file. `fileKind` is "photo", "plan" or "briefing". */
+  async function enqueueUpload(fileId, { fileKind, summary }) {
+    const item = { clientId: fileId, kind: 'uploadFile', payload: { fileKind }, summary };
+    await queue.addItem(item).catch(throwStorageError);
+    drainQueue();
+  }
+
+  async function downloadIfMissing(fileId) {
+    if (await fileStorage.hasFile(fileId)) return;
+    const { body } = await sendRequest({ path: `/files/${fileId}`, isBinary: true });
+    await storeFile(fileId, body);
+  }
+
+  /** Concurrent calls for one `fileId` share a download. */
+  function ensureFile(fileId) {
+    if (!activeDownloads.has(fileId)) {
+      const download = downloadIfMissing(fileId).finally(() => activeDownloads.delete(fileId));
+      activeDownloads.set(fileId, download);
+    }
+    return activeDownloads.get(fileId);
+  }
+
+  async function getFileUri(fileId) {
+    await ensureFile(fileId);
+    return fileStorage.getFileUri(fileId);
+  }
+
+  /** Deletes each file whose id appears in neither the upload queue nor the JSON of `references`. */
+  async function deleteUnreferencedFiles(references) {
+    const referenceText = JSON.stringify([queue.getItems(), references]);
+    for (const fileId of await fileStorage.listFileIds()) {
+      if (!referenceText.includes(fileId)) await fileStorage.deleteFile(fileId);
+    }
+  }
+
+  return {
+    storeFile,
+    enqueueUpload,
+    dismissUpload: queue.removeItem,
+    ensureFile,
+    getFileUri,
+    deleteUnreferencedFiles,
+    drainQueue,
+    stopReplay,
+  };
+}

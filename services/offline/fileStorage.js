@@ -1,0 +1,34 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// React Native's iOS image loader appends ".png" to a file URI that has no extension.
+const EXTENSION = '.bin';
+
+/** Stores bytes by file id. URIs are not persisted, as the iOS container path changes on update. */
+export function createFileStorage(storeName) {
+  const directory = new Directory(Paths.document, storeName);
+  const getFile = (fileId) => new File(directory, fileId + EXTENSION);
+
+  return {
+    async writeFile(fileId, bytes) {
+      directory.create({ idempotent: true });
+      // Writing then renaming means that a crash cannot leave a truncated file under `fileId`.
+      const temporaryFile = new File(directory, `${fileId}.tmp`);
+      temporaryFile.create({ overwrite: true });
+      temporaryFile.write(bytes);
+      await temporaryFile.move(getFile(fileId), { overwrite: true });
+    },
+    readFile: (fileId) => getFile(fileId).bytes(),
+    hasFile: async (fileId) => getFile(fileId).exists,
+    getFileUri: async (fileId) => getFile(fileId).uri,
+    async deleteFile(fileId) {
+      const file = getFile(fileId);
+      if (file.exists) file.delete();
+    },
+    async listFileIds() {
+      const names = directory.exists ? directory.list().map((entry) => entry.name) : [];
+      return names
+        .filter((name) => name.endsWith(EXTENSION))
+        .map((name) => name.slice(0, -EXTENSION.length));
+    },
+  };
+}

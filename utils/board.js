@@ -1,0 +1,60 @@
+import {
+  deriveAttendance,
+  FLAG_LABELS,
+  getDisplayStatus,
+  isBadgeAction,
+} from '../rules/attendance';
+import { CLOCK_FLAG_LABELS, wasSentLate } from '../rules/clockSkew';
+import { compareText, getDistinctValues, groupBy } from '../rules/collections';
+import { formatTimeRelativeTo } from '../rules/time';
+
+/** The display status of a board row, or "open" for an unfilled slot. */
+export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
+
+/** Flattens `rows` for a virtualised list: a "post" item, then that post's "row" items. */
+export function buildPostListItems(rows) {
+  const postGroups = [...groupBy(rows, (row) => row.postId).values()].sort(
+    ([a], [b]) => compareText(a.zoneName, b.zoneName) || compareText(a.postName, b.postName),
+  );
+  return postGroups.flatMap((postRows) => [
+    { type: 'post', key: postRows[0].postId, rows: postRows },
+    ...postRows.map((row, index) => ({
+      type: 'row',
+      key: `${row.shiftId} ${row.userId}`,
+      row,
+      isFirst: index === 0,
+      isLast: index === postRows.length - 1,
+    })),
+  ]);
+}
+
+function describeSource(entry) {
+  if (entry.flags.includes('correction')) return `Entered by ${entry.actorName}`;
+  if (isBadgeAction(entry)) return entry.action === 'check_in' ? 'Self check-in' : 'Self check-out';
+  return `${entry.flags.includes('scanned') ? 'Badge scanned' : 'Marked'} by ${entry.actorName}`;
+}
+
+/** Labels for the anomalies of an attendance `entry`: late sync, clock skew and flags. */
+export function getEntryWarnings(entry) {
+  const formatTime = (instant) => formatTimeRelativeTo(instant, entry.occurredAt);
+  const flagLabels = entry.flags
+    .filter((flag) => flag !== 'scanned')
+    .map((flag) => (flag === 'other_post' ? `At ${entry.postName}` : FLAG_LABELS[flag]));
+  return [
+    wasSentLate(entry) && entry.deviceAt && `Sent late, at ${formatTime(entry.receivedAt)}`,
+    entry.clockFlag &&
+      `${CLOCK_FLAG_LABELS[entry.clockFlag]}: it said ${formatTime(entry.deviceAt)}`,
+    ...flagLabels,
+  ].filter(Boolean);
+}
+
+/** Who recorded the row's arrival and departure, and the warnings on those entries. */
+export function describeAttendance(row) {
+  const { arrival, departure } = deriveAttendance(row.entries);
+  const entries = [arrival, departure].filter(Boolean);
+  const removalWarning = row.removed ? FLAG_LABELS.not_booked : null;
+  return {
+    source: getDistinctValues(entries.map(describeSource)).join(', '),
+    warnings: getDistinctValues([removalWarning, ...entries.flatMap(getEntryWarnings)]),
+  };
+}

@@ -1,0 +1,32 @@
+/** "1 shift", "2 shifts". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+
+/** Joins the truthy `parts` with a middle dot. */
+export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+export function formatInitials(name) {
+  const letters = name.split(' ').map((word) => [...word][0] ?? '');
+  return (letters.length > 1 ? letters[0] + letters.at(-1) : letters[0]).toUpperCase();
+}
+
+const normaliseForSearch = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .replace(/ł/g, 'l');
+
+/** Returns `(...fields) => boolean`: whether every word of `searchText` occurs in the fields. */
+export function createSearchMatcher(searchText) {
+  const words = normaliseForSearch(searchText).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return () => true;
+  return (...fields) => {
+    const text = normaliseForSearch(fields.join(' '));
+    return words.every((word) => text.includes(word));
+  };
+}
+
+/** Converts records to the `{ value, label }` options of a SelectField or Segments. */
+export const toOptions = (records) =>
+  records.map((record) => ({ value: record.id, label: record.name ?? record.label }));

@@ -1,0 +1,12 @@
+import Toast from 'react-native-toast-message';
+
+const DISPLAY_MS = 3500;
+const DISPLAY_WITH_ACTION_MS = 6000;
+
+/** `action` is an optional `{ label, onPress }`. */
+export function showToast(message, { tone = 'good', action } = {}) {
+  const visibilityTime = action || tone === 'danger' ? DISPLAY_WITH_ACTION_MS : DISPLAY_MS;
+  Toast.show({ type: 'message', text1: message, visibilityTime, props: { tone, action } });
+}
+
+export const showErrorToast = (error) => showToast(error.message, { tone: 'danger' });
