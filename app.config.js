@@ -28,6 +28,8 @@ module.exports = {
   web: { output: 'single', lang: 'en-GB', favicon: './assets/favicon.png', themeColor: NAVY },
   plugins: [
     'expo-font',
+    'expo-background-task',
+    ['expo-notifications', { color: NAVY }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],

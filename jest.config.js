@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-// These publish ES modules only, so the app's tests must compile them.
-const ES_PACKAGES = '@noble|@reduxjs|@formatjs|immer|react-redux|@shopify/flash-list';
+// These packages publish only ES modules, so the app's tests must transform them.
+const ESM_PACKAGES = '@noble|@reduxjs|@formatjs|immer|react-redux|@shopify/flash-list';
 
 module.exports = {
   testTimeout: 60_000,
@@ -16,8 +16,9 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/app/**/*.test.{js,jsx}'],
       setupFilesAfterEnv: ['<rootDir>/test-utils/app/setup.js'],
+      resolver: 'react-native-worklets/jest/resolver',
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${ES_PACKAGES}|`),
+        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ),
     },
   ],

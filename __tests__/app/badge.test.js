@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import * as LocalAuthentication from 'expo-local-authentication';
+import * as Location from 'expo-location';
+import { buildInterval } from '../../rules/time';
+import {
+  advanceTime,
+  launchWithShift,
+  pressButton,
+  server,
+  setAppState,
+} from '../../test-utils/app/appDriver';
+import { EVENT_DATE } from '../../test-utils/app/fixtures';
+
+const queryQrCode = () => screen.queryByLabelText('Badge QR code');
+
+async function openBadge() {
+  const fixture = await launchWithShift();
+  await pressButton('Open badge to check in');
+  return fixture;
+}
+
+test('the badge unlocks with biometrics and allows the passcode fallback', async () => {
+  await openBadge();
+  expect(queryQrCode()).toBeOnTheScreen();
+  expect(LocalAuthentication.authenticateAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ disableDeviceFallback: false }),
+  );
+});
+
+test('a failed unlock keeps the badge hidden', async () => {
+  LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
+  await openBadge();
+  expect(screen.getByText('Your badge is locked')).toBeOnTheScreen();
+  expect(queryQrCode()).toBeNull();
+});
+
+test('with no biometrics enrolled, the badge explains the alternatives', async () => {
+  LocalAuthentication.isEnrolledAsync.mockResolvedValue(false);
+  await openBadge();
+  expect(screen.getByText('Set up device lock to use your badge.')).toBeOnTheScreen();
+  expect(screen.getByText(/Carys Morgan, can mark you arrived/)).toBeOnTheScreen();
+});
+
+test('the badge locks when the app moves to the background', async () => {
+  await openBadge();
+  await setAppState('background');
+  await setAppState('active');
+  expect(queryQrCode()).toBeNull();
+});
+
+test('a check-in sends the shift, post, user and position', async () => {
+  const { user, shift } = await openBadge();
+  await pressButton('Check in');
+  expect(server.getWrites('POST /attendance')).toMatchObject([
+    {
+      action: 'check_in',
+      shiftId: shift.id,
+      postId: shift.postId,
+      userId: user.id,
+      lat: 52.4862,
+      lng: -1.8904,
+    },
+  ]);
+});
+
+test('a check-in is confirmed with a haptic', async () => {
+  await openBadge();
+  await pressButton('Check in');
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [
+    'permission is denied',
+    () =>
+      Location.getForegroundPermissionsAsync.mockResolvedValue({
+        status: 'denied',
+        granted: false,
+      }),
+  ],
+  ['no fix arrives', () => Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}))],
+  [
+    'the fix is stale',
+    () =>
+      Location.getCurrentPositionAsync.mockResolvedValue({
+        coords: { latitude: 1, longitude: 1 },
+        timestamp: 0,
+      }),
+  ],
+])(
+  'a check-in is sent within 3 s without a position when %s',
+  async (description, arrangeLocation) => {
+    arrangeLocation();
+    await openBadge();
+    await pressButton('Check in');
+    await advanceTime(3000);
+    const [write] = server.getWrites('POST /attendance');
+    expect(write).not.toHaveProperty('lat');
+  },
+);
+
+test('Check in is disabled, with the reason, before the window opens', async () => {
+  await launchWithShift(buildInterval(EVENT_DATE, '21:00', '23:00'));
+  await pressButton('View shift');
+  await pressButton(/Badge/);
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+  expect(screen.getByText('Check-in opens at 19:00, 2 hours before your shift.')).toBeOnTheScreen();
+});

@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import {
+  fillField,
+  launchApp,
+  launchWithShift,
+  pressButton,
+  restartApp,
+  server,
+} from '../../test-utils/app/appDriver';
+
+async function enterServerAddress(address) {
+  await launchApp({ fixedServerUrl: null });
+  await pressButton('Get started');
+  await fillField('Server address', address);
+  await pressButton('Connect');
+}
+
+test('a typed server address is normalised to its HTTPS origin', async () => {
+  await enterServerAddress(' Tabard.Example.org/shifts ');
+  expect(await screen.findByText('Connected to https://tabard.example.org')).toBeOnTheScreen();
+});
+
+test('an HTTP server address is rejected', async () => {
+  await enterServerAddress('http://tabard.example.org');
+  expect(screen.getByText(/Enter a secure address/)).toBeOnTheScreen();
+});
+
+test('an address that is not a Tabard server is rejected', async () => {
+  server.injectFaults('GET /health', [{ htmlStatus: 200 }]);
+  await enterServerAddress('example.org');
+  expect(screen.getByText(/No Tabard server answered/)).toBeOnTheScreen();
+});
+
+test('the token is stored in the keychain and not in AsyncStorage', async () => {
+  await launchWithShift();
+  const [token] = Object.keys(server.state.usersByToken);
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.stringContaining(token),
+    {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    },
+  );
+  const storedPairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedPairs)).not.toContain(token);
+});
+
+test('a keychain read error does not sign the user out', async () => {
+  await launchWithShift();
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  await restartApp();
+  await pressButton('Try again');
+  expect(await screen.findByText('Town v Rovers')).toBeOnTheScreen();
+});

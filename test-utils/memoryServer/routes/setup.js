@@ -1,0 +1,12 @@
+export const createState = () => ({ venues: [], events: [], certificateTypes: [] });
+
+export const handlers = {
+  'GET /venues': ({ state }) => ({ items: state.venues }),
+  'POST /venues'({ state, body }) {
+    const venue = { id: body.clientId, name: body.name, floors: [] };
+    state.venues.push(venue);
+    return venue;
+  },
+  'GET /events': ({ state }) => ({ items: state.events }),
+  'GET /certificate-types': ({ state }) => ({ items: state.certificateTypes }),
+};
