@@ -5,10 +5,7 @@ import { Button, Column, Notice, Panel, StyledText, TextField } from '../common'
 export function EmailStep({ signIn }) {
   const { emailForm, signOutNotice, serverUrl, clearServerUrl } = signIn;
   return (
-    <SignedOutPage
-      title="Sign in to Tabard"
-      subtitle="Use the e-mail address that your venue has for you."
-    >
+    <SignedOutPage title="Sign in to Tabard" subtitle="Use the address that your venue invited.">
       <Notice tone="caution" message={signOutNotice?.message} />
       {signOutNotice?.unsentCount > 0 && (
         <Notice

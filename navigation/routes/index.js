@@ -1,6 +1,11 @@
 import { ALL_ROLES } from '../../rules/roles';
 import { accountRoutes } from './account';
+import { availabilityRoutes } from './availability';
 import { boardRoutes } from './board';
+import { captainRoutes } from './captain';
+import { certificateRoutes } from './certificates';
+import { concernRoutes } from './concerns';
+import { evidenceRoutes } from './evidence';
 import { rotaRoutes } from './rota';
 import { setupRoutes } from './setup';
 import { shiftRoutes } from './shifts';
@@ -8,7 +13,12 @@ import { shiftRoutes } from './shifts';
 // docs/architecture.md describes the fields of a route definition.
 const DEFINITIONS = [
   ...accountRoutes,
+  ...availabilityRoutes,
   ...boardRoutes,
+  ...captainRoutes,
+  ...certificateRoutes,
+  ...concernRoutes,
+  ...evidenceRoutes,
   ...rotaRoutes,
   ...setupRoutes,
   ...shiftRoutes,

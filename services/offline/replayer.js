@@ -62,6 +62,8 @@ export function createReplayer({ queue, sendItem }) {
     try {
       await sendItem(item);
     } catch (error) {
+      // A silent item is never listed, so the user could not dismiss its refusal.
+      if (item.isSilent && error.isRefusal) return queue.removeItem(item.clientId);
       const changes = getFailureChanges(item, error);
       await queue.updateItem(item.clientId, changes);
       if (changes.state === 'pending') throw error;
