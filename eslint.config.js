@@ -90,4 +90,9 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   { files: ['__tests__/**', 'test-utils/**'], languageOptions: { globals: globals.jest } },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ];

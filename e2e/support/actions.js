@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** Screens lower in the stack stay in the DOM, so text and label locators filter on visibility. */
 export const getText = (page, text) => page.getByText(text).filter({ visible: true });
 
