@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SetupError } from '../../settings.js';
+import { insertStarterRecords } from './starters.js';
 
 /** Returns the first admin's `users` row. */
 export function createOrganisation(db, { name, adminName, adminEmail }) {
@@ -18,6 +19,7 @@ export function createOrganisation(db, { name, adminName, adminEmail }) {
       { id: randomUUID(), orgId, name: adminName, email: adminEmail, role: 'admin' },
       '*',
     );
+    await insertStarterRecords(transaction, orgId);
     return admin;
   });
 }

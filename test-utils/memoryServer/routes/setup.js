@@ -1,4 +1,9 @@
-export const createState = () => ({ venues: [], events: [], certificateTypes: [] });
+export const createState = () => ({
+  venues: [],
+  events: [],
+  certificateTypes: [],
+  checklistTemplates: [],
+});
 
 export const handlers = {
   'GET /venues': ({ state }) => ({ items: state.venues }),
@@ -8,5 +13,6 @@ export const handlers = {
     return venue;
   },
   'GET /events': ({ state }) => ({ items: state.events }),
+  'GET /checklist-templates': ({ state }) => ({ items: state.checklistTemplates }),
   'GET /certificate-types': ({ state }) => ({ items: state.certificateTypes }),
 };

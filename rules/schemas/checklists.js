@@ -1,0 +1,34 @@
+import {
+  booleanField,
+  createArrayField,
+  createObjectSchema,
+  createPatchSchema,
+  nameField,
+  textField,
+} from './fields.js';
+
+export const MAX_CHECKLIST_ITEMS = 100;
+
+const itemSchema = createObjectSchema({
+  id: nameField.required('${path} is required.'),
+  text: textField.required('Enter what to check, or remove this item.'),
+});
+
+const hasUniqueIds = (items) => new Set(items.map((item) => item?.id)).size === items.length;
+
+export const checklistTemplateSchema = createObjectSchema({
+  name: nameField.required('Enter a name for the checklist.'),
+  items: createArrayField(itemSchema, MAX_CHECKLIST_ITEMS)
+    .required('Add at least one item.')
+    .min(1, 'Add at least one item.')
+    .test({
+      name: 'unique',
+      message: 'items must not contain the same id twice.',
+      skipAbsent: true,
+      test: hasUniqueIds,
+    }),
+});
+
+export const checklistTemplatePatchSchema = createPatchSchema(checklistTemplateSchema, {
+  archived: booleanField,
+});

@@ -1,0 +1,4 @@
+export async function readAssetBytes(asset) {
+  URL.revokeObjectURL(asset.uri);
+  return new Uint8Array(await asset.file.arrayBuffer());
+}
