@@ -19,6 +19,7 @@ export function TabBar({ state, navigation, insets }) {
     <View role="tablist" style={[styles.bar, barStyle]}>
       {getTabRoutes(routes).map((route) => {
         const isSelected = state.routes[state.index].name === route.name;
+        const countedRoute = routes.find(({ countsOnTab }) => countsOnTab === route.name) ?? route;
         const color = isSelected ? 'brand' : 'faint';
         return (
           <Tappable
@@ -38,7 +39,7 @@ export function TabBar({ state, navigation, insets }) {
             <StyledText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {route.tab.label}
             </StyledText>
-            <RouteCount route={route} style={styles.count} />
+            <RouteCount route={countedRoute} style={styles.count} />
           </Tappable>
         );
       })}

@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, WIDTH } from '../../constants/tokens';
+import { RoutesContext } from '../../hooks/common/useMenu';
 import { usePalette } from '../../hooks/common/usePalette';
 import { PageHeader } from './PageHeader';
 import { SyncBanner } from './SyncBanner';
@@ -23,6 +24,7 @@ export function Page({
 }) {
   const { page } = usePalette();
   const insets = useSafeAreaInsets();
+  const routes = useContext(RoutesContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const columnStyle = [styles.column, { maxWidth: isFullWidth ? WIDTH.widePage : WIDTH.column }];
   const safeAreaStyle = {
@@ -45,6 +47,9 @@ export function Page({
             />
           </View>
         )}
+        <View style={columnStyle}>
+          {routes.map(({ name, Banner }) => Banner && <Banner key={name} />)}
+        </View>
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
