@@ -1,0 +1,22 @@
+import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
+import { availabilitySchema } from '../../../rules/schemas/availability.js';
+import { defineFieldWriteRoute, defineReadRoute } from '../../http/routes.js';
+import { listEventAvailability, listOwnAvailability, saveAvailability } from './service.js';
+
+export default [
+  defineReadRoute(
+    'GET /me/availability',
+    { roles: ALL_ROLES, getTopics: () => ['rota'] },
+    listOwnAvailability,
+  ),
+  defineFieldWriteRoute(
+    'POST /availability',
+    { roles: ALL_ROLES, schema: availabilitySchema },
+    saveAvailability,
+  ),
+  defineReadRoute(
+    'GET /events/:id/availability',
+    { roles: ADMIN_ROLES, getTopics: ({ id }) => [id] },
+    listEventAvailability,
+  ),
+];
