@@ -1,11 +1,16 @@
 import { createStorageError } from '../api/RequestError';
-import { createReplayer } from './replayer';
+import { createDelay, createReplayer } from './replayer';
+
+// Allows the action that names a photo to be queued, and so sent, before the photo.
+const PHOTO_DELAY_MS = 500;
 
 /** One account's local files. Uploads use their own `queue`, so they never delay an action. */
-export function createFileManager({ fileStorage, queue, sendRequest, onProgress }) {
+export function createFileManager({ fileStorage, queue, sendRequest, outbox, onProgress }) {
   const activeDownloads = new Map();
 
   async function sendUpload({ clientId: fileId, payload }) {
+    // On a weak signal, an upload in flight would take the bandwidth that the actions need.
+    if (payload.fileKind === 'photo') await outbox.drainQueue();
     try {
       await sendRequest({
         method: 'PUT',
@@ -14,6 +19,7 @@ export function createFileManager({ fileStorage, queue, sendRequest, onProgress 
         body: await fileStorage.readFile(fileId),
         onProgress: (fraction) => onProgress({ fileId, fraction }),
       });
+      if (payload.followUpAction) await outbox.enqueueAction(payload.followUpAction);
     } finally {
       onProgress(null);
     }
@@ -29,9 +35,14 @@ export function createFileManager({ fileStorage, queue, sendRequest, onProgress 
   const storeFile = (fileId, bytes) =>
     fileStorage.writeFile(fileId, bytes).catch(throwStorageError);
 
-  /** Queues a stored file. `fileKind` is "photo", "plan" or "briefing". */
-  async function enqueueUpload(fileId, { fileKind, summary }) {
-    const item = { clientId: fileId, kind: 'uploadFile', payload: { fileKind }, summary };
+  /**
+   * Queues a stored file. `fileKind` is "photo", "plan" or "briefing". `followUpAction` is enqueued
+   * in the outbox once the server has accepted the file.
+   */
+  async function enqueueUpload(fileId, { fileKind, summary, followUpAction }) {
+    const delay = fileKind === 'photo' ? createDelay(PHOTO_DELAY_MS) : null;
+    const payload = { fileKind, followUpAction };
+    const item = { clientId: fileId, kind: 'uploadFile', payload, summary, delay };
     await queue.addItem(item).catch(throwStorageError);
     drainQueue();
   }

@@ -71,6 +71,7 @@ export async function loadSessionServices({ account, token, onSyncChange, onUnau
     fileStorage: createFileStorage(`${scopeId}.files`),
     queue: uploadQueue,
     sendRequest,
+    outbox,
     onProgress: (uploadProgress) => onSyncChange({ uploadProgress }),
   });
 

@@ -1,0 +1,78 @@
+import { CameraView } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { BRAND } from '../../constants/palettes';
+import { CORNER, GAP } from '../../constants/tokens';
+import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
+import { Column, IconButton, Notice, Tappable } from '../common';
+import { DarkModal } from './DarkModal';
+
+export function CameraModal({ title, facing, onCaptured, onUnavailable, onClose }) {
+  const cameraRef = useRef(null);
+  const viewfinderRef = useRef(null);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isReady, isCapturing, error, takePhoto, handleCameraReady } = usePhotoCapture({
+    cameraRef,
+    viewfinderRef,
+    onCaptured,
+  });
+
+  const torchButton = facing === 'back' && (
+    <IconButton
+      label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+      icon="flashlight"
+      tone={isTorchOn ? 'hiVis' : 'neutral'}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+
+  return (
+    <DarkModal title={title} actions={torchButton} onClose={onClose}>
+      <StatusBar style="light" />
+      <View ref={viewfinderRef} style={styles.fill}>
+        <CameraView
+          ref={cameraRef}
+          facing={facing}
+          enableTorch={isTorchOn}
+          onCameraReady={handleCameraReady}
+          onMountError={onUnavailable}
+          style={styles.fill}
+        />
+      </View>
+      <Column style={styles.controls}>
+        <Notice tone="danger" message={error?.message} />
+        <Tappable
+          aria-label="Shutter"
+          aria-busy={isCapturing}
+          disabled={!isReady}
+          onPress={takePhoto}
+          style={styles.shutterRing}
+        >
+          <View style={styles.shutter}>
+            {(!isReady || isCapturing) && <ActivityIndicator aria-hidden color={BRAND.navy} />}
+          </View>
+        </Tappable>
+      </Column>
+    </DarkModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  controls: { padding: GAP.xl },
+  shutterRing: {
+    alignSelf: 'center',
+    padding: GAP.xs,
+    borderRadius: CORNER.round,
+    borderWidth: 3,
+    borderColor: BRAND.white,
+  },
+  shutter: {
+    width: 64,
+    height: 64,
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+    backgroundColor: BRAND.white,
+  },
+});

@@ -1,0 +1,3 @@
+export { ImageViewer } from './ImageViewer';
+export { PhotoField } from './PhotoField';
+export { StoredPhoto } from './StoredPhoto';
