@@ -5,6 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { MEGABYTE } from '../rules/limits.js';
 import { runExpo } from './expoCli.js';
+import { copyVendorAssets } from './vendorAssets.js';
 
 const OUTPUT_DIRECTORY = 'dist';
 const COMPRESSIBLE_PATTERN = /\.(m?js|css|json|svg|ttf|wasm)$/;
@@ -17,6 +18,7 @@ async function writeCompressedCopies(relativePath) {
   await writeFile(`${filePath}.gz`, await promisify(gzip)(bytes));
 }
 
+await copyVendorAssets();
 await runExpo(['export', '--platform=web', `--output-dir=${OUTPUT_DIRECTORY}`]);
 
 await generateSW({

@@ -26,11 +26,14 @@ function applyAttendance(body, action) {
   return { ...body, items };
 }
 
+const attendanceAction = definePostAction('/attendance', {
+  isFieldWrite: true,
+  getOrderingKey: ({ shiftId }) => shiftId,
+  applyTo: { myShifts: applyAttendance, board: applyAttendance },
+});
+
 export const attendanceActions = {
-  recordAttendance: definePostAction('/attendance', {
-    isFieldWrite: true,
-    attachesPosition: true,
-    getOrderingKey: ({ shiftId }) => shiftId,
-    applyTo: { myShifts: applyAttendance, board: applyAttendance },
-  }),
+  recordAttendance: { ...attendanceAction, attachesPosition: true },
+  // A captain's position is not the steward's, so a mark neither waits for GPS nor asks for it.
+  markAttendance: attendanceAction,
 };

@@ -1,0 +1,17 @@
+import { prepareStatement } from '../../db/statements.js';
+import { buildWorksEventSql } from '../events/access.js';
+
+export const selectWorksEvent = prepareStatement(
+  `select ${buildWorksEventSql(':eventId')} as "worksEvent"`,
+);
+
+/** The latest `:limitPerZone` headcount entries of each zone, oldest first. */
+export const selectRecentHeadcounts = prepareStatement(`
+  select * from (
+    select number, id, "eventId", "subjectId", "actorId", "actorName", "occurredAt", "deviceAt",
+      "receivedAt", detail,
+      row_number() over (partition by "subjectId" order by "occurredAt" desc, number desc) as rank
+    from entries
+    where "eventId" = :eventId and kind = 'headcount') ranked
+  where rank <= :limitPerZone
+  order by "occurredAt", number`);
