@@ -1,0 +1,38 @@
+import { MAX_CHECKLIST_ITEMS } from './checklists.js';
+import {
+  allowBlank,
+  createArrayField,
+  createEnumField,
+  createObjectSchema,
+  nameField,
+  textField,
+  uuidField,
+} from './fields.js';
+
+const resultSchema = createObjectSchema({
+  itemId: nameField.required('${path} is required.'),
+  text: textField.required('${path} is required: the wording that was shown.'),
+  result: createEnumField(['OK', 'Issue']).required('Mark this item OK or Issue.'),
+  note: allowBlank(textField).when('result', {
+    is: 'Issue',
+    then: (field) => field.required('Describe the issue.'),
+  }),
+  photoFileId: uuidField.nullable(),
+});
+
+const hasUniqueItemIds = (results) =>
+  new Set(results.map((result) => result?.itemId)).size === results.length;
+
+export const preCheckSchema = createObjectSchema({
+  shiftId: uuidField.required('Choose a shift.'),
+  postId: uuidField.required('Choose a post.'),
+  results: createArrayField(resultSchema, MAX_CHECKLIST_ITEMS)
+    .required('results is required.')
+    .min(1, 'results must contain at least one item.')
+    .test({
+      name: 'unique',
+      message: 'results must not contain the same itemId twice.',
+      skipAbsent: true,
+      test: hasUniqueItemIds,
+    }),
+});

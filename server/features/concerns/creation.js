@@ -1,0 +1,48 @@
+import { insertOrgRow } from '../../db/orgScope.js';
+import { appendEntries } from '../record/append.js';
+import { CONCERNS_TOPIC } from './queries.js';
+
+const snapshotConcern = (concern) => ({
+  category: concern.category,
+  description: concern.description,
+  urgent: concern.urgent,
+  source: concern.source,
+  reporterName: concern.reporterName,
+  floorId: concern.floorId,
+  floorLabel: concern.floorLabel,
+  planFileId: concern.planFileId,
+  x: concern.x,
+  y: concern.y,
+  postName: concern.postName,
+  photoFileId: concern.photoFileId,
+});
+
+export async function appendConcernEntry(context, concern, action, note = null) {
+  const { id: subjectId, eventId, userId, postId } = concern;
+  const detail = { note, concern: snapshotConcern(concern) };
+  await appendEntries(context, [
+    { eventId, kind: 'concern', action, subjectId, userId, postId, detail },
+  ]);
+  context.invalidateTopics([CONCERNS_TOPIC]);
+}
+
+/** Stores a concern by the caller on `floor`, and adds it to the event's record. */
+export async function createConcern(context, floor, columns) {
+  const { occurredAt, deviceAt, receivedAt, clockFlag, lat, lng } = context.provenance;
+  const concern = await insertOrgRow(context, 'concerns', {
+    userId: context.actor.id,
+    floorId: floor.id,
+    floorLabel: floor.label,
+    planFileId: floor.planFileId,
+    planWidthPx: floor.widthPx,
+    planHeightPx: floor.heightPx,
+    createdAt: occurredAt,
+    deviceAt,
+    receivedAt,
+    clockFlag,
+    lat,
+    lng,
+    ...columns,
+  });
+  await appendConcernEntry(context, concern, 'reported');
+}

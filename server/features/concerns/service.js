@@ -1,0 +1,89 @@
+import {
+  canTransition,
+  CONCERN_TRANSITIONS,
+  describeTransitionConflict,
+  findNearestPost,
+} from '../../../rules/concerns.js';
+import { isAdmin } from '../../../rules/roles.js';
+import { addDaysToDate, getLondonDate, getStartOfDay } from '../../../rules/time.js';
+import { getOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
+import { ApiError, createFieldError } from '../../http/errors.js';
+import { attachFile } from '../files/attachments.js';
+import { appendConcernEntry, createConcern } from './creation.js';
+import {
+  selectConcernById,
+  selectEventConcerns,
+  selectOpenConcerns,
+  selectOwnConcerns,
+} from './queries.js';
+
+const OWN_HISTORY_DAYS = 30;
+
+/** An admin, or a captain who works the event, gets every concern. Anyone else gets their own. */
+export async function listEventConcerns(context) {
+  const event = await getOrgRow(context, 'events', context.params.id);
+  return { items: await selectEventConcerns(context, { eventId: event.id }) };
+}
+
+export async function listOwnConcerns(context) {
+  const since = getStartOfDay(addDaysToDate(getLondonDate(context.now), -OWN_HISTORY_DAYS));
+  return { items: await selectOwnConcerns(context, { since }) };
+}
+
+export const listOpenConcerns = async ({ db, actor }) => ({
+  items: await selectOpenConcerns(db, { orgId: actor.orgId }),
+});
+
+async function getEventFloor(context, eventId, floorId) {
+  const event = await getOrgRow(context, 'events', eventId);
+  const floor = await getOrgRow(context, 'floors', floorId);
+  if (floor.venueId !== event.venueId) {
+    throw createFieldError('floorId', 'That floor isn’t at this event’s venue.');
+  }
+  return floor;
+}
+
+export async function reportConcern(context) {
+  const { actor, clientId } = context;
+  const { callerName, floorId, ...fields } = context.input;
+  const isFromRadio = fields.source === 'radio';
+  if (isFromRadio && !isAdmin(actor)) {
+    throw new ApiError('forbidden', 'Only control can log a concern that came by radio.');
+  }
+
+  const floor = await getEventFloor(context, fields.eventId, floorId);
+  const posts = await queryOrgRows(context, 'post_locations')
+    .where({ floorId, archived: false })
+    .select('postId', 'postName', 'x', 'y');
+  const { postId, postName } = findNearestPost(posts, fields, floor) ?? {};
+  if (fields.photoFileId) await attachFile(context, fields.photoFileId, 'concern', fields.eventId);
+
+  const reporterName = (isFromRadio && callerName) || actor.name;
+  await createConcern(context, floor, { ...fields, postId, postName, reporterName });
+  const [concern] = await selectConcernById(context, { id: clientId });
+  return concern;
+}
+
+/** `transition` is a key of CONCERN_TRANSITIONS. */
+export async function transitionConcern(context, transition) {
+  const { actor, params, input, provenance, now } = context;
+  const concern = await getOrgRow(context, 'concerns', params.id, { lock: true });
+  if (transition === 'withdraw' && concern.userId !== actor.id) {
+    throw new ApiError('forbidden', 'Only the person who reported a concern can withdraw it.');
+  }
+  if (!canTransition(concern, transition)) {
+    throw new ApiError('rule_violation', describeTransitionConflict(concern, transition, now));
+  }
+
+  const status = CONCERN_TRANSITIONS[transition].to;
+  const note = input.note ?? null;
+  const at = provenance.occurredAt;
+  const updates = [
+    ...concern.updates,
+    { status, at, actorId: actor.id, actorName: actor.name, note },
+  ];
+  await updateOrgRow(context, 'concerns', concern.id, { status, updates: JSON.stringify(updates) });
+  await appendConcernEntry(context, concern, status, note);
+  const [updatedConcern] = await selectConcernById(context, { id: concern.id });
+  return updatedConcern;
+}
