@@ -1,3 +1,5 @@
+export { createSearchMatcher } from '../rules/search';
+
 /** "1 shift", "2 shifts". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
@@ -8,23 +10,6 @@ export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 export function formatInitials(name) {
   const letters = name.split(' ').map((word) => [...word][0] ?? '');
   return (letters.length > 1 ? letters[0] + letters.at(-1) : letters[0]).toUpperCase();
-}
-
-const normaliseForSearch = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
-    .replace(/ł/g, 'l');
-
-/** Returns `(...fields) => boolean`: whether every word of `searchText` occurs in the fields. */
-export function createSearchMatcher(searchText) {
-  const words = normaliseForSearch(searchText).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return () => true;
-  return (...fields) => {
-    const text = normaliseForSearch(fields.join(' '));
-    return words.every((word) => text.includes(word));
-  };
 }
 
 /** Converts records to the `{ value, label }` options of a SelectField or Segments. */

@@ -2,8 +2,14 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as Location from 'expo-location';
 
 jest.mock('expo-crypto', () => {
-  const { randomUUID, randomFillSync } = jest.requireActual('node:crypto');
-  return { randomUUID, getRandomValues: randomFillSync };
+  const { createHash, randomUUID, randomFillSync } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: async (algorithm, bytes) =>
+      new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
+  };
 });
 
 jest.mock('expo-haptics', () => ({
