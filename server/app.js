@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import { routes } from './features/index.js';
@@ -7,6 +8,14 @@ import { createApiHeaders, createPageHeaders } from './http/headers.js';
 import { createRateLimiters } from './http/rateLimiters.js';
 import { createRouter } from './http/router.js';
 import { createWebAppRouter } from './http/webApp.js';
+
+const COMPRESSION_OPTIONS = {
+  // A smaller body fits in TCP's initial congestion window, so compressing it saves no round trip.
+  threshold: '14kb',
+  level: 1,
+  chunkSize: 256 * 1024,
+  brotli: { chunkSize: 256 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function rejectUnknownRoute() {
   throw new ApiError('not_found', 'No route matches this method and path.');
@@ -26,7 +35,7 @@ export function createApp(dependencies) {
   app.use(
     '/api',
     createApiHeaders(services.getTime),
-    compression({ level: 1 }),
+    compression(COMPRESSION_OPTIONS),
     createRouter(apiRoutes, services),
     rejectUnknownRoute,
   );

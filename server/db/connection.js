@@ -1,21 +1,27 @@
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
-import pg from 'pg';
-import { SECOND_MS, toIso } from '../../rules/time.js';
+import { SECOND_MS } from '../../rules/time.js';
 import { migrateJobSchema } from '../jobs/connection.js';
 import { SetupError } from '../settings.js';
+import { typeParsers } from './typeParsers.js';
 
-// Rows use the API's formats: dates as YYYY-MM-DD, instants as ISO strings, bigints as numbers.
-pg.types.setTypeParser(pg.types.builtins.DATE, String);
-pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIso);
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// JIT compilation takes longer than any query here runs.
+const SESSION_SETUP_SQL = "set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off";
+
+function setUpSession(connection, callback) {
+  connection.query(SESSION_SETUP_SQL, (error) => callback(error, connection));
+}
 
 /** Connects to `databaseUrl` and applies pending migrations. */
 export async function openDatabase(databaseUrl, log) {
   const db = knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl, connectionTimeoutMillis: 5 * SECOND_MS },
-    pool: { min: 0, max: 16 },
+    connection: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 5 * SECOND_MS,
+      types: typeParsers,
+    },
+    pool: { min: 0, max: 16, afterCreate: setUpSession },
     acquireConnectionTimeout: 12 * SECOND_MS,
     // Keeps bound values, which may be personal data, out of error messages and logs.
     compileSqlOnError: false,
