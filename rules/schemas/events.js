@@ -1,16 +1,25 @@
 import {
+  allowBlank,
   booleanField,
+  createArrayField,
   createObjectSchema,
   createPatchSchema,
   dateField,
   nameField,
+  timeField,
   uuidField,
 } from './fields.js';
+
+export const MAX_COPIES = 60;
+
+const eventDateField = dateField.required('Choose the date.');
+// The London time at which the earliest shift should start. Blank leaves the times unchanged.
+const startTimeField = allowBlank(timeField);
 
 export const eventSchema = createObjectSchema({
   venueId: uuidField.required('Choose a venue.'),
   name: nameField.required('Enter the event’s name.'),
-  date: dateField.required('Choose the date.'),
+  date: eventDateField,
   rotaLocked: booleanField,
   briefingFileId: uuidField.nullable(),
 });
@@ -21,8 +30,36 @@ export const teamSchema = createObjectSchema({
   captainId: uuidField.required('Choose a captain.'),
 });
 
-export const eventPatchSchema = createPatchSchema(eventSchema.omit(['venueId']));
-export const teamPatchSchema = createPatchSchema(teamSchema.omit(['eventId']));
+export const eventPatchSchema = createPatchSchema(eventSchema.omit(['venueId']), {
+  startTime: startTimeField,
+  cancelled: booleanField,
+  archived: booleanField,
+});
+
+export const teamPatchSchema = createPatchSchema(teamSchema.omit(['eventId']), {
+  archived: booleanField,
+});
+
+export const scheduleSchema = createObjectSchema({
+  date: eventDateField,
+  startTime: startTimeField,
+});
+
+function validateDistinctSchedules(copies, { createError }) {
+  const keys = copies.map((copy) => copy?.date && `${copy.date} ${copy.startTime ?? ''}`);
+  const duplicateIndex = keys.findIndex((key, index) => key && keys.indexOf(key) < index);
+  if (duplicateIndex === -1) return true;
+  const path = `copies[${duplicateIndex}].date`;
+  return createError({ path, message: 'This date and time is already in the list.' });
+}
+
+export const eventCopySchema = createObjectSchema({
+  copies: createArrayField(scheduleSchema.shape({ name: allowBlank(nameField) }), MAX_COPIES)
+    .required('Add at least one date.')
+    .min(1, 'Add at least one date.')
+    .test({ name: 'distinct', skipAbsent: true, test: validateDistinctSchedules }),
+  includesPeople: booleanField.default(false),
+});
 
 export const eventFilterSchema = createObjectSchema({
   from: dateField,

@@ -3,18 +3,20 @@ import { getFileUrl } from '../../../rules/files.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { addDaysToDate, getLondonDate } from '../../../rules/time.js';
 import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
-import { prepareStatement } from '../../db/statements.js';
+import { createFieldError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
+import { lockOrganisation } from '../organisations/lock.js';
+import { appendEntries } from '../record/append.js';
+import {
+  assertEventArchivable,
+  cancelShifts,
+  postponeShifts,
+  reinstateShifts,
+} from './lifecycle.js';
+import { selectStaffingTotals, selectTeamTotals } from './queries.js';
 import { listTeams } from './teams.js';
 
 const DEFAULT_HISTORY_DAYS = 14;
-
-const selectStaffingTotals = prepareStatement(`
-  select e.id, count(s.id) as "shiftCount", count(s."userId") as "filledCount",
-    min(s.start) as start, max(s."end") as "end"
-  from unnest(cast(:eventIds as uuid[])) as e (id)
-  left join shifts s on s."eventId" = e.id and not s.cancelled
-  group by e.id`);
 
 const serialiseEvent = (event) => ({ ...event, pdfUrl: getFileUrl(event.briefingFileId) });
 
@@ -36,24 +38,79 @@ export async function listEvents(context) {
 }
 
 export async function getEvent(context) {
-  const event = await getOrgRow(context, 'events', context.params.id);
+  const { db, params } = context;
+  const event = await getOrgRow(context, 'events', params.id);
   const venue = await getOrgRow(context, 'venues', event.venueId);
-  const teams = await listTeams(context, event.id);
-  return { ...serialiseEvent(event), venueName: venue.name, teams };
+  const [totals] = await selectStaffingTotals(db, { eventIds: [event.id] });
+  const totalsByTeamId = indexById(await selectTeamTotals(db, { eventId: event.id }));
+  const teams = (await listTeams(context, event.id)).map((team) => ({
+    ...team,
+    ...totalsByTeamId.get(team.id),
+  }));
+  return { ...serialiseEvent(event), ...totals, venueName: venue.name, teams };
 }
 
-async function attachBriefing(context, eventId) {
-  const { briefingFileId } = context.input;
-  if (briefingFileId) await attachFile(context, briefingFileId, 'briefing', eventId);
+/** `values` are the columns of the new event, including its `id`. */
+export async function insertEvent(context, values) {
+  const venue = await getOrgRow(context, 'venues', values.venueId);
+  if (venue.archived) {
+    throw createFieldError(
+      'venueId',
+      `${venue.name} is archived. Restore it first.`,
+      'rule_violation',
+    );
+  }
+  if (values.briefingFileId)
+    await attachFile(context, values.briefingFileId, 'briefing', values.id);
+  const event = await insertOrgRow(context, 'events', values);
+  return { ...serialiseEvent(event), venueName: venue.name };
 }
 
-export async function createEvent(context) {
-  await getOrgRow(context, 'venues', context.input.venueId);
-  await attachBriefing(context, context.clientId);
-  return serialiseEvent(await insertOrgRow(context, 'events', context.input));
+export const createEvent = (context) =>
+  insertEvent(context, { ...context.input, id: context.clientId });
+
+function buildEventEntries(before, after) {
+  const actions = [
+    before.name !== after.name && 'renamed',
+    before.date !== after.date && 'postponed',
+    !before.cancelled && after.cancelled && 'cancelled',
+    before.cancelled && !after.cancelled && 'reinstated',
+  ];
+  const detail = {
+    name: after.name,
+    date: after.date,
+    before: { name: before.name, date: before.date },
+  };
+  return actions
+    .filter(Boolean)
+    .map((action) => ({ eventId: after.id, kind: 'event', action, detail }));
+}
+
+/** Applies the change from `before` to `after` to the event's shifts. Returns any `reopenedCounts`. */
+async function updateEventShifts(context, before, after) {
+  const { startTime } = context.input;
+  if (before.date !== after.date || startTime) {
+    if (before.cancelled || after.cancelled) {
+      const message = 'A cancelled event can’t be moved. Reinstate it, or copy it to the new date.';
+      throw createFieldError('date', message, 'rule_violation');
+    }
+    return postponeShifts(context, after, { fromDate: before.date, startTime });
+  }
+  if (before.cancelled && !after.cancelled) return reinstateShifts(context, after);
+  if (!before.cancelled && after.cancelled) await cancelShifts(context, after);
+  return undefined;
 }
 
 export async function updateEvent(context) {
-  await attachBriefing(context, context.params.id);
-  return serialiseEvent(await updateOrgRow(context, 'events', context.params.id, context.input));
+  const { startTime, ...changes } = context.input;
+  await lockOrganisation(context);
+  const before = await getOrgRow(context, 'events', context.params.id);
+  if (changes.briefingFileId)
+    await attachFile(context, changes.briefingFileId, 'briefing', before.id);
+
+  const after = await updateOrgRow(context, 'events', before.id, changes);
+  await appendEntries(context, buildEventEntries(before, after));
+  const reopenedCounts = await updateEventShifts(context, before, after);
+  if (changes.archived) await assertEventArchivable(context, after);
+  return { ...serialiseEvent(after), reopenedCounts };
 }

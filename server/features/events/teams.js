@@ -2,6 +2,7 @@ import { compareByName } from '../../../rules/collections.js';
 import { LEADER_ROLES } from '../../../rules/roles.js';
 import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
+import { assertArchivable } from './archiving.js';
 
 export async function listTeams(context, eventId) {
   const teams = await queryOrgRows(context, 'teams')
@@ -26,6 +27,9 @@ export async function createTeam(context) {
 }
 
 export async function updateTeam(context) {
-  if (context.input.captainId) await assertCanLeadTeam(context, context.input.captainId);
-  return updateOrgRow(context, 'teams', context.params.id, context.input);
+  const team = await getOrgRow(context, 'teams', context.params.id);
+  const { captainId = team.captainId } = context.input;
+  if (captainId !== team.captainId) await assertCanLeadTeam(context, captainId);
+  await assertArchivable(context);
+  return updateOrgRow(context, 'teams', team.id, context.input);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SetupError } from '../../settings.js';
+import { selectSetupProgress } from './queries.js';
 import { insertStarterRecords } from './starters.js';
 
 /** Returns the first admin's `users` row. */
@@ -22,4 +23,9 @@ export function createOrganisation(db, { name, adminName, adminEmail }) {
     await insertStarterRecords(transaction, orgId);
     return admin;
   });
+}
+
+export async function getSetupProgress({ db, actor }) {
+  const [progress] = await selectSetupProgress(db, { orgId: actor.orgId });
+  return progress;
 }

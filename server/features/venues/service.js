@@ -9,6 +9,7 @@ import {
   updateOrgRow,
 } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
+import { assertArchivable } from '../events/archiving.js';
 import { attachFile } from '../files/attachments.js';
 
 const serialiseFloor = (floor) => ({ ...floor, planImageUrl: getFileUrl(floor.planFileId) });
@@ -35,10 +36,14 @@ export async function listVenues(context) {
   return { items: nestChildren(venueRows, 'floors', floors, 'venueId') };
 }
 
+async function updateArchivableRow(context, table, changes) {
+  await assertArchivable(context);
+  return updateOrgRow(context, table, context.params.id, changes);
+}
+
 export const createVenue = (context) => insertOrgRow(context, 'venues', context.input);
 
-export const updateVenue = (context) =>
-  updateOrgRow(context, 'venues', context.params.id, context.input);
+export const updateVenue = (context) => updateArchivableRow(context, 'venues', context.input);
 
 /** Returns the floor's `widthPx` and `heightPx`. */
 async function attachPlan(context, floorId) {
@@ -57,9 +62,7 @@ export async function createFloor(context) {
 export async function updateFloor(context) {
   const { input, params } = context;
   const planSize = 'planFileId' in input ? await attachPlan(context, params.id) : {};
-  return serialiseFloor(
-    await updateOrgRow(context, 'floors', params.id, { ...input, ...planSize }),
-  );
+  return serialiseFloor(await updateArchivableRow(context, 'floors', { ...input, ...planSize }));
 }
 
 export async function createZone(context) {
@@ -67,8 +70,7 @@ export async function createZone(context) {
   return insertOrgRow(context, 'zones', context.input);
 }
 
-export const updateZone = (context) =>
-  updateOrgRow(context, 'zones', context.params.id, context.input);
+export const updateZone = (context) => updateArchivableRow(context, 'zones', context.input);
 
 async function getZoneVenueId(context, zoneId) {
   const zone = await getOrgRow(context, 'zones', zoneId);
@@ -98,5 +100,5 @@ export async function updatePost(context) {
     }
   }
   await assertPostReferencesExist(context);
-  return updateOrgRow(context, 'posts', post.id, context.input);
+  return updateArchivableRow(context, 'posts', context.input);
 }
