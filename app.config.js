@@ -2,6 +2,7 @@ const { version } = require('./package.json');
 
 const NAVY = '#14284B';
 const appId = process.env.TABARD_APP_ID ?? 'uk.tabard.app';
+const serverUrl = process.env.TABARD_SERVER_URL;
 const faceIDPermission = 'Tabard uses Face ID so that only you can open your badge.';
 
 module.exports = {
@@ -11,8 +12,13 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  extra: { serverUrl: process.env.TABARD_SERVER_URL },
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  extra: { serverUrl },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    // iOS allows passkeys only for domains that are named at build time.
+    associatedDomains: serverUrl ? [`webcredentials:${new URL(serverUrl).hostname}`] : undefined,
+  },
   android: {
     package: appId,
     // A restored backup would replay another device's queue without its keystore entries.

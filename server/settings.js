@@ -38,6 +38,14 @@ function parseTrustProxy(value) {
   return trustProxy;
 }
 
+const createPatternParser = (pattern) => (value) => (pattern.test(value) ? value : undefined);
+
+function parseFingerprints(value) {
+  const fingerprints = value.toUpperCase().split(/\s*,\s*/);
+  const isValid = fingerprints.every((text) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(text));
+  return isValid ? fingerprints : undefined;
+}
+
 const SETTINGS = {
   databaseUrl: {
     variable: 'DATABASE_URL',
@@ -71,6 +79,24 @@ const SETTINGS = {
     expected: 'the number of reverse proxies, or their IP addresses',
     defaultValue: 0,
     parse: parseTrustProxy,
+  },
+  iosAppId: {
+    variable: 'IOS_APP_ID',
+    expected: 'a team id and bundle id like ABCDE12345.uk.tabard.app',
+    defaultValue: null,
+    parse: createPatternParser(/^[A-Z\d]{10}\.[\w.-]+$/),
+  },
+  androidPackage: {
+    variable: 'ANDROID_PACKAGE',
+    expected: 'a package name like uk.tabard.app',
+    defaultValue: 'uk.tabard.app',
+    parse: createPatternParser(/^\w+(\.\w+)+$/),
+  },
+  androidCertFingerprints: {
+    variable: 'ANDROID_CERT_FINGERPRINTS',
+    expected: 'comma-separated SHA-256 fingerprints, each 32 hex pairs joined by colons',
+    defaultValue: [],
+    parse: parseFingerprints,
   },
 };
 

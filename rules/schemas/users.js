@@ -8,6 +8,7 @@ import {
   createSingleLineField,
   emailField,
   nameField,
+  uuidField,
 } from './fields.js';
 
 const phoneField = createSingleLineField(40).matches(
@@ -25,6 +26,18 @@ export const userSchema = createObjectSchema({
 });
 
 export const userPatchSchema = createPatchSchema(userSchema);
+
+export const portraitSchema = createObjectSchema({
+  photoFileId: uuidField
+    .nullable()
+    .defined('photoFileId is required: a file id, or null to remove.'),
+});
+
+export const staffImportSchema = createObjectSchema({
+  dryRun: allowBlank(booleanField),
+  invite: allowBlank(booleanField),
+  certificateTypeId: allowBlank(uuidField),
+});
 
 export const organisationSchema = createObjectSchema({
   name: nameField.required('--name is required.'),

@@ -1,10 +1,23 @@
-import { ADMIN_ROLES } from '../../../rules/roles.js';
-import { userPatchSchema, userSchema } from '../../../rules/schemas/users.js';
+import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
+import { portraitSchema, userPatchSchema, userSchema } from '../../../rules/schemas/users.js';
 import { defineReadRoute, defineWriteRoute } from '../../http/routes.js';
-import { inviteUser, listUsers, updateUser } from './service.js';
+import { FIRST_SIGN_IN_TOPIC } from '../auth/sessions.js';
+import { inviteUninvitedUsers, resendInvitation } from './invitations.js';
+import { setPortrait } from './portraits.js';
+import { inviteUser, listUsers, signOutEverywhere, updateUser } from './service.js';
+
+const roles = ADMIN_ROLES;
 
 export default [
-  defineReadRoute('GET /users', { roles: ADMIN_ROLES, getTopics: () => [] }, listUsers),
-  defineWriteRoute('POST /users', { roles: ADMIN_ROLES, schema: userSchema }, inviteUser),
-  defineWriteRoute('PATCH /users/:id', { roles: ADMIN_ROLES, schema: userPatchSchema }, updateUser),
+  defineReadRoute('GET /users', { roles, getTopics: () => [FIRST_SIGN_IN_TOPIC] }, listUsers),
+  defineWriteRoute('POST /users', { roles, schema: userSchema }, inviteUser),
+  defineWriteRoute('PATCH /users/:id', { roles, schema: userPatchSchema }, updateUser),
+  defineWriteRoute('POST /users/invite-all', { roles }, inviteUninvitedUsers),
+  defineWriteRoute('POST /users/:id/invite', { roles }, resendInvitation),
+  defineWriteRoute('POST /users/:id/sign-out', { roles }, signOutEverywhere),
+  defineWriteRoute(
+    'POST /users/:id/portrait',
+    { roles: ALL_ROLES, schema: portraitSchema },
+    setPortrait,
+  ),
 ];

@@ -10,4 +10,6 @@ export const serialiseUser = (user) => ({
   tabardNumber: user.tabardNumber,
   photoUrl: getFileUrl(user.photoFileId),
   active: user.active,
+  invitedAt: user.invitedAt,
+  firstSignInAt: user.firstSignInAt,
 });

@@ -3,7 +3,9 @@ import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { revokeUserSessions } from '../auth/sessions.js';
+import { deleteUserFeed } from '../calendar/service.js';
 import { lockOrganisation } from '../organisations/lock.js';
+import { deleteUserPasskeys } from '../passkeys/service.js';
 import { unassignFutureShifts } from '../rota/service.js';
 import { sendInvitations } from './invitations.js';
 import { serialiseUser } from './serialise.js';
@@ -18,10 +20,12 @@ async function assertEmailUnused(context, email) {
   }
 }
 
-async function assertActiveAdminExists(context) {
+export async function assertActiveAdminExists(context) {
   const admin = await queryOrgRows(context, 'users').where({ role: 'admin', active: true }).first();
   if (!admin) throw new ApiError('last_admin');
 }
+
+const getUser = async (context, id) => serialiseUser(await getOrgRow(context, 'users', id));
 
 export async function listUsers(context) {
   const users = await queryOrgRows(context, 'users');
@@ -29,10 +33,11 @@ export async function listUsers(context) {
 }
 
 export async function inviteUser(context) {
+  await lockOrganisation(context);
   await assertEmailUnused(context, context.input.email);
   const user = await insertOrgRow(context, 'users', context.input);
   if (user.active) await sendInvitations(context, [user]);
-  return serialiseUser(user);
+  return getUser(context, user.id);
 }
 
 export async function updateUser(context) {
@@ -46,8 +51,18 @@ export async function updateUser(context) {
   if (isActiveAdmin(previousUser) && !isActiveAdmin(user)) await assertActiveAdminExists(context);
   if (previousUser.active && !user.active) {
     await revokeUserSessions(context, user.id);
+    await deleteUserFeed(context, user.id);
     await unassignFutureShifts(context, user.id);
   }
   if (hasNewEmail && user.active) await sendInvitations(context, [user]);
-  return serialiseUser(user);
+  return getUser(context, user.id);
+}
+
+/** Also revokes the passkeys and calendar address, which a signed-in device could have created. */
+export async function signOutEverywhere(context) {
+  const user = await getUser(context, context.params.id);
+  await revokeUserSessions(context, user.id);
+  await deleteUserPasskeys(context, user.id);
+  await deleteUserFeed(context, user.id);
+  return user;
 }
