@@ -1,16 +1,26 @@
+import { useState } from 'react';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
-import { ROLE_LABELS } from '../../rules/roles';
 import { userSchema } from '../../rules/schemas/users';
+import { ROLE_OPTIONS } from '../../utils/accounts';
 import { FormSheet, Segments, TextField } from '../common';
 
-const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
+const NEW_USER = { name: '', email: '', role: 'steward', phone: '', tabardNumber: '' };
+const ROLE_HINTS = {
+  steward: 'Sees their own shifts and records.',
+  captain: 'Also sees and marks the teams that they lead.',
+  admin: 'Sees and changes everything, including accounts.',
+};
+// An edit omits `active`, so that it cannot undo another admin's deactivation.
+const editSchema = userSchema.omit(['active']);
 
-export function UserSheet({ user, onClose }) {
+export function UserSheet({ user = NEW_USER, onClose }) {
+  // Captured once, because a poll may update `user` while the form is open.
+  const [initialValues] = useState(user);
   const form = useRecordForm({
     kind: 'saveUser',
     entityLabel: 'Account',
-    schema: userSchema,
-    initialValues: user,
+    schema: user.id ? editSchema : userSchema,
+    initialValues,
     onSaved: onClose,
   });
   return (
@@ -28,7 +38,12 @@ export function UserSheet({ user, onClose }) {
         autoCorrect={false}
         {...form.getFieldProps('email')}
       />
-      <Segments label="Role" options={ROLE_OPTIONS} {...form.getFieldProps('role')} />
+      <Segments
+        label="Role"
+        options={ROLE_OPTIONS}
+        hint={ROLE_HINTS[form.values.role]}
+        {...form.getFieldProps('role')}
+      />
       <TextField label="Phone (optional)" inputMode="tel" {...form.getFieldProps('phone')} />
       <TextField label="Tabard number (optional)" {...form.getFieldProps('tabardNumber')} />
     </FormSheet>

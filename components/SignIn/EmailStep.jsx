@@ -3,7 +3,7 @@ import { SignedOutPage } from '../AppFrame';
 import { Button, Column, Notice, Panel, StyledText, TextField } from '../common';
 
 export function EmailStep({ signIn }) {
-  const { emailForm, signOutNotice, serverUrl, clearServerUrl } = signIn;
+  const { emailForm, passkeySignIn, signOutNotice, serverUrl, clearServerUrl } = signIn;
   return (
     <SignedOutPage title="Sign in to Tabard" subtitle="Use the address that your venue invited.">
       <Notice tone="caution" message={signOutNotice?.message} />
@@ -31,6 +31,17 @@ export function EmailStep({ signIn }) {
           isBusy={emailForm.isSubmitting}
           onPress={emailForm.submitForm}
         />
+        {passkeySignIn && (
+          <Button
+            label="Sign in with a passkey"
+            icon="key-outline"
+            tone="brand"
+            size="large"
+            isBusy={passkeySignIn.isRunning}
+            onPress={passkeySignIn.runTask}
+          />
+        )}
+        <Notice tone="caution" message={passkeySignIn?.error?.message} />
       </Panel>
       {clearServerUrl && (
         <Column gap={null}>

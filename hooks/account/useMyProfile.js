@@ -8,6 +8,7 @@ export function useMyProfile() {
   const { signOut } = useSession();
   const [{ appearance }, updatePreferences] = usePreferences();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const [isTakingPortrait, setIsTakingPortrait] = useState(false);
   return {
     user: useCurrentUser(),
     unsentCount: useUnsentItems().waitingItems.length,
@@ -15,6 +16,8 @@ export function useMyProfile() {
     setAppearance: (value) => updatePreferences({ appearance: value }),
     isConfirmingSignOut,
     setIsConfirmingSignOut,
+    isTakingPortrait,
+    setIsTakingPortrait,
     signOut,
   };
 }

@@ -3,6 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { setAccount } from '../../redux/accountSlice';
 import { CODE_LENGTH, codeRequestSchema, codeVerificationSchema } from '../../rules/schemas/auth';
 import { postPublicRequest } from '../../services/api/auth';
+import { fetchSignInOptions, postAssertion } from '../../services/api/passkeys';
+import { arePasskeysSupported, getPasskeyAssertion } from '../../services/device/authenticator';
 import { createCredentials, writeCredentials } from '../../services/session/credentials';
 import { showToast } from '../../utils/toast';
 import { useAsyncTask } from '../common/useAsyncTask';
@@ -11,6 +13,7 @@ import { useServerUrl } from './useServerUrl';
 
 const codeSchema = codeVerificationSchema.pick(['code']);
 const MAX_ACTIVE_REQUESTS = 3;
+const NO_PASSKEY_MESSAGE = 'No passkey was used. Sign in with a code, then add one in Profile.';
 
 /** A resend does not cancel earlier codes, so `code` is tried against each request, newest first. */
 async function verifyAgainstRequests(serverUrl, requestIds, code) {
@@ -74,6 +77,13 @@ export function useSignIn() {
     await completeSignIn(await postPublicRequest(serverUrl, '/auth/verify-code', body));
   });
 
+  const passkeySignIn = useAsyncTask(async () => {
+    const { challengeId, options } = await fetchSignInOptions(serverUrl);
+    const credential = await getPasskeyAssertion(options).catch(() => null);
+    if (!credential) throw new Error(NO_PASSKEY_MESSAGE);
+    await completeSignIn(await postAssertion(serverUrl, { challengeId, credential }));
+  });
+
   function changeCode(text) {
     const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     codeForm.setValue('code', code);
@@ -94,6 +104,7 @@ export function useSignIn() {
     codeForm,
     resend,
     organisationChoice,
+    passkeySignIn: arePasskeysSupported() ? passkeySignIn : null,
     signOutNotice,
     serverUrl,
     clearServerUrl,

@@ -1,24 +1,49 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { usersQuery } from '../../services/api/users';
-import { createSearchMatcher } from '../../utils/text';
+import { countByAccountStatus, filterAccounts } from '../../utils/accounts';
 import { useServerQuery } from '../data/useServerQuery';
+import { useSession } from '../data/useSession';
+import { useSubmitAction } from '../data/useSubmitAction';
 
-const NEW_USER = { name: '', email: '', role: 'steward', phone: '', tabardNumber: '' };
+const NO_FILTERS = { searchText: '', role: null, status: null };
+const NO_USERS = [];
 
 export function useAccounts() {
+  const { serverUrl } = useSession();
+  const submitAction = useSubmitAction();
   const query = useServerQuery(usersQuery);
-  const [searchText, setSearchText] = useState('');
-  const [editedUser, setEditedUser] = useState(null);
-  const matchesSearch = createSearchMatcher(searchText);
-  const allUsers = query.data?.items ?? [];
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [selectedUserId, setSelectedUserId] = useState(null);
+  // "invite", "inviteAll", "serverCode" or null.
+  const [sheetName, setSheetName] = useState(null);
+
+  // Deferred so that typing stays responsive while a long list is filtered.
+  const appliedFilters = useDeferredValue(filters);
+  const allUsers = query.data?.items ?? NO_USERS;
+  const users = useMemo(() => filterAccounts(allUsers, appliedFilters), [allUsers, appliedFilters]);
+  const countByStatus = useMemo(() => countByAccountStatus(allUsers), [allUsers]);
+
+  const inviteAll = () =>
+    submitAction(
+      'inviteAllUsers',
+      {},
+      { summary: { title: 'Send invitations' }, successMessage: 'Invitations are on their way' },
+    );
 
   return {
     query,
-    users: allUsers.filter((user) => matchesSearch(user.name, user.email, user.tabardNumber)),
-    searchText,
-    setSearchText,
-    editedUser,
-    setEditedUser,
-    startInvitation: () => setEditedUser(NEW_USER),
+    users,
+    totalCount: allUsers.length,
+    countByStatus,
+    filters,
+    appliedFilters,
+    updateFilters: (changes) => setFilters({ ...filters, ...changes }),
+    clearFilters: () => setFilters(NO_FILTERS),
+    selectedUser: allUsers.find((user) => user.id === selectedUserId),
+    setSelectedUserId,
+    sheetName,
+    setSheetName,
+    inviteAll,
+    serverUrl,
   };
 }

@@ -1,7 +1,11 @@
 import { ADMIN_ROLES } from '../../rules/roles';
+import { CalendarFeed } from '../../screens/account/CalendarFeed';
 import { MyProfile } from '../../screens/account/MyProfile';
+import { Passkeys } from '../../screens/account/Passkeys';
 import { UnsentItems } from '../../screens/account/UnsentItems';
+import { AccountDetail } from '../../screens/control/AccountDetail';
 import { Accounts } from '../../screens/control/Accounts';
+import { StaffImport } from '../../screens/control/StaffImport';
 
 export const accountRoutes = [
   {
@@ -11,6 +15,22 @@ export const accountRoutes = [
     component: MyProfile,
     icon: 'person',
     tab: { label: 'Profile', order: 50 },
+  },
+  {
+    name: 'Passkeys',
+    path: 'profile/passkeys',
+    title: 'Passkeys',
+    component: Passkeys,
+    icon: 'key',
+    menus: { profile: { order: 50, description: 'Sign in with your face or fingerprint' } },
+  },
+  {
+    name: 'CalendarFeed',
+    path: 'profile/calendar',
+    title: 'Calendar',
+    component: CalendarFeed,
+    icon: 'calendar',
+    menus: { profile: { order: 60, description: 'See your shifts in your own calendar' } },
   },
   {
     name: 'UnsentItems',
@@ -27,6 +47,22 @@ export const accountRoutes = [
     component: Accounts,
     roles: ADMIN_ROLES,
     icon: 'people',
-    menus: { control: { group: 'People', order: 310, description: 'Invite people and set roles' } },
+    menus: {
+      control: { group: 'People', order: 310, description: 'Invite, import and set roles' },
+    },
+  },
+  {
+    name: 'AccountDetail',
+    path: 'control/accounts/:userId',
+    title: 'Account',
+    component: AccountDetail,
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'StaffImport',
+    path: 'control/import-staff',
+    title: 'Import staff',
+    component: StaffImport,
+    roles: ADMIN_ROLES,
   },
 ];

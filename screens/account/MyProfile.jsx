@@ -1,6 +1,8 @@
+import { PortraitSheet } from '../../components/Accounts';
 import {
   Button,
   ConfirmSheet,
+  ListItem,
   MenuList,
   Notice,
   Page,
@@ -9,6 +11,7 @@ import {
 } from '../../components/common';
 import { ProfileSummary } from '../../components/MyProfile';
 import { useMyProfile } from '../../hooks/account/useMyProfile';
+import { isAdmin } from '../../rules/roles';
 import { formatCount } from '../../utils/text';
 
 const APPEARANCE_OPTIONS = [
@@ -22,6 +25,17 @@ export function MyProfile() {
   return (
     <Page title="Profile">
       <ProfileSummary user={profile.user} />
+      {!profile.user.photoUrl && (
+        <Panel isList>
+          <ListItem
+            icon="camera-outline"
+            tone="caution"
+            title="Add your portrait"
+            subtitle="It goes on your badge"
+            onPress={() => profile.setIsTakingPortrait(true)}
+          />
+        </Panel>
+      )}
       <MenuList menuName="profile" />
       <Panel title="Appearance">
         <Segments
@@ -39,6 +53,14 @@ export function MyProfile() {
         size="large"
         onPress={() => profile.setIsConfirmingSignOut(true)}
       />
+      {profile.isTakingPortrait && (
+        <PortraitSheet
+          user={profile.user}
+          canReplace={isAdmin(profile.user)}
+          facing="front"
+          onClose={() => profile.setIsTakingPortrait(false)}
+        />
+      )}
       {profile.isConfirmingSignOut && (
         <ConfirmSheet
           title="Sign out?"

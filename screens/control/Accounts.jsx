@@ -1,58 +1,154 @@
-import { UserSheet } from '../../components/Accounts';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccountFilters,
+  AccountList,
+  AccountPanels,
+  ConfirmTaskSheet,
+  ServerQrCode,
+  UserSheet,
+} from '../../components/Accounts';
 import {
   Button,
-  EmptyMessage,
+  Column,
+  IconButton,
   ListItem,
   Page,
-  PanelSegment,
-  Portrait,
+  Panel,
   QueryBoundary,
-  SearchField,
-  VirtualList,
+  Row,
+  Sheet,
 } from '../../components/common';
+import { GAP } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { useAccounts } from '../../hooks/control/useAccounts';
-import { joinParts } from '../../utils/text';
-import { describeUserRole } from '../../utils/users';
+import { formatNumber } from '../../rules/schemas/fields';
+import { formatCount } from '../../utils/text';
 
-export function Accounts() {
-  const { query, users, searchText, setSearchText, editedUser, setEditedUser, startInvitation } =
-    useAccounts();
+const SERVER_CODE_TITLE = 'Connect a phone';
 
-  const renderItem = ({ item: user, index }) => (
-    <PanelSegment isFirst={index === 0} isLast={index === users.length - 1}>
-      <ListItem
-        leading={<Portrait name={user.name} photoUrl={user.photoUrl} />}
-        title={user.name}
-        subtitle={joinParts(describeUserRole(user), user.email)}
-        onPress={() => setEditedUser(user)}
+function describeListSize({ users, totalCount }) {
+  const total = formatCount(totalCount, 'person', 'people');
+  return users.length === totalCount ? total : `${formatNumber(users.length)} of ${total}`;
+}
+
+function NextStepPrompt({ accounts, onImport }) {
+  const uninvitedCount = accounts.countByStatus.uninvited;
+  if (accounts.totalCount > 1 && uninvitedCount === 0) return null;
+  const itemProps =
+    uninvitedCount > 0
+      ? {
+          icon: 'paper-plane-outline',
+          tone: 'caution',
+          title: `Send ${formatCount(uninvitedCount, 'invitation')}`,
+          subtitle: 'To everyone not yet invited',
+          onPress: () => accounts.setSheetName('inviteAll'),
+        }
+      : {
+          icon: 'people-outline',
+          title: 'It’s only you so far',
+          subtitle: 'Bring in your staff from a spreadsheet',
+          onPress: onImport,
+        };
+  return (
+    <Panel isList>
+      <ListItem {...itemProps} />
+    </Panel>
+  );
+}
+
+function DetailColumn({ accounts: { selectedUser, serverUrl } }) {
+  return (
+    <View style={styles.detail}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.detailContent}>
+        {selectedUser ? (
+          <AccountPanels key={selectedUser.id} user={selectedUser} />
+        ) : (
+          <Panel title={SERVER_CODE_TITLE}>
+            <ServerQrCode serverUrl={serverUrl} />
+          </Panel>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function Accounts({ navigation }) {
+  const accounts = useAccounts();
+  const isWide = useIsWide();
+  const { query, sheetName, setSheetName, countByStatus } = accounts;
+  const closeSheet = () => setSheetName(null);
+  const openImport = () => navigation.navigate('StaffImport');
+  const openDetail = (userId) => navigation.navigate('AccountDetail', { userId });
+
+  const importButton = (
+    <Button label="Import" icon="document-outline" tone="brand" size="small" onPress={openImport} />
+  );
+  const actions = (
+    <>
+      <IconButton
+        label={SERVER_CODE_TITLE}
+        icon="qr-code-outline"
+        tone="brand"
+        onPress={() => setSheetName('serverCode')}
       />
-    </PanelSegment>
+      {isWide && importButton}
+      <Button label="Invite" icon="add" size="small" onPress={() => setSheetName('invite')} />
+    </>
+  );
+
+  const renderContent = () => (
+    <Row flex={1} gap="lg" align="stretch">
+      <Column flex={1}>
+        <AccountFilters
+          filters={accounts.filters}
+          countByStatus={countByStatus}
+          onChange={accounts.updateFilters}
+        >
+          {!isWide && <View style={styles.trailing}>{importButton}</View>}
+        </AccountFilters>
+        <NextStepPrompt accounts={accounts} onImport={openImport} />
+        <AccountList
+          users={accounts.users}
+          filters={accounts.appliedFilters}
+          selectedUser={isWide && accounts.selectedUser}
+          onSelect={isWide ? accounts.setSelectedUserId : openDetail}
+          onClearFilters={accounts.clearFilters}
+        />
+      </Column>
+      {isWide && <DetailColumn accounts={accounts} />}
+    </Row>
   );
 
   return (
     <Page
       title="Accounts"
+      subtitle={query.data && describeListSize(accounts)}
       isFullWidth
       scrolls={false}
-      actions={<Button label="Invite" icon="add" size="small" onPress={startInvitation} />}
+      actions={actions}
     >
-      <SearchField
-        label="Search name, e-mail or tabard"
-        value={searchText}
-        onChange={setSearchText}
-      />
-      <QueryBoundary query={query}>
-        {() => (
-          <VirtualList
-            data={users}
-            renderItem={renderItem}
-            empty={
-              <EmptyMessage icon="search" title="Nobody matches" message="Try fewer letters." />
-            }
-          />
-        )}
-      </QueryBoundary>
-      {editedUser && <UserSheet user={editedUser} onClose={() => setEditedUser(null)} />}
+      <QueryBoundary query={query}>{renderContent}</QueryBoundary>
+      {sheetName === 'invite' && <UserSheet onClose={closeSheet} />}
+      {sheetName === 'serverCode' && (
+        <Sheet title={SERVER_CODE_TITLE} onClose={closeSheet}>
+          <ServerQrCode serverUrl={accounts.serverUrl} />
+        </Sheet>
+      )}
+      {sheetName === 'inviteAll' && (
+        <ConfirmTaskSheet
+          title={`Invite ${formatCount(countByStatus.uninvited, 'person', 'people')}?`}
+          message="Each gets one e-mail with how to open Tabard and sign in."
+          confirmLabel="Send invitations"
+          onConfirm={accounts.inviteAll}
+          onClose={closeSheet}
+        />
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { marginLeft: 'auto' },
+  detail: { width: 340 },
+  detailContent: { paddingBottom: GAP.section },
+});

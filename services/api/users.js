@@ -1,12 +1,34 @@
-import { upsertById } from '../../rules/collections';
-import { defineSaveAction, getActionRecord } from './actionHelpers';
+import { updateById, upsertById } from '../../rules/collections';
+import { getFileUrl } from '../../rules/files';
+import { definePostAction, defineSaveAction, getActionRecord } from './actionHelpers';
 
-export const usersQuery = { name: 'users', getPath: () => '/users', pollMs: 3000 };
+export const usersQuery = { name: 'users', getPath: () => '/users', pollMs: 15_000 };
+
+/** An action kind that POSTs the rest of its payload to /users/`payload.id`/`operation`. */
+const defineUserAction = (operation, options) => ({
+  buildRequest: ({ id, ...body }) => ({ method: 'POST', path: `/users/${id}/${operation}`, body }),
+  ...options,
+});
+
+const getPortraitChanges = ({ payload }) => ({
+  id: payload.id,
+  photoUrl: getFileUrl(payload.photoFileId),
+});
 
 export const userActions = {
   saveUser: defineSaveAction('/users', {
     applyTo: {
       users: ({ items }, action) => ({ items: upsertById(items, getActionRecord(action)) }),
+    },
+    invalidates: ['currentUser'],
+  }),
+  inviteAllUsers: definePostAction('/users/invite-all', { invalidates: ['users'] }),
+  inviteUser: defineUserAction('invite', { invalidates: ['users'] }),
+  signOutUser: defineUserAction('sign-out', { invalidates: ['users'] }),
+  setPortrait: defineUserAction('portrait', {
+    applyTo: {
+      users: ({ items }, action) => ({ items: updateById(items, getPortraitChanges(action)) }),
+      currentUser: (user, action) => updateById([user], getPortraitChanges(action))[0],
     },
   }),
 };

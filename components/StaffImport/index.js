@@ -1,0 +1,2 @@
+export { ImportInstructions } from './ImportInstructions';
+export { ImportReport } from './ImportReport';

@@ -1,0 +1,34 @@
+import { ROLE_LABELS } from '../rules/roles';
+import { createSearchMatcher } from './text';
+
+export const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
+
+export const ACCOUNT_STATUSES = {
+  active: { label: 'Active', tone: 'good' },
+  invited: { label: 'Invited', tone: 'info' },
+  uninvited: { label: 'Not invited', tone: 'caution' },
+  deactivated: { label: 'Deactivated', tone: 'neutral' },
+};
+
+export function getAccountStatus(user) {
+  if (!user.active) return 'deactivated';
+  if (user.firstSignInAt) return 'active';
+  return user.invitedAt ? 'invited' : 'uninvited';
+}
+
+export function countByAccountStatus(users) {
+  const counts = Object.fromEntries(Object.keys(ACCOUNT_STATUSES).map((status) => [status, 0]));
+  for (const user of users) counts[getAccountStatus(user)] += 1;
+  return counts;
+}
+
+/** A null `role` or `status` matches every user. */
+export function filterAccounts(users, { searchText, role, status }) {
+  const matchesSearch = createSearchMatcher(searchText);
+  return users.filter(
+    (user) =>
+      (!role || user.role === role) &&
+      (!status || getAccountStatus(user) === status) &&
+      matchesSearch(user.name, user.email, user.tabardNumber),
+  );
+}
