@@ -1,0 +1,58 @@
+import { listConflicts, setAssignee } from './model.js';
+
+// A path node means: `candidate` takes `parent.slot` and gives up `slot`.
+
+function isOnPath(lastNode, candidate) {
+  for (let node = lastNode; node; node = node.parent) if (node.candidate === candidate) return true;
+  return false;
+}
+
+function applyPath(lastNode) {
+  for (let node = lastNode; node.parent; node = node.parent) {
+    setAssignee(node.parent.slot, node.candidate);
+  }
+}
+
+/**
+ * Searches breadth-first for a chain of reassignments that fills `openSlot` and opens no other.
+ * Slots of one group are interchangeable, so each group is expanded once. A failed search adds the
+ * groups that it visited to `exhaustedGroups`, which later searches skip.
+ */
+function findAugmentingPath(openSlot, exhaustedGroups) {
+  const visitedGroups = new Set([openSlot.group]);
+  const isVisited = ({ group }) => visitedGroups.has(group) || exhaustedGroups.has(group);
+  const queue = [{ slot: openSlot, candidate: null, parent: null }];
+
+  for (const parent of queue) {
+    for (const candidate of parent.slot.group.candidates) {
+      const conflicts = listConflicts(candidate, parent.slot);
+      const slot = conflicts[0];
+      if (conflicts.length > 1 || (slot && isVisited(slot)) || isOnPath(parent, candidate))
+        continue;
+      const node = { slot, candidate, parent };
+      if (!slot) return node;
+      visitedGroups.add(slot.group);
+      queue.push(node);
+    }
+  }
+  for (const group of visitedGroups) exhaustedGroups.add(group);
+  return null;
+}
+
+/** Fills open `slots` until no path remains or `performance.now()` passes `deadlineMs`. */
+export function fillByAugmentingPaths(slots, deadlineMs) {
+  let hasProgressed = true;
+  // Where a person can hold several slots, one path can create another for an exhausted group.
+  while (hasProgressed) {
+    hasProgressed = false;
+    const exhaustedGroups = new Set();
+    for (const slot of slots) {
+      if (slot.assignee || exhaustedGroups.has(slot.group)) continue;
+      if (performance.now() > deadlineMs) return;
+      const path = findAugmentingPath(slot, exhaustedGroups);
+      if (!path) continue;
+      applyPath(path);
+      hasProgressed = true;
+    }
+  }
+}
