@@ -14,7 +14,7 @@ const buildPendingEntry = ({ clientId, payload, actor, occurredAt, envelope, seq
 });
 
 /** Applies an attendance `action` to a list of shifts or board rows. */
-function applyAttendance(body, action) {
+export function applyAttendance(body, action) {
   const { shiftId, userId } = action.payload;
   const items = body.items.map((item) => {
     const isTarget = (item.shiftId ?? item.id) === shiftId && item.userId === userId;
