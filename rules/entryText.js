@@ -10,7 +10,10 @@ const CORRECTED_ACTION_LABELS = {
   left: 'Departure time',
   stood_down: 'Stand-down time',
 };
-const CONCERN_SOURCE_LABELS = { radio: 'Came in by radio', pre_check: 'Raised by a pre-check' };
+export const CONCERN_SOURCE_LABELS = {
+  radio: 'Came in by radio',
+  pre_check: 'Raised by a pre-check',
+};
 
 const endSentence = (text) => (/[.!?]$/.test(text) ? text : `${text}.`);
 const joinSentences = (...sentences) => sentences.filter(Boolean).map(endSentence).join(' ');

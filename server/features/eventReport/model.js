@@ -1,0 +1,62 @@
+import { groupBy } from '../../../rules/collections.js';
+import { deriveShiftOutcome } from '../../../rules/hours.js';
+import { formatTimeRelativeTo, getStartOfDay, toMillis } from '../../../rules/time.js';
+
+const getAssignmentKey = ({ shiftId, userId }) => `${shiftId} ${userId}`;
+
+/** Whether `booking`, its user's last entry in `shiftHistory`, still stood when the shift ended. */
+function isBookingInForce(booking, shiftHistory) {
+  const nextEntry = shiftHistory[shiftHistory.indexOf(booking) + 1];
+  if (!nextEntry) return true;
+  return Boolean(booking.userId) && toMillis(nextEntry.occurredAt) >= toMillis(booking.detail.end);
+}
+
+/** The entries among `bookings` that moved the user to another post while they were present. */
+const findMoves = (bookings, { arrival, departure }) =>
+  bookings.filter(
+    ({ action, occurredAt, postId, detail }) =>
+      action === 'changed' &&
+      postId !== detail.before.location.postId &&
+      occurredAt > arrival.occurredAt &&
+      (!departure || occurredAt < departure.occurredAt),
+  );
+
+/** One item per open shift, and per person who was booked until the end or who arrived. */
+function buildAssignments(shiftEntries, attendanceEntries, now) {
+  const historyByShift = groupBy(shiftEntries, (entry) => entry.shiftId);
+  const attendanceByAssignment = groupBy(attendanceEntries, getAssignmentKey);
+  const allBookings = shiftEntries.filter((entry) => entry.action !== 'cancelled');
+
+  return [...groupBy(allBookings, getAssignmentKey)].flatMap(([key, bookings]) => {
+    const booking = bookings.at(-1);
+    const attendance = deriveShiftOutcome(
+      booking.detail,
+      attendanceByAssignment.get(key) ?? [],
+      now,
+    );
+    const { arrival } = attendance;
+    if (!arrival && !isBookingInForce(booking, historyByShift.get(booking.shiftId))) return [];
+
+    const { user, location, licence } = (arrival ?? booking).detail;
+    const { userId, start, end } = booking.detail;
+    const moves = arrival ? findMoves(bookings, attendance) : [];
+    return { ...attendance, userId, user, location, licence, start, end, moves };
+  });
+}
+
+/** Derives what the report's sections show from `entries`, given in number order. */
+export function buildReportModel(event, entries, now) {
+  const entriesByKind = groupBy(entries, (entry) => entry.kind);
+  const getEntries = (kind) => entriesByKind.get(kind) ?? [];
+  const assignments = buildAssignments(getEntries('shift'), getEntries('attendance'), now);
+  return {
+    assignments,
+    arrivals: assignments.filter((assignment) => assignment.arrival),
+    briefedUserIds: new Set(getEntries('briefed').map((entry) => entry.userId)),
+    /** The entries of `kinds`, in time order. */
+    listEntries: (...kinds) =>
+      kinds.flatMap(getEntries).sort((a, b) => toMillis(a.occurredAt) - toMillis(b.occurredAt)),
+    /** HH:mm, with the date if `instant` is not on the day of the event. */
+    formatTime: (instant) => formatTimeRelativeTo(instant, getStartOfDay(event.date)),
+  };
+}

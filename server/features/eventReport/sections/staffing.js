@@ -1,0 +1,94 @@
+import { compareText } from '../../../../rules/collections.js';
+import { OUTCOME_LABELS } from '../../../../rules/hours.js';
+import { isLapsed, LICENCE_LABELS } from '../../../../rules/licences.js';
+import { formatDateWithYear, getLondonTime } from '../../../../rules/time.js';
+import {
+  describeLateness,
+  describeMethod,
+  formatLicenceNumber,
+  listEntryNotes,
+} from '../../record/labels.js';
+import { drawHeading } from '../pdf/document.js';
+import { drawTable } from '../pdf/table.js';
+
+const COLUMNS = { Person: 19, Shift: 12, Arrived: 17, Left: 15, Briefed: 8, Licence: 33 };
+
+const toLine = (text, colour = 'second') => text && { text, colour };
+
+/** One line about `item`, an element of a licence snapshot's `items`. */
+export function describeLicenceItem({ typeName, state, number, expiresOn }) {
+  if (state === 'missing') return `${typeName}: none held`;
+  const expiry = expiresOn
+    ? `${state === 'expired' ? 'expired' : 'expires'} ${formatDateWithYear(expiresOn)}`
+    : 'never expires';
+  return `${typeName}: ${formatLicenceNumber(number)}, ${state === 'rejected' ? 'rejected' : expiry}`;
+}
+
+const buildLicenceCell = ({ state, items }) => [
+  toLine(LICENCE_LABELS[state], isLapsed(state) ? 'danger' : 'strong'),
+  ...items.map((item) => toLine(describeLicenceItem(item))),
+];
+
+const buildEntryCell = (entry, assignment, formatTime) => [
+  formatTime(entry.occurredAt),
+  toLine(entry.action === 'stood_down' && OUTCOME_LABELS.stood_down, 'caution'),
+  toLine(describeMethod(entry)),
+  toLine(describeLateness(entry, assignment), 'caution'),
+  ...listEntryNotes(entry).map((note) => toLine(note)),
+  toLine(entry.clockFlag && `Phone said ${formatTime(entry.deviceAt)}`),
+];
+
+function buildAttendanceCells(assignment, formatTime) {
+  const { arrival, departure, outcome } = assignment;
+  const colour = { never_arrived: 'danger', expected: 'second', on_shift: 'second' }[outcome];
+  const outcomeCell = toLine(OUTCOME_LABELS[outcome], colour ?? 'caution');
+  const departureCell = departure && buildEntryCell(departure, assignment, formatTime);
+  if (!arrival) return [outcome !== 'stood_down' && outcomeCell, departureCell];
+  return [buildEntryCell(arrival, assignment, formatTime), departureCell ?? outcomeCell];
+}
+
+/** One row for each post that the person stood at during the shift. */
+function buildAssignmentRows(assignment, { briefedUserIds, formatTime }) {
+  const { userId, user, licence, start, end, moves } = assignment;
+  const shiftCell = `${formatTime(start)}–${getLondonTime(end)}`;
+  if (!userId) {
+    const cells = [toLine('Unfilled', 'caution'), shiftCell];
+    return [{ location: assignment.location, sortKey: `${start} 1`, cells }];
+  }
+
+  const [arrivalCell, departureCell] = buildAttendanceCells(assignment, formatTime);
+  const locations = [assignment.location, ...moves.map((move) => move.detail.location)];
+  const buildMoveCell = (move, text) => [formatTime(move.occurredAt), toLine(text)];
+  return locations.map((location, index) => ({
+    location,
+    sortKey: `${start} 0 ${user.name}`,
+    cells: [
+      [user.name, toLine(user.tabardNumber && `Tabard ${user.tabardNumber}`)],
+      shiftCell,
+      index === 0
+        ? arrivalCell
+        : buildMoveCell(moves[index - 1], `Moved from ${locations[index - 1].postName}`),
+      index === moves.length
+        ? departureCell
+        : buildMoveCell(moves[index], `Moved to ${locations[index + 1].postName}`),
+      briefedUserIds.has(userId) ? 'Yes' : 'No',
+      buildLicenceCell(licence),
+    ],
+  }));
+}
+
+const describePost = ({ postName, zoneName, floorLabel, critical }) =>
+  `${postName} · ${zoneName} · ${floorLabel}${critical ? ' · Critical post' : ''}`;
+
+export async function drawStaffing(doc, report) {
+  const rows = report.assignments
+    .flatMap((assignment) => buildAssignmentRows(assignment, report))
+    .map((row) => ({ ...row, group: describePost(row.location) }))
+    .sort((a, b) => compareText(a.group, b.group) || compareText(a.sortKey, b.sortKey));
+  const description =
+    rows.length > 0
+      ? 'Licences are as recorded on arrival, or at booking for anyone who did not arrive.'
+      : 'No shifts were booked.';
+  drawHeading(doc, 'Staffing by post', description);
+  await drawTable(doc, COLUMNS, rows);
+}

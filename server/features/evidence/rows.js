@@ -1,0 +1,131 @@
+import { describeEntry } from '../../../rules/entryText.js';
+import { ALTERED_RECORD_WARNING, END_OF_EXPORT } from '../../../rules/exports.js';
+import { OUTCOME_LABELS } from '../../../rules/hours.js';
+import { LICENCE_LABELS } from '../../../rules/licences.js';
+import { ROLE_LABELS } from '../../../rules/roles.js';
+import { formatDateWithYear } from '../../../rules/time.js';
+import { formatTimestamp, protectText } from '../exports/csv.js';
+import {
+  describeLateness,
+  describeMethod,
+  formatLicenceNumber,
+  formatReference,
+  listEntryNotes,
+} from '../record/labels.js';
+
+// Every cell of an entry's row comes from that entry alone, so the row is the same in every export.
+
+export const EVIDENCE_HEADINGS = {
+  time: 'Time (UK)',
+  category: 'Category',
+  action: 'What happened',
+  person: 'Person',
+  role: 'Role',
+  tabardNumber: 'Tabard number',
+  post: 'Post',
+  zone: 'Zone',
+  floor: 'Floor',
+  team: 'Team',
+  shiftStart: 'Shift start',
+  shiftEnd: 'Shift end',
+  detail: 'Details',
+  licenceState: 'Licence state',
+  licenceType: 'Licence type',
+  licenceNumber: 'Licence number',
+  licenceExpiry: 'Licence expiry',
+  licenceChecked: 'Licence checked by control',
+  recordedBy: 'Recorded by',
+  method: 'How',
+  notes: 'Notes',
+  pin: 'Pin on plan',
+  lat: 'GPS latitude',
+  lng: 'GPS longitude',
+  files: 'Attached files',
+  deviceTime: 'Device time',
+  receivedTime: 'Received time',
+  reference: 'Reference',
+  ordinal: 'Entry number',
+};
+
+const formatPercent = (fraction) => `${Math.round(fraction * 1000) / 10}%`;
+const formatPin = ({ x, y }) => `${formatPercent(x)} from left, ${formatPercent(y)} from top`;
+
+/** One value per required licence type, in the same order in each licence column. */
+const joinCertificates = (licence, getValue) =>
+  licence?.items.map((item) => (item.certificateId ? getValue(item) : 'None held')).join('; ');
+
+function listFiles({ concern, results = [], fileId }) {
+  const files = [
+    ['Photo', concern?.photoFileId],
+    ['Plan', concern?.planFileId],
+    ['Briefing PDF', fileId],
+    ...results.map(({ photoFileId }) => ['Photo', photoFileId]),
+  ];
+  return files.filter(([, id]) => id).map(([label, id]) => `${label} ${id}`);
+}
+
+function buildSnapshotCells({ detail, licenceState, subjectId, shiftId }) {
+  const { user, location, team, licence, concern } = detail;
+  const referenceId = subjectId ?? shiftId;
+  return {
+    person: protectText(user?.name ?? concern?.reporterName ?? detail.before?.user?.name),
+    role: ROLE_LABELS[user?.role],
+    tabardNumber: protectText(user?.tabardNumber),
+    post: protectText(location?.postName ?? concern?.postName),
+    zone: protectText(location?.zoneName ?? detail.zoneName),
+    floor: protectText(location?.floorLabel ?? concern?.floorLabel ?? detail.floorLabel),
+    team: protectText(team?.name),
+    shiftStart: formatTimestamp(detail.start),
+    shiftEnd: formatTimestamp(detail.end),
+    licenceState: LICENCE_LABELS[licenceState],
+    licenceType: protectText(licence?.items.map((item) => item.typeName).join('; ')),
+    licenceNumber: joinCertificates(licence, (item) => formatLicenceNumber(item.number)),
+    licenceExpiry: joinCertificates(licence, (item) => item.expiresOn ?? 'Never expires'),
+    licenceChecked: joinCertificates(licence, (item) => (item.checked ? 'Yes' : 'No')),
+    reference: referenceId && formatReference(referenceId),
+  };
+}
+
+/** `ordinal` and `voidedOrdinal` are the positions in the record of `entry` and the one it voids. */
+export function buildEntryRow(entry, ordinal, voidedOrdinal) {
+  const { category, action, detail } = describeEntry(entry);
+  const notes = [
+    voidedOrdinal && `Replaces entry ${voidedOrdinal}`,
+    entry.kind === 'attendance' && describeLateness(entry, entry.detail),
+    ...listEntryNotes(entry),
+  ];
+  return Object.assign(buildSnapshotCells(entry), {
+    time: formatTimestamp(entry.occurredAt),
+    category,
+    action,
+    detail: protectText(detail),
+    recordedBy: protectText(entry.actorName),
+    method: ['attendance', 'refused'].includes(entry.kind) ? describeMethod(entry) : null,
+    notes: notes.filter(Boolean).join('; '),
+    pin: entry.detail.concern && formatPin(entry.detail.concern),
+    lat: entry.lat,
+    lng: entry.lng,
+    files: listFiles(entry.detail).join('; '),
+    deviceTime: formatTimestamp(entry.deviceAt),
+    receivedTime: formatTimestamp(entry.receivedAt),
+    ordinal,
+  });
+}
+
+/** `booking` is the shift entry that was in force when the shift ended. */
+export const buildNeverArrivedRow = (booking) => ({
+  ...buildSnapshotCells(booking),
+  time: formatTimestamp(booking.detail.end),
+  category: 'Attendance',
+  action: OUTCOME_LABELS.never_arrived,
+  detail: 'The shift ended with no arrival on record.',
+});
+
+export const buildEndRow = ({ actor, now }, event, seal) => ({
+  time: formatTimestamp(now),
+  category: 'Export',
+  action: END_OF_EXPORT,
+  detail: `${event.name}, ${formatDateWithYear(event.date)}. Entries: ${seal.entryCount}. Seal: ${seal.sha256}`,
+  recordedBy: protectText(actor.name),
+  notes: seal.matchesEarlierSeals ? null : ALTERED_RECORD_WARNING,
+});
