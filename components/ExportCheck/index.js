@@ -1,0 +1,2 @@
+export { FileCheckPanel } from './FileCheckPanel';
+export { SealCheckPanel } from './SealCheckPanel';

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { OUTCOME_LABELS } from '../../rules/hours';
+import { formatDateTime } from '../../rules/time';
+import { formatHours } from '../../utils/hours';
+import { formatCount, joinParts } from '../../utils/text';
+import { Column, ListItem, StyledText } from '../common';
+
+export function HoursRow({ item }) {
+  const navigation = useNavigation();
+  const { name, shiftCount, neverArrivedCount, bookedHours, workedHours, incompleteShifts } = item;
+  return (
+    <Column gap={null} role="group" aria-label={name}>
+      <ListItem
+        title={name}
+        subtitle={joinParts(
+          formatCount(shiftCount, 'shift'),
+          neverArrivedCount > 0 && `Never arrived for ${neverArrivedCount}`,
+        )}
+        trailing={
+          <Column gap={null} align="flex-end">
+            <StyledText variant="bodyStrong" isNumeric>
+              {formatHours(workedHours)} worked
+            </StyledText>
+            <StyledText variant="support" color="second" isNumeric>
+              {formatHours(bookedHours)} booked
+            </StyledText>
+          </Column>
+        }
+      />
+      {incompleteShifts.map(({ shiftId, eventId, eventName, postName, start, outcome }) => (
+        <ListItem
+          key={shiftId}
+          icon="warning"
+          tone="caution"
+          title={OUTCOME_LABELS[outcome]}
+          subtitle={joinParts(formatDateTime(start), postName, eventName)}
+          onPress={() => navigation.navigate('LiveBoard', { eventId })}
+        />
+      ))}
+    </Column>
+  );
+}

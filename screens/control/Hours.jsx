@@ -1,0 +1,16 @@
+import { Page } from '../../components/common';
+import { ExportButton } from '../../components/Exports';
+import { HoursList } from '../../components/Hours';
+import { useHours } from '../../hooks/control/useHours';
+
+export function Hours() {
+  const hours = useHours();
+  const footer = hours.totals.personCount > 0 && (
+    <ExportButton label="Export hours CSV" download={hours.download} />
+  );
+  return (
+    <Page title="Hours" isFullWidth scrolls={false} footer={footer}>
+      <HoursList hours={hours} />
+    </Page>
+  );
+}
