@@ -1,6 +1,9 @@
 import * as Haptics from 'expo-haptics';
 
-export function playSuccessHaptic() {
+function playHaptic(feedbackType) {
   // Rejects on devices with no vibration motor.
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => {});
+  Haptics.notificationAsync(feedbackType).catch(() => {});
 }
+
+export const playSuccessHaptic = () => playHaptic(Haptics.NotificationFeedbackType.Success);
+export const playWarningHaptic = () => playHaptic(Haptics.NotificationFeedbackType.Warning);

@@ -1,3 +1,4 @@
+import { toIso } from '../../../rules/time.js';
 import { prepareStatement } from '../../db/statements.js';
 import { buildLicenceColumnsSql } from '../certificates/licenceEvaluator.js';
 
@@ -6,6 +7,21 @@ export const ATTENDANCE_COLUMNS_SQL = `
   id, action, "shiftId", "userId", "actorId", "actorName", "occurredAt", "deviceAt", "receivedAt",
   "clockFlag", "deviceId", "sequenceNumber", "voidedEntryId", flags, "licenceState",
   detail ->> 'reason' as reason, detail #>> '{location,postName}' as "postName"`;
+
+/** SQL for a JSON array of the entries of `kindsSql` that are about the assignee of `a`. */
+export const buildUserEntriesSql = (kindsSql) => `(
+  select coalesce(json_agg(entry), '[]') from (
+    select kind, ${ATTENDANCE_COLUMNS_SQL} from entries
+    where "eventId" = a."eventId" and kind in (${kindsSql}) and "userId" = a."userId"
+    order by number) entry)`;
+
+/** Converts the timestamps of a `buildUserEntriesSql` entry from PostgreSQL's JSON format. */
+export const normaliseEntry = (entry) => ({
+  ...entry,
+  occurredAt: toIso(entry.occurredAt),
+  receivedAt: toIso(entry.receivedAt),
+  deviceAt: entry.deviceAt && toIso(entry.deviceAt),
+});
 
 /**
  * Selects all inputs of an attendance entry in one round trip. Prefers the assignment of
@@ -17,6 +33,7 @@ export const selectAssignment = prepareStatement(`
     json_build_object('id', t.id, 'name', t.name, 'captainId', c.id, 'captainName', c.name) as team,
     (select to_json(p) from post_locations p
       where p."postId" = coalesce(:postId, a."postId") and p."venueId" = e."venueId") as location,
+    ${buildUserEntriesSql("'attendance'")} as "userEntries",
     ${buildLicenceColumnsSql('a."userId"')}
   from assignments a
   join events e on e.id = a."eventId"
@@ -26,8 +43,3 @@ export const selectAssignment = prepareStatement(`
   where a."shiftId" = :shiftId and a."orgId" = :orgId
   order by a."userId" is not distinct from :userId desc, a.former
   limit 1`);
-
-export const selectAttendanceEntries = prepareStatement(`
-  select ${ATTENDANCE_COLUMNS_SQL} from entries
-  where "eventId" = :eventId and kind = 'attendance' and "userId" = :userId and "shiftId" = :shiftId
-  order by number`);

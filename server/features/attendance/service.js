@@ -5,7 +5,7 @@ import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
 import { appendEntries } from '../record/append.js';
 import { buildAttendanceEntry } from './entries.js';
-import { selectAssignment, selectAttendanceEntries } from './queries.js';
+import { normaliseEntry, selectAssignment } from './queries.js';
 
 function assertAuthorised(actor, assignment, input) {
   if (isBadgeAction(input)) {
@@ -34,8 +34,8 @@ export async function loadAttendance({ db, actor }, input) {
     throw new ApiError('not_found', 'That post isn’t at this event’s venue.');
   }
 
-  const filter = { eventId: assignment.eventId, shiftId, userId: assignment.userId };
-  return { assignment, entries: await selectAttendanceEntries(db, filter) };
+  const entries = assignment.userEntries.filter((entry) => entry.shiftId === shiftId);
+  return { assignment, entries: entries.map(normaliseEntry) };
 }
 
 function assertUndoable(entries, entryId) {

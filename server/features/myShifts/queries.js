@@ -1,5 +1,5 @@
 import { prepareStatement } from '../../db/statements.js';
-import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
+import { buildUserEntriesSql } from '../attendance/queries.js';
 
 /** A cancelled or reassigned shift is returned, with `removed`, until the user has seen it. */
 export const selectOwnShifts = prepareStatement(`
@@ -8,7 +8,8 @@ export const selectOwnShifts = prepareStatement(`
     a."eventId", e.name as "eventName", e."briefingFileId", e."venueId", v.name as "venueName",
     p."postId", p."postName", p."zoneId", p."zoneName", p."floorId", p."floorLabel", p.x, p.y,
     p."requiredTypeIds", p."checklistTemplateId",
-    a."teamId", t.name as "teamName", t."captainId", c.name as "captainName"
+    a."teamId", t.name as "teamName", t."captainId", c.name as "captainName",
+    ${buildUserEntriesSql("'attendance', 'briefed', 'pre_check'")} as entries
   from assignments a
   join events e on e.id = a."eventId"
   join venues v on v.id = e."venueId"
@@ -18,10 +19,3 @@ export const selectOwnShifts = prepareStatement(`
   where a."userId" = :userId and a."end" > :since
     and not ((a.cancelled or a.former) and a."seenByUser")
   order by a.start, a."shiftId"`);
-
-export const selectOwnEntries = prepareStatement(`
-  select kind, "eventId", ${ATTENDANCE_COLUMNS_SQL}
-  from entries
-  where "eventId" = any(:eventIds) and kind in ('attendance', 'briefed', 'pre_check')
-    and "userId" = :userId
-  order by number`);

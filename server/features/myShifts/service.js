@@ -1,13 +1,14 @@
 import { deriveAttendance } from '../../../rules/attendance.js';
-import { getDistinctValues, groupBy } from '../../../rules/collections.js';
 import { getFileUrl } from '../../../rules/files.js';
 import { DAY_MS, getLondonDate, getStartOfDay, toIso, toMillis } from '../../../rules/time.js';
 import { ApiError } from '../../http/errors.js';
-import { selectOwnEntries, selectOwnShifts } from './queries.js';
+import { normaliseEntry } from '../attendance/queries.js';
+import { selectOwnShifts } from './queries.js';
 
 const HISTORY_MS = 7 * DAY_MS;
 
-function serialiseShift(shift, eventEntries = []) {
+function serialiseShift(shift) {
+  const eventEntries = shift.entries.map(normaliseEntry);
   const shiftEntries = eventEntries.filter((entry) => entry.shiftId === shift.id);
   const entries = shiftEntries.filter((entry) => entry.kind === 'attendance');
   const { status, checkInAt, checkOutAt } = deriveAttendance(entries);
@@ -27,10 +28,7 @@ export async function listOwnShifts({ db, actor, now }) {
   // Derived from the date alone, because the ETag changes with the date but not with the time.
   const since = toIso(toMillis(getStartOfDay(getLondonDate(now))) - HISTORY_MS);
   const shifts = await selectOwnShifts(db, { userId: actor.id, since });
-  const eventIds = getDistinctValues(shifts.map((shift) => shift.eventId));
-  const entries = await selectOwnEntries(db, { userId: actor.id, eventIds });
-  const entriesByEvent = groupBy(entries, (entry) => entry.eventId);
-  return { items: shifts.map((shift) => serialiseShift(shift, entriesByEvent.get(shift.eventId))) };
+  return { items: shifts.map(serialiseShift) };
 }
 
 /** Applies only if `input.version` is current, so a newer change stays unseen. */
