@@ -3,12 +3,13 @@ import { groupBy } from '../rules/collections';
 import {
   addDaysToDate,
   formatDate,
-  formatInterval,
   formatTimeRelativeTo,
   getLondonDate,
   toMillis,
 } from '../rules/time';
 import { joinParts } from './text';
+
+export { describeShiftChanges, formatShiftTimes } from '../rules/shiftText';
 
 /** "Today, Sat 10 Jul", "Tomorrow, Sun 11 Jul" or "Mon 12 Jul". */
 export function formatRelativeDate(date, now) {
@@ -17,9 +18,6 @@ export function formatRelativeDate(date, now) {
   if (date === addDaysToDate(today, 1)) return `Tomorrow, ${formatDate(date)}`;
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? undefined : 'EEE d MMM yyyy');
 }
-
-export const formatShiftTimes = (shift) =>
-  `${formatDate(getLondonDate(shift.start))}, ${formatInterval(shift)}`;
 
 export const formatAttendanceTimes = ({ checkInAt, checkOutAt, start }) =>
   joinParts(
@@ -54,17 +52,4 @@ export function getChangeTag(shift) {
   if (shift.removed) return { label: shift.cancelled ? 'Cancelled' : 'Taken off', tone: 'danger' };
   if (shift.seenByUser) return null;
   return shift.previous ? { label: 'Changed', tone: 'caution' } : { label: 'New', tone: 'info' };
-}
-
-/** One sentence per field that differs from `shift.previous`. */
-export function describeShiftChanges(shift) {
-  const { previous } = shift;
-  if (!previous) return [];
-  return [
-    ['Post', previous.postName, shift.postName],
-    ['Time', formatShiftTimes(previous), formatShiftTimes(shift)],
-    ['Team', previous.teamName, shift.teamName],
-  ]
-    .filter(([, before, after]) => before !== after)
-    .map(([label, before, after]) => `${label} was ${before}, now ${after}.`);
 }

@@ -1,6 +1,7 @@
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
 import { availabilitySchema } from '../../../rules/schemas/availability.js';
-import { defineFieldWriteRoute, defineReadRoute } from '../../http/routes.js';
+import { defineFieldWriteRoute, defineReadRoute, defineWriteRoute } from '../../http/routes.js';
+import { sendAvailabilityReminders } from './reminders.js';
 import { listEventAvailability, listOwnAvailability, saveAvailability } from './service.js';
 
 export default [
@@ -18,5 +19,10 @@ export default [
     'GET /events/:id/availability',
     { roles: ADMIN_ROLES, getTopics: ({ id }) => [id] },
     listEventAvailability,
+  ),
+  defineWriteRoute(
+    'POST /events/:id/availability/reminders',
+    { roles: ADMIN_ROLES, invalidatesOrganisation: false },
+    sendAvailabilityReminders,
   ),
 ];

@@ -8,13 +8,18 @@ export async function listOwnAvailability({ db, actor, now }) {
   return { items: await selectOwnAvailability(db, bindings) };
 }
 
+export async function getRemindedAt(db, eventId) {
+  const reminder = await db('availability_reminders').where({ eventId }).first();
+  return reminder?.remindedAt ?? null;
+}
+
 export async function listEventAvailability(context) {
   const event = await getOrgRow(context, 'events', context.params.id);
   const items = await context
     .db('availability')
     .where({ eventId: event.id })
     .select('userId', 'state', 'from', 'to', 'note');
-  return { items };
+  return { items, remindedAt: await getRemindedAt(context.db, event.id) };
 }
 
 /** Returns the event, row-locked, or throws if it no longer accepts answers. */

@@ -1,8 +1,10 @@
 import { groupBy, indexById } from '../../../rules/collections.js';
 import { getOrgRow, queryOrgRows } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
+import { raiseAlerts } from '../alerts/service.js';
 import { lockOrganisation } from '../organisations/lock.js';
 import { appendEntries } from '../record/append.js';
+import { buildAlertItems } from './alertItems.js';
 import { buildShiftChanges, hasShiftChanged } from './changes.js';
 import { buildShiftEntry } from './entries.js';
 import { loadRotaLookups } from './lookups.js';
@@ -56,6 +58,8 @@ export async function saveShifts(context, event, requestedShifts) {
   await deleteRestoredAssignments(db, { eventId: event.id });
   const entries = changes.map((change) => buildShiftEntry(change, lookups));
   await appendEntries(context, entries);
+  const alertItems = changes.flatMap((change) => buildAlertItems(change, lookups));
+  await raiseAlerts(context, 'shift-changed', alertItems);
   for (const { before } of changes) context.invalidateTopics(['rota', before?.userId]);
 
   const resultById = new Map(shiftIds.map((id) => [id, storedById.get(id)]));

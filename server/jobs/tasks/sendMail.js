@@ -1,11 +1,3 @@
-export const name = 'send_mail';
+export { deliverMail as runTask } from '../../mail/deliver.js';
 
-export async function runTask(message, { mailer, log }) {
-  try {
-    await mailer.send(message);
-  } catch (error) {
-    const isRecipientRejected = error.command === 'RCPT TO' && error.responseCode >= 500;
-    if (!isRecipientRejected) throw error;
-    log.warn({ err: error }, 'SMTP server permanently rejected a recipient; not retrying');
-  }
-}
+export const name = 'send_mail';
