@@ -1,11 +1,14 @@
+import { computeExpiry } from '../licences.js';
 import {
   allowBlank,
   booleanField,
+  createEnumField,
   createIntegerField,
   createObjectSchema,
   createPatchSchema,
   dateField,
   nameField,
+  textField,
   uuidField,
 } from './fields.js';
 
@@ -21,9 +24,37 @@ export const certificateTypePatchSchema = createPatchSchema(certificateTypeSchem
 });
 
 export const certificateSchema = createObjectSchema({
+  userId: uuidField.nullable(),
   typeId: uuidField.required('Choose the type of certificate.'),
   number: nameField.default(''),
-  issuedOn: dateField.required('Enter the issue date.'),
+  issuedOn: allowBlank(dateField).required('Enter the issue date.'),
   expiresOn: allowBlank(dateField),
   imageFileId: uuidField.nullable(),
+});
+
+/** Checks a certificate's dates against its `type`. Returns `{ path, message }` or null. */
+export function findCertificateError({ issuedOn, expiresOn }, type, today) {
+  if (issuedOn > today) {
+    return { path: 'issuedOn', message: 'The issue date can’t be in the future.' };
+  }
+  if (!expiresOn) return null;
+  if (!type.allowOverride && expiresOn !== computeExpiry(issuedOn, type)) {
+    return {
+      path: 'expiresOn',
+      message: `The expiry of ${type.name} follows from its issue date.`,
+    };
+  }
+  if (expiresOn < issuedOn) {
+    return { path: 'expiresOn', message: 'The expiry can’t be before the issue date.' };
+  }
+  return null;
+}
+
+export const certificateReviewSchema = createObjectSchema({
+  review: createEnumField(['checked', 'rejected']).required('review is required.'),
+  note: allowBlank(textField)
+    .default(null)
+    .when('review', ([review], field) =>
+      review === 'rejected' ? field.required('Say why it is rejected.') : field,
+    ),
 });

@@ -1,42 +1,62 @@
-import { getFileUrl } from '../../../rules/files.js';
-import { computeExpiry, getCertificateStatus } from '../../../rules/licences.js';
+import { computeExpiry } from '../../../rules/licences.js';
+import { isAdmin } from '../../../rules/roles.js';
+import { findCertificateError } from '../../../rules/schemas/certificates.js';
 import { getLondonDate } from '../../../rules/time.js';
-import { getOrgRow, insertOrgRow, queryOrgRows } from '../../db/orgScope.js';
-import { createFieldError } from '../../http/errors.js';
+import { getOrgRow, insertOrgRow } from '../../db/orgScope.js';
+import { ApiError, createFieldError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
+import { selectRelyingEvents } from './queries.js';
+import { serialiseCertificate } from './serialise.js';
 
-const serialiseCertificate = (certificate, now) => ({
-  ...certificate,
-  imageUrl: getFileUrl(certificate.imageFileId),
-  status: getCertificateStatus(certificate, getLondonDate(now)),
-});
-
-export async function listOwnCertificates(context) {
-  const { actor, now } = context;
-  const certificates = await queryOrgRows(context, 'certificates')
-    .where({ userId: actor.id })
-    .orderBy('issuedOn', 'desc');
+async function listCertificates({ db, now }, userId) {
+  const certificates = await db('certificates')
+    .leftJoin('users', 'users.id', 'certificates.reviewedBy')
+    .where({ userId })
+    .orderBy('issuedOn', 'desc')
+    .select('certificates.*', 'users.name as reviewerName');
   return { items: certificates.map((certificate) => serialiseCertificate(certificate, now)) };
+}
+
+export const listOwnCertificates = (context) => listCertificates(context, context.actor.id);
+
+export async function listUserCertificates(context) {
+  const user = await getOrgRow(context, 'users', context.params.id);
+  return listCertificates(context, user.id);
 }
 
 export async function createCertificate(context) {
   const { actor, input, now } = context;
+  const userId = input.userId ?? actor.id;
+  if (userId !== actor.id && !isAdmin(actor)) throw new ApiError('forbidden');
+  await getOrgRow(context, 'users', userId);
+
   const type = await getOrgRow(context, 'certificate_types', input.typeId);
+  const error = findCertificateError(input, type, getLondonDate(now));
+  if (error) throw createFieldError(error.path, error.message);
+
+  if (input.imageFileId) await attachFile(context, input.imageFileId, 'certificate', userId);
+  context.invalidateTopics(['licences', userId]);
   const computedExpiresOn = computeExpiry(input.issuedOn, type);
   const expiresOn = input.expiresOn ?? computedExpiresOn;
-
-  if (input.issuedOn > getLondonDate(now)) {
-    throw createFieldError('issuedOn', 'The issue date can’t be in the future.');
-  }
-  if (expiresOn !== computedExpiresOn && !type.allowOverride) {
-    throw createFieldError('expiresOn', `The expiry of ${type.name} follows from its issue date.`);
-  }
-  if (expiresOn && expiresOn < input.issuedOn) {
-    throw createFieldError('expiresOn', 'The expiry can’t be before the issue date.');
-  }
-
-  if (input.imageFileId) await attachFile(context, input.imageFileId, 'certificate', actor.id);
-  context.invalidateTopics(['licences']);
-  const values = { ...input, userId: actor.id, expiresOn, computedExpiresOn, createdAt: now };
+  const values = { ...input, userId, expiresOn, computedExpiresOn, createdAt: now };
   return serialiseCertificate(await insertOrgRow(context, 'certificates', values), now);
+}
+
+/** Deletes the caller's own certificate, unless control has reviewed it or a record names it. */
+export async function removeCertificate(context) {
+  const { db, actor, params } = context;
+  const { id, userId, review } = await getOrgRow(context, 'certificates', params.id, {
+    lock: true,
+  });
+  if (userId !== actor.id) throw new ApiError('not_found', 'That certificate can’t be found.');
+
+  const relyingEvents = await selectRelyingEvents(db, { userId, certificateId: id });
+  if (review !== 'unchecked' || relyingEvents.length > 0) {
+    const message =
+      'This certificate is already on record. If it is wrong, ask control to reject it.';
+    throw new ApiError('rule_violation', message);
+  }
+  await db('certificates').where({ id }).delete();
+  context.invalidateTopics(['licences']);
+  return { id };
 }
