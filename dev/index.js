@@ -2,14 +2,18 @@ import '../services/device/polyfills';
 import { registerRootComponent } from 'expo';
 import App from '../App';
 import { devDeviceLock } from './app/devDeviceLock';
+import { createLocalPushChannel } from './app/localPushChannel';
+
+const apiUrl = process.env.EXPO_PUBLIC_DEV_API_URL;
+const pushChannel = createLocalPushChannel(apiUrl);
 
 function DevApp() {
   return (
     <App
       deviceLock={devDeviceLock}
-      pushChannel={null}
+      pushChannel={pushChannel}
       releases={null}
-      fixedServerUrl={process.env.EXPO_PUBLIC_DEV_API_URL}
+      fixedServerUrl={apiUrl}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { cp } from 'node:fs/promises';
 import waitOn from 'wait-on';
 import { spawnExpo } from '../../scripts/expoCli.js';
+import { copyVendorAssets } from '../../scripts/vendorAssets.js';
 import { createApp } from '../../server/app.js';
 import { runCommand } from '../../server/bin/runCommand.js';
 import { openDatabase } from '../../server/db/connection.js';
@@ -11,6 +12,7 @@ import { seedDatabase } from '../seed/index.js';
 import { TEST_LOGINS } from '../seed/users.js';
 import { ensureDevDatabase } from './databases.js';
 import { createDevGateway } from './gateway.js';
+import { createLocalPushChannel } from './localPushChannel.js';
 import { startMailbox } from './mailbox.js';
 
 // Set to this computer's LAN address to reach the API and Metro from a phone.
@@ -38,19 +40,22 @@ await runCommand(async () => {
   const databaseUrl = await ensureDevDatabase();
   const log = createLogger('warn');
   const host = lanHost ? '0.0.0.0' : '127.0.0.1';
+  const db = await openDatabase(databaseUrl, log);
   const services = {
     settings: { databaseUrl, publicUrl: appUrl, host, port, trustProxy: 0 },
     log,
-    db: await openDatabase(databaseUrl, log),
+    db,
     mailer: await startMailbox(mailboxPort),
-    pushChannel: null,
+    pushChannel: createLocalPushChannel(db),
     getTime: Date.now,
   };
 
   console.log('Seeding the dev database…');
   await seedDatabase(services);
-  const server = await startServer(createDevGateway(createApp(services), appUrl), services);
+  const gateway = createDevGateway([services.pushChannel.router, createApp(services)], appUrl);
+  const server = await startServer(gateway, services);
 
+  await copyVendorAssets();
   await cp('public', 'dev/public', { recursive: true });
   const expo = spawnExpo(['start', 'dev', lanHost ? '--lan' : '--localhost', '--port', appPort], {
     EXPO_NO_METRO_LAZY: '1',
