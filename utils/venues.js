@@ -1,4 +1,22 @@
+import { ENTITY_TYPES } from '../constants/entityTypes';
+import { createSearchMatcher } from './text';
+
 export const excludeArchived = (records) => records.filter((record) => !record.archived);
+
+/** The archived `records`, as `{ entityType, record }`. */
+export const listArchivedItems = (entityType, records) =>
+  records.filter((record) => record.archived).map((record) => ({ entityType, record }));
+
+/** Omits the children of an archived parent, as restoring them would have no visible effect. */
+export function listArchivedVenueItems(venue) {
+  const zones = excludeArchived(venue.floors).flatMap((floor) => floor.zones);
+  const posts = excludeArchived(zones).flatMap((zone) => zone.posts);
+  return [
+    ...listArchivedItems(ENTITY_TYPES.floor, venue.floors),
+    ...listArchivedItems(ENTITY_TYPES.zone, zones),
+    ...listArchivedItems(ENTITY_TYPES.post, posts),
+  ];
+}
 
 /** The floor's unarchived posts, each with `zoneName` and `floorId`. */
 export const listFloorPosts = (floor) =>
@@ -11,3 +29,21 @@ export const listFloorPosts = (floor) =>
   );
 
 export const listVenuePosts = (venue) => excludeArchived(venue.floors).flatMap(listFloorPosts);
+
+export function findNearestPost(posts, point) {
+  const getDistance = (post) => Math.hypot(post.x - point.x, post.y - point.y);
+  return [...posts].sort((a, b) => getDistance(a) - getDistance(b))[0];
+}
+
+/** Flattens `zones` for a virtualised list: a "zone" item, then that zone's "post" items. */
+export function buildZoneListItems(zones, searchText) {
+  const matchesSearch = createSearchMatcher(searchText);
+  return zones.flatMap((zone) => {
+    const posts = excludeArchived(zone.posts).filter((post) => matchesSearch(zone.name, post.name));
+    if (posts.length === 0 && !matchesSearch(zone.name)) return [];
+    return [
+      { type: 'zone', key: zone.id, zone, isLast: posts.length === 0 },
+      ...posts.map((post) => ({ type: 'post', key: post.id, post, isLast: post === posts.at(-1) })),
+    ];
+  });
+}

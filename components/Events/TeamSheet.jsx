@@ -1,12 +1,13 @@
+import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { teamSchema } from '../../rules/schemas/events';
 import { toOptions } from '../../utils/text';
 import { FormSheet, SelectField, TextField } from '../common';
+import { ArchiveButton } from '../Setup';
 
 export function TeamSheet({ team, leaders, onClose }) {
   const form = useRecordForm({
-    kind: 'saveTeam',
-    entityLabel: 'Team',
+    ...ENTITY_TYPES.team,
     schema: teamSchema,
     initialValues: team,
     onSaved: onClose,
@@ -16,9 +17,11 @@ export function TeamSheet({ team, leaders, onClose }) {
       <TextField label="Team name" {...form.getFieldProps('name')} />
       <SelectField
         label="Captain"
+        hint="Make someone a captain under Accounts to see them here."
         options={toOptions(leaders)}
         {...form.getFieldProps('captainId')}
       />
+      <ArchiveButton entityType={ENTITY_TYPES.team} record={team} onArchived={onClose} />
     </FormSheet>
   );
 }

@@ -1,15 +1,14 @@
+import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { floorSchema } from '../../rules/schemas/venues';
 import { FormSheet, TextField } from '../common';
+import { ArchiveButton } from '../Setup';
 
-export function FloorSheet({ floor, onClose }) {
-  const form = useRecordForm({
-    kind: 'saveFloor',
-    entityLabel: 'Floor',
-    schema: floorSchema,
-    initialValues: floor,
-    onSaved: onClose,
-  });
+// Omitting `planFileId` keeps a rename from undoing an upload that finishes while the form is open.
+const schema = floorSchema.omit(['planFileId']);
+
+export function FloorSheet({ floor, onSaved, onClose }) {
+  const form = useRecordForm({ ...ENTITY_TYPES.floor, schema, initialValues: floor, onSaved });
   return (
     <FormSheet form={form} title={floor.id ? 'Edit floor' : 'New floor'} onClose={onClose}>
       <TextField
@@ -18,6 +17,7 @@ export function FloorSheet({ floor, onClose }) {
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('label')}
       />
+      <ArchiveButton entityType={ENTITY_TYPES.floor} record={floor} onArchived={onClose} />
     </FormSheet>
   );
 }

@@ -1,11 +1,12 @@
+import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { venueSchema } from '../../rules/schemas/venues';
 import { FormSheet, TextField } from '../common';
+import { ArchiveButton } from '../Setup';
 
 export function VenueSheet({ venue, onSaved, onClose }) {
   const form = useRecordForm({
-    kind: 'saveVenue',
-    entityLabel: 'Venue',
+    ...ENTITY_TYPES.venue,
     schema: venueSchema,
     initialValues: venue,
     onSaved,
@@ -17,6 +18,7 @@ export function VenueSheet({ venue, onSaved, onClose }) {
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('name')}
       />
+      <ArchiveButton entityType={ENTITY_TYPES.venue} record={venue} onArchived={onClose} />
     </FormSheet>
   );
 }

@@ -1,11 +1,12 @@
+import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { zoneSchema } from '../../rules/schemas/venues';
 import { FormSheet, TextField } from '../common';
+import { ArchiveButton } from '../Setup';
 
 export function ZoneSheet({ zone, onClose }) {
   const form = useRecordForm({
-    kind: 'saveZone',
-    entityLabel: 'Zone',
+    ...ENTITY_TYPES.zone,
     schema: zoneSchema,
     initialValues: zone,
     onSaved: onClose,
@@ -15,10 +16,12 @@ export function ZoneSheet({ zone, onClose }) {
       <TextField label="Zone name" placeholder="North Stand" {...form.getFieldProps('name')} />
       <TextField
         label="Capacity"
+        hint="A headcount above this shows a warning."
         inputMode="numeric"
         onSubmitEditing={form.submitForm}
         {...form.getFieldProps('capacity')}
       />
+      <ArchiveButton entityType={ENTITY_TYPES.zone} record={zone} onArchived={onClose} />
     </FormSheet>
   );
 }

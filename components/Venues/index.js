@@ -1,4 +1,4 @@
-export { FloorSheet } from './FloorSheet';
-export { PostSheet } from './PostSheet';
+export { FloorLayout } from './FloorLayout';
+export { VenueEditors } from './VenueEditors';
+export { VenueList } from './VenueList';
 export { VenueSheet } from './VenueSheet';
-export { ZoneSheet } from './ZoneSheet';

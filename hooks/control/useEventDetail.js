@@ -1,19 +1,12 @@
-import { useState } from 'react';
-import { LEADER_ROLES } from '../../rules/roles';
-import { eventQuery } from '../../services/api/events';
+import { eventQuery, eventsQuery } from '../../services/api/events';
 import { usersQuery } from '../../services/api/users';
 import { useServerQuery } from '../data/useServerQuery';
 
 export function useEventDetail(eventId) {
-  const query = useServerQuery(eventQuery, { eventId });
-  const users = useServerQuery(usersQuery).data?.items ?? [];
-  const [editedTeam, setEditedTeam] = useState(null);
-  return {
-    query,
-    event: query.data,
-    leaders: users.filter((user) => user.active && LEADER_ROLES.includes(user.role)),
-    editedTeam,
-    setEditedTeam,
-    addTeam: () => setEditedTeam({ eventId, name: '', captainId: null }),
-  };
+  const detailQuery = useServerQuery(eventQuery, { eventId });
+  // The list's copy has no `teams`, but is available at once and offline.
+  const listedEvent = useServerQuery(eventsQuery).data?.items.find(({ id }) => id === eventId);
+  const users = useServerQuery(usersQuery, {}, { pollMs: 15_000 }).data?.items ?? [];
+  const event = detailQuery.data ?? listedEvent;
+  return { query: { ...detailQuery, data: event }, detailQuery, event, users };
 }

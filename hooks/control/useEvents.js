@@ -1,19 +1,29 @@
 import { useState } from 'react';
-import { eventsQuery } from '../../services/api/events';
-import { venuesQuery } from '../../services/api/venues';
-import { excludeArchived } from '../../utils/venues';
+import { indexById } from '../../rules/collections';
+import { eventHistoryQuery, eventsQuery } from '../../services/api/events';
+import { buildEventListItems } from '../../utils/eventPlanning';
+import { useNow } from '../common/useNow';
 import { useServerQuery } from '../data/useServerQuery';
 
 export function useEvents() {
+  const now = useNow(60_000);
+  const [searchText, setSearchText] = useState('');
+  // "upcoming", "earlier", "archived", or null for all.
+  const [period, setPeriod] = useState('upcoming');
+  const needsHistory = period !== 'upcoming';
   const query = useServerQuery(eventsQuery, {}, { pollMs: 3000 });
-  const venues = excludeArchived(useServerQuery(venuesQuery).data?.items ?? []);
-  const [isAddingEvent, setIsAddingEvent] = useState(false);
+  const historyQuery = useServerQuery(eventHistoryQuery, {}, { enabled: needsHistory });
+
+  const historicEvents = (needsHistory && historyQuery.data?.items) || [];
+  const events = [...indexById([...historicEvents, ...(query.data?.items ?? [])]).values()];
   return {
-    query,
-    venues,
-    events: excludeArchived(query.data?.items ?? []),
-    newEvent: { name: '', date: '', venueId: venues.length === 1 ? venues[0].id : null },
-    isAddingEvent,
-    setIsAddingEvent,
+    // If the history fails to load, the recent events are shown with `historyError`.
+    query: needsHistory && !historyQuery.error ? historyQuery : query,
+    historyError: needsHistory ? historyQuery.error : null,
+    listItems: buildEventListItems(events, { period, searchText, now }),
+    searchText,
+    setSearchText,
+    period,
+    setPeriod,
   };
 }

@@ -1,9 +1,9 @@
 import { ADMIN_ROLES } from '../../rules/roles';
+import { CertificateTypes } from '../../screens/control/CertificateTypes';
 import { ControlHome } from '../../screens/control/ControlHome';
 import { EventDetail } from '../../screens/control/EventDetail';
-import { Events } from '../../screens/control/Events';
+import { EventsAndPosts } from '../../screens/control/EventsAndPosts';
 import { VenueDetail } from '../../screens/control/VenueDetail';
-import { Venues } from '../../screens/control/Venues';
 
 const roles = ADMIN_ROLES;
 
@@ -20,11 +20,12 @@ export const setupRoutes = [
   {
     name: 'Events',
     path: 'control/events',
-    title: 'Events',
-    component: Events,
+    title: 'Events & Posts',
+    component: EventsAndPosts,
     roles,
-    icon: 'calendar',
-    menus: { control: { group: 'Planning', order: 210, description: 'Dates, teams and captains' } },
+    icon: 'business',
+    description: 'Events, venues, plans, posts and checklists',
+    menus: { control: { group: 'Planning', order: 210 } },
   },
   {
     name: 'EventDetail',
@@ -34,21 +35,20 @@ export const setupRoutes = [
     roles,
   },
   {
-    name: 'Venues',
-    path: 'control/venues',
-    title: 'Venues & Posts',
-    component: Venues,
-    roles,
-    icon: 'business',
-    menus: {
-      control: { group: 'Planning', order: 240, description: 'Floors, plans, zones and posts' },
-    },
-  },
-  {
     name: 'VenueDetail',
     path: 'control/venues/:venueId',
     title: 'Venue',
     component: VenueDetail,
     roles,
+  },
+  {
+    name: 'CertificateTypes',
+    path: 'control/certificate-types',
+    title: 'Certificate types',
+    component: CertificateTypes,
+    roles,
+    icon: 'school',
+    description: 'What people must hold, and for how long',
+    menus: { control: { group: 'People', order: 390 } },
   },
 ];

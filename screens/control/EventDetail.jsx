@@ -1,44 +1,45 @@
-import { Button, ListItem, MenuTiles, Page, Panel, QueryBoundary } from '../../components/common';
-import { TeamSheet } from '../../components/Events';
+import { Column, MenuList, Notice, Page, QueryBoundary, Row } from '../../components/common';
+import { BriefingPanel, EventActions, StaffingPanel, TeamsPanel } from '../../components/Events';
+import { ArchivedNotice } from '../../components/Setup';
+import { ENTITY_TYPES } from '../../constants/entityTypes';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { useEventDetail } from '../../hooks/control/useEventDetail';
-import { formatDate } from '../../rules/time';
-import { joinParts } from '../../utils/text';
+import { describeEventSchedule } from '../../utils/eventPlanning';
 
 export function EventDetail({ route }) {
   const { eventId } = route.params;
-  const { query, event, leaders, editedTeam, setEditedTeam, addTeam } = useEventDetail(eventId);
+  const { query, detailQuery, event, users } = useEventDetail(eventId);
+  const isWide = useIsWide();
+  const Layout = isWide ? Row : Column;
+  const columnFlex = isWide ? 1 : undefined;
+
+  const renderEvent = () => (
+    <>
+      <ArchivedNotice entityType={ENTITY_TYPES.event} record={event} />
+      {event.cancelled && <Notice tone="caution" title="This event is cancelled" />}
+      <Layout gap="lg" align="stretch">
+        <Column gap="lg" flex={columnFlex}>
+          {!event.cancelled && <StaffingPanel event={event} />}
+          <QueryBoundary query={detailQuery}>
+            {() => <TeamsPanel event={event} users={users} />}
+          </QueryBoundary>
+          <BriefingPanel event={event} />
+        </Column>
+        <Column gap="lg" flex={columnFlex}>
+          <EventActions event={event} />
+          <MenuList menuName="event" params={{ eventId }} />
+        </Column>
+      </Layout>
+    </>
+  );
+
   return (
     <Page
       title={event?.name ?? 'Event'}
-      subtitle={event && joinParts(formatDate(event.date), event.venueName)}
+      subtitle={event && describeEventSchedule(event)}
       isFullWidth
     >
-      <QueryBoundary query={query}>
-        {() => (
-          <>
-            <MenuTiles menuName="event" params={{ eventId }} />
-            <Panel
-              isList
-              title="Teams"
-              subtitle="Every shift belongs to a team."
-              action={<Button label="Add team" tone="brand" size="small" onPress={addTeam} />}
-            >
-              {event.teams.map((team) => (
-                <ListItem
-                  key={team.id}
-                  icon="people-outline"
-                  title={team.name}
-                  subtitle={team.captainName}
-                  onPress={() => setEditedTeam(team)}
-                />
-              ))}
-            </Panel>
-          </>
-        )}
-      </QueryBoundary>
-      {editedTeam && (
-        <TeamSheet team={editedTeam} leaders={leaders} onClose={() => setEditedTeam(null)} />
-      )}
+      <QueryBoundary query={query}>{renderEvent}</QueryBoundary>
     </Page>
   );
 }

@@ -1,6 +1,17 @@
+import { upsertById } from '../../rules/collections';
+import { defineSaveAction, getActionRecord } from './actionHelpers';
+
 export const certificateTypesQuery = {
   name: 'certificateTypes',
   getPath: () => '/certificate-types',
 };
 
-export const certificateTypeActions = {};
+export const certificateTypeActions = {
+  saveCertificateType: defineSaveAction('/certificate-types', {
+    applyTo: {
+      certificateTypes: ({ items }, action) => ({
+        items: upsertById(items, getActionRecord(action)),
+      }),
+    },
+  }),
+};

@@ -1,4 +1,4 @@
-import { upsertById } from '../../rules/collections';
+import { compareByName, updateById, upsertById } from '../../rules/collections';
 import { defineSaveAction, getActionRecord } from './actionHelpers';
 
 /** Recent and upcoming events. For an admin, each includes its staffing totals. */
@@ -21,6 +21,15 @@ export const eventQuery = {
   pollMs: 3000,
 };
 
+const compareByDate = (a, b) => a.date.localeCompare(b.date) || compareByName(a, b);
+
+function applyToEventList({ items }, action) {
+  const record = getActionRecord(action);
+  // An edit may be to an event that is too old to be in this list.
+  const newItems = action.payload.id ? updateById(items, record) : upsertById(items, record);
+  return { items: newItems.sort(compareByDate) };
+}
+
 function applyEvent(event, action) {
   const record = getActionRecord(action);
   return record.id === event.id ? { ...event, ...record } : event;
@@ -33,10 +42,18 @@ function applyTeam(event, action) {
 
 export const eventActions = {
   saveEvent: defineSaveAction('/events', {
-    applyTo: {
-      events: ({ items }, action) => ({ items: upsertById(items, getActionRecord(action)) }),
-      event: applyEvent,
-    },
+    getOrderingKey: ({ id }) => id,
+    applyTo: { events: applyToEventList, eventHistory: applyToEventList, event: applyEvent },
+    invalidates: ['rota'],
   }),
+  copyEvent: {
+    buildRequest: ({ eventId, ...body }) => ({
+      method: 'POST',
+      path: `/events/${eventId}/copies`,
+      body,
+    }),
+    getOrderingKey: ({ eventId }) => eventId,
+    invalidates: ['events'],
+  },
   saveTeam: defineSaveAction('/teams', { applyTo: { event: applyTeam } }),
 };

@@ -1,24 +1,29 @@
+import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { eventSchema } from '../../rules/schemas/events';
 import { toOptions } from '../../utils/text';
 import { DateField, FormSheet, SelectField, TextField } from '../common';
 
-export function EventSheet({ event, venues, onSaved, onClose }) {
+export function NewEventSheet({ event, venues, onSaved, onClose }) {
   const form = useRecordForm({
-    kind: 'saveEvent',
-    entityLabel: 'Event',
+    ...ENTITY_TYPES.event,
     schema: eventSchema,
     initialValues: event,
     onSaved,
   });
   return (
-    <FormSheet form={form} title={event.id ? 'Edit event' : 'New event'} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="New event"
+      subtitle="To reuse a rota, open its event and copy that instead."
+      onClose={onClose}
+    >
       <TextField label="Event name" {...form.getFieldProps('name')} />
       <DateField label="Date" {...form.getFieldProps('date')} />
       <SelectField
         label="Venue"
         options={toOptions(venues)}
-        emptyMessage="Add a venue under Venues & Posts first."
+        emptyMessage="Add a venue under Venues & posts first."
         {...form.getFieldProps('venueId')}
       />
     </FormSheet>

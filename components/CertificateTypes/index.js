@@ -1,0 +1,1 @@
+export { CertificateTypeSheet } from './CertificateTypeSheet';

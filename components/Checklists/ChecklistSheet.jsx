@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import { ENTITY_TYPES } from '../../constants/entityTypes';
+import { GAP } from '../../constants/tokens';
+import { useChecklistForm } from '../../hooks/control/useChecklistForm';
+import { Button, FieldFrame, FormSheet, IconButton, Row, TextField } from '../common';
+import { ArchiveButton } from '../Setup';
+
+const SHEET_WIDTH = 680;
+
+export function ChecklistSheet({ template, onClose }) {
+  const { form, addItem, removeItem, moveItemUp } = useChecklistForm(template, onClose);
+  return (
+    <FormSheet
+      form={form}
+      title={template.id ? 'Edit checklist' : 'New checklist'}
+      subtitle="Checks already submitted keep their wording."
+      maxWidth={SHEET_WIDTH}
+      onClose={onClose}
+    >
+      <TextField
+        label="Checklist name"
+        placeholder="Turnstile check"
+        {...form.getFieldProps('name')}
+      />
+      {form.values.items.map((item, index) => (
+        <Row key={item.id} gap={null} align="flex-start">
+          <TextField
+            label={`Item ${index + 1}`}
+            multiline
+            autoFocus={index > 0 && item.text === ''}
+            style={styles.itemField}
+            inputStyle={styles.itemInput}
+            {...form.getFieldProps(`items[${index}].text`)}
+          />
+          <Row gap={null} style={styles.itemButtons}>
+            <IconButton
+              label={`Move item ${index + 1} up`}
+              icon="arrow-up"
+              disabled={index === 0}
+              onPress={() => moveItemUp(index)}
+            />
+            <IconButton
+              label={`Remove item ${index + 1}`}
+              icon="trash-outline"
+              onPress={() => removeItem(index)}
+            />
+          </Row>
+        </Row>
+      ))}
+      <FieldFrame error={form.errors.items}>
+        <Button label="Add item" icon="add" tone="brand" onPress={addItem} />
+      </FieldFrame>
+      <ArchiveButton
+        entityType={ENTITY_TYPES.checklist}
+        record={template}
+        hint="Posts that already use it keep it until you choose another."
+        onArchived={onClose}
+      />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  itemField: { flex: 1 },
+  itemInput: { minHeight: 64, paddingTop: GAP.md, paddingBottom: GAP.md },
+  itemButtons: { marginTop: GAP.xxl, marginRight: -GAP.md },
+});

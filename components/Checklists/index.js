@@ -1,0 +1,2 @@
+export { ChecklistList } from './ChecklistList';
+export { ChecklistSheet } from './ChecklistSheet';

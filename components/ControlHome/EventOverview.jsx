@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeEventSchedule } from '../../utils/eventPlanning';
+import { Button, Figures, Panel, Row } from '../common';
+
+const buildAttendanceFigures = ({ arrived = 0, expected = 0, late = 0, open = 0 }) => [
+  { label: 'Arrived', value: arrived, tone: 'good' },
+  { label: 'Expected', value: expected },
+  { label: 'Late', value: late, tone: 'danger' },
+  { label: 'Open slots', value: open, tone: 'caution' },
+];
+
+const buildStaffingFigures = ({ shiftCount = 0, filledCount = 0 }) => [
+  { label: 'Needed', value: shiftCount },
+  { label: 'Booked', value: filledCount, tone: 'good' },
+  { label: 'Open slots', value: shiftCount - filledCount, tone: 'caution' },
+];
+
+/** Shows attendance if `statusCounts` is set, and otherwise how full the rota is. */
+export function EventOverview({ event, isToday, statusCounts }) {
+  const navigation = useNavigation();
+  const openScreen = (routeName) => navigation.navigate(routeName, { eventId: event.id });
+  return (
+    <Panel
+      title={`${isToday ? 'Today' : 'Next'}: ${event.name}`}
+      subtitle={describeEventSchedule(event)}
+    >
+      <Figures
+        figures={statusCounts ? buildAttendanceFigures(statusCounts) : buildStaffingFigures(event)}
+      />
+      <Row gap="sm" wraps>
+        {isToday ? (
+          <Button label="Open Live Board" size="small" onPress={() => openScreen('LiveBoard')} />
+        ) : (
+          <Button label="Open rota" size="small" onPress={() => openScreen('Rota')} />
+        )}
+        <Button
+          label="Event details"
+          tone="brand"
+          size="small"
+          onPress={() => openScreen('EventDetail')}
+        />
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,2 @@
+export { EventOverview } from './EventOverview';
+export { GetStartedPanel } from './GetStartedPanel';

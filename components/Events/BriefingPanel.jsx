@@ -1,0 +1,16 @@
+import { DocumentPanel } from '../Setup';
+
+export function BriefingPanel({ event }) {
+  return (
+    <DocumentPanel
+      fileKind="briefing"
+      record={event}
+      title="Briefing PDF"
+      subtitle={
+        event.briefingFileId
+          ? 'Uploaded. Phones store it, to open without a signal.'
+          : 'None yet. A PDF of up to 25 MB.'
+      }
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { ArchiveButton, ArchivedItems, ArchivedNotice } from './Archiving';
+export { DocumentPanel } from './DocumentPanel';
+export { RecordList } from './RecordList';

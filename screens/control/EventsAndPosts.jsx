@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChecklistList, ChecklistSheet } from '../../components/Checklists';
+import { Button, Page, Segments } from '../../components/common';
+import { EventList, NewEventSheet } from '../../components/Events';
+import { VenueList, VenueSheet } from '../../components/Venues';
+import { WIDTH } from '../../constants/tokens';
+import { createChecklistItem } from '../../hooks/control/useChecklistForm';
+import { useVenueRecords } from '../../hooks/control/useSetupRecords';
+
+// `createEditor(venues)` returns the editor state for the section's add button.
+const SECTIONS = [
+  {
+    value: 'events',
+    label: 'Events',
+    addLabel: 'Add event',
+    createEditor: (venues) => ({
+      event: { name: '', date: '', venueId: venues.length === 1 ? venues[0].id : null },
+    }),
+  },
+  {
+    value: 'venues',
+    label: 'Venues & posts',
+    addLabel: 'Add venue',
+    createEditor: () => ({ venue: { name: '' } }),
+  },
+  {
+    value: 'checklists',
+    label: 'Checklists',
+    addLabel: 'Add checklist',
+    createEditor: () => ({ checklist: { name: '', items: [createChecklistItem()] } }),
+  },
+];
+
+export function EventsAndPosts({ navigation, route }) {
+  const section = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];
+  const venues = useVenueRecords().activeRecords;
+  // One of `{ event }`, `{ venue }` or `{ checklist }`, holding the form's initial values.
+  const [editor, openEditor] = useState({});
+  const closeEditor = () => openEditor({});
+
+  function openEvent(eventId) {
+    closeEditor();
+    navigation.navigate('EventDetail', { eventId });
+  }
+
+  function openVenue(venueId) {
+    closeEditor();
+    navigation.navigate('VenueDetail', { venueId });
+  }
+
+  return (
+    <Page
+      title="Events & Posts"
+      isFullWidth
+      scrolls={false}
+      actions={
+        <Button
+          label={section.addLabel}
+          size="small"
+          onPress={() => openEditor(section.createEditor(venues))}
+        />
+      }
+    >
+      <Segments
+        label="Section"
+        isLabelHidden
+        options={SECTIONS}
+        value={section.value}
+        onChange={(value) => navigation.setParams({ section: value })}
+        style={styles.sections}
+      />
+      {section.value === 'events' && <EventList onOpen={openEvent} />}
+      {section.value === 'venues' && <VenueList onOpen={openVenue} />}
+      {section.value === 'checklists' && (
+        <ChecklistList onOpen={(checklist) => openEditor({ checklist })} />
+      )}
+      {editor.event && (
+        <NewEventSheet
+          event={editor.event}
+          venues={venues}
+          onSaved={openEvent}
+          onClose={closeEditor}
+        />
+      )}
+      {editor.venue && (
+        <VenueSheet venue={editor.venue} onSaved={openVenue} onClose={closeEditor} />
+      )}
+      {editor.checklist && <ChecklistSheet template={editor.checklist} onClose={closeEditor} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { maxWidth: WIDTH.dialog } });

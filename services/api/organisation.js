@@ -1,0 +1,5 @@
+export const setupProgressQuery = {
+  name: 'setupProgress',
+  getPath: () => '/setup-progress',
+  pollMs: 15_000,
+};
