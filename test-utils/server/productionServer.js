@@ -2,9 +2,10 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 import waitOn from 'wait-on';
 import { createApiAgent } from '../../dev/server/apiAgent.js';
-import { createTemporaryDatabase } from '../../dev/server/databases.js';
+import { createTemporaryDatabase, runAdminQuery } from '../../dev/server/databases.js';
 import { toIso } from '../../rules/time.js';
 import { openDatabase } from '../../server/db/connection.js';
 import { createSession } from '../../server/features/auth/sessions.js';
@@ -24,8 +25,10 @@ export async function findFreePort() {
 export async function spawnServerProcess(env) {
   const child = spawn(process.execPath, ['server/main.js'], {
     env,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  child.logLines = [];
+  createInterface(child.stdout).on('line', (line) => child.logLines.push(line));
   const healthUrl = `http-get://127.0.0.1:${env.PORT}/api/health`;
   await waitOn({ resources: [healthUrl], interval: 100, window: 0, timeout: 60_000, proxy: false });
   return child;
@@ -34,6 +37,12 @@ export async function spawnServerProcess(env) {
 export async function stopServerProcess(child, signal = 'SIGTERM') {
   if (child.kill(signal)) await once(child, 'exit');
 }
+
+export const terminateConnections = ({ databaseName }) =>
+  runAdminQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
 
 /** The production server as a child process, with a temporary database and an SMTP listener. */
 export async function startProductionServer() {
@@ -55,6 +64,8 @@ export async function startProductionServer() {
     url,
     env,
     db,
+    smtp,
+    databaseName: database.name,
     sentMail: smtp.messages,
     childProcess: await spawnServerProcess(env),
     signIn: async (user) =>
@@ -69,7 +80,7 @@ export async function startProductionServer() {
     },
     async stop() {
       await stopServerProcess(server.childProcess);
-      await Promise.all([smtp.close(), db.destroy()]);
+      await Promise.all([server.smtp.close(), db.destroy()]);
       await database.drop();
     },
   };

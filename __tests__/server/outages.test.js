@@ -1,0 +1,85 @@
+import { createApiAgent } from '../../dev/server/apiAgent.js';
+import { runAdminQuery } from '../../dev/server/databases.js';
+import {
+  startProductionServer,
+  stopServerProcess,
+  terminateConnections,
+} from '../../test-utils/server/productionServer.js';
+import { startSmtpListener } from '../../test-utils/server/smtpListener.js';
+import { waitUntil } from '../../test-utils/server/waitUntil.js';
+
+let server;
+let admin;
+
+beforeAll(async () => {
+  server = await startProductionServer();
+  admin = await server.createAdmin();
+});
+afterAll(() => server.stop());
+
+const inviteUser = (email) => admin.ok.post('/users', { name: 'Ben Hughes', email });
+const getMessagesTo = (email) => server.smtp.messages.filter(({ to }) => to === email);
+
+async function runWithDatabaseDown(task) {
+  await runAdminQuery(`alter database ${server.databaseName} allow_connections false`);
+  await terminateConnections(server);
+  try {
+    return await task();
+  } finally {
+    await runAdminQuery(`alter database ${server.databaseName} allow_connections true`);
+  }
+}
+
+async function runWithSmtpDown(task) {
+  await server.smtp.close();
+  try {
+    return await task();
+  } finally {
+    server.smtp = await startSmtpListener(server.smtp.port);
+  }
+}
+
+test.each(['/health', '/me/shifts'])(
+  'GET %s returns 503 while the database is down',
+  async (path) => {
+    const { status, body } = await runWithDatabaseDown(() => admin.get(path));
+    expect({ status, code: body.error.code }).toEqual({
+      status: 503,
+      code: 'database_unavailable',
+    });
+  },
+);
+
+test('requests and jobs resume after a database outage', async () => {
+  const logLineCount = server.childProcess.logLines.length;
+  const hasWorkerFailed = () =>
+    server.childProcess.logLines
+      .slice(logLineCount)
+      .some((line) => /not currently accepting connections/.test(line));
+  await runWithDatabaseDown(() => waitUntil(hasWorkerFailed));
+
+  await inviteUser('after-outage@example.org');
+  await waitUntil(() => getMessagesTo('after-outage@example.org').length > 0);
+  expect((await admin.get('/health')).status).toBe(200);
+});
+
+test('a code request returns mail_unavailable while the SMTP server is down', async () => {
+  const { body } = await runWithSmtpDown(() =>
+    createApiAgent(server.url).post('/auth/request-code', { email: admin.email }),
+  );
+  expect(body.error.code).toBe('mail_unavailable');
+});
+
+test('an invitation that fails during an SMTP outage is delivered afterwards', async () => {
+  await runWithSmtpDown(async () => {
+    await inviteUser('retried@example.org');
+    await waitUntil(() => server.db('graphile_worker.jobs').whereNotNull('last_error').first());
+  });
+  await waitUntil(() => getMessagesTo('retried@example.org').length > 0);
+  expect(getMessagesTo('retried@example.org')).toHaveLength(1);
+});
+
+test('SIGTERM stops the server with exit code 0', async () => {
+  await stopServerProcess(server.childProcess);
+  expect(server.childProcess.exitCode).toBe(0);
+});
