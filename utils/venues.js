@@ -30,6 +30,14 @@ export const listFloorPosts = (floor) =>
 
 export const listVenuePosts = (venue) => excludeArchived(venue.floors).flatMap(listFloorPosts);
 
+/** "Gate 12" becomes "G12", and "North concourse" "NC". */
+export function abbreviatePostName(name) {
+  const parts = name
+    .split(' ')
+    .map((word) => (/^\d{1,3}[a-z]?$/i.test(word) ? word : [...word][0]));
+  return (parts.length > 1 ? parts[0] + parts.at(-1) : parts[0]).toUpperCase();
+}
+
 export function findNearestPost(posts, point) {
   const getDistance = (post) => Math.hypot(post.x - point.x, post.y - point.y);
   return [...posts].sort((a, b) => getDistance(a) - getDistance(b))[0];

@@ -138,6 +138,20 @@ describe('archiving', () => {
   });
 });
 
+test.each([
+  ['postponing', { date: NEW_DATE }, /Sat 17 Jul/],
+  ['cancelling', { cancelled: true }, /cancelled/i],
+])('%s e-mails a steward with two shifts once', async (description, changes, expectedText) => {
+  await fixture.saveShift();
+  await fixture.saveShift(buildInterval(EVENT_DATE, '13:00', '17:00'));
+  await server.runJobs();
+  server.sentMail = [];
+  await patchEvent(changes);
+  await server.runJobs();
+
+  expect(server.sentMail).toMatchObject([{ text: expect.stringMatching(expectedText) }]);
+});
+
 test('each change to the event is appended to its record', async () => {
   await patchEvent({ name: 'Town v City' });
   await patchEvent({ date: NEW_DATE });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { GAP } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { useChecklistForm } from '../../hooks/control/useChecklistForm';
 import { Button, FieldFrame, FormSheet, IconButton, Row, TextField } from '../common';
 import { ArchiveButton } from '../Setup';
@@ -9,6 +10,7 @@ const SHEET_WIDTH = 680;
 
 export function ChecklistSheet({ template, onClose }) {
   const { form, addItem, removeItem, moveItemUp } = useChecklistForm(template, onClose);
+  const isWide = useIsWide();
   return (
     <FormSheet
       form={form}
@@ -26,10 +28,10 @@ export function ChecklistSheet({ template, onClose }) {
         <Row key={item.id} gap={null} align="flex-start">
           <TextField
             label={`Item ${index + 1}`}
-            multiline
+            multiline={!isWide}
             autoFocus={index > 0 && item.text === ''}
             style={styles.itemField}
-            inputStyle={styles.itemInput}
+            inputStyle={!isWide && styles.itemInput}
             {...form.getFieldProps(`items[${index}].text`)}
           />
           <Row gap={null} style={styles.itemButtons}>

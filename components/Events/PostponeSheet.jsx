@@ -1,4 +1,5 @@
 import { usePostponeForm } from '../../hooks/control/usePostponeForm';
+import { formatDate, isValidDate } from '../../rules/time';
 import { DateField, FormSheet, Notice, TimeField } from '../common';
 
 function describeEffects(event, newDate) {
@@ -15,12 +16,13 @@ function describeEffects(event, newDate) {
 
 export function PostponeSheet({ event, onClose }) {
   const form = usePostponeForm(event, onClose);
+  const { date } = form.values;
   return (
     <FormSheet
       form={form}
       title="Postpone"
       subtitle={event.name}
-      submitLabel="Move event"
+      submitLabel={isValidDate(date) ? `Move to ${formatDate(date)}` : 'Move event'}
       onClose={onClose}
     >
       <DateField label="New date" {...form.getFieldProps('date')} />
@@ -31,7 +33,7 @@ export function PostponeSheet({ event, onClose }) {
           {...form.getFieldProps('startTime')}
         />
       )}
-      <Notice message={describeEffects(event, form.values.date)} />
+      <Notice message={describeEffects(event, date)} />
     </FormSheet>
   );
 }

@@ -15,7 +15,7 @@ export function ArchiveButton({ entityType, record, hint, onArchived }) {
       <Button
         label={`Archive ${entityLabel.toLowerCase()}`}
         icon="archive-outline"
-        tone="neutral"
+        tone="caution"
         isBusy={update.isRunning}
         onPress={() => update.runTask({ archived: true }, `${entityLabel} archived`)}
       />

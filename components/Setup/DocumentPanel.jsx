@@ -66,7 +66,11 @@ export function DocumentPanel({ fileKind, record, onOpen, ...panelProps }) {
           tone="danger"
           title={`${refusedUpload.summary.title} wasn’t used`}
           message={refusedUpload.error.message}
-        />
+        >
+          <Column align="flex-end">
+            <Button label="Dismiss" tone="danger" size="small" onPress={dismissRefusal} />
+          </Column>
+        </Notice>
       )}
       {pendingUpload ? (
         <UploadProgress fileName={pendingUpload.summary.title} fraction={fraction} />
@@ -78,9 +82,6 @@ export function DocumentPanel({ fileKind, record, onOpen, ...panelProps }) {
             onPress: selectFile,
           })}
           {hasFile && renderButton('Remove', { isPlain: true, onPress: () => setIsRemoving(true) })}
-          {refusedUpload && (
-            <Button label="Dismiss" tone="brand" size="small" isPlain onPress={dismissRefusal} />
-          )}
         </Row>
       )}
       {isRemoving && (

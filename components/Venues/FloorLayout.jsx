@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
-import { listFloorPosts } from '../../utils/venues';
+import { abbreviatePostName, listFloorPosts } from '../../utils/venues';
 import { Column, IconButton, Row } from '../common';
 import { FloorSwitcher, PlanView } from '../Plan';
 import { DocumentPanel } from '../Setup';
@@ -16,7 +16,7 @@ function PostPlan({ detail, style }) {
       listFloorPosts(floor).map((post) => ({
         ...post,
         label: `${post.name} on the plan`,
-        icon: post.critical ? 'star' : undefined,
+        text: abbreviatePostName(post.name),
         onPress: () => openEditor({ post }),
       })),
     [floor, openEditor],

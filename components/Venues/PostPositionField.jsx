@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useIsWide } from '../../hooks/common/useIsWide';
-import { excludeArchived } from '../../utils/venues';
+import { abbreviatePostName, excludeArchived } from '../../utils/venues';
 import { FieldFrame } from '../common';
 import { PlanView } from '../Plan';
 
@@ -16,7 +16,14 @@ export function PostPositionField({ form, floor }) {
     const zonePosts = excludeArchived(floor.zones.find((zone) => zone.id === zoneId).posts);
     const otherPins = zonePosts
       .filter((post) => post.id !== id)
-      .map((post) => ({ id: post.id, x: post.x, y: post.y, label: post.name, tone: 'neutral' }));
+      .map((post) => ({
+        id: post.id,
+        x: post.x,
+        y: post.y,
+        label: post.name,
+        text: abbreviatePostName(post.name),
+        tone: 'neutral',
+      }));
     const ownPin = { id: 'post', x, y, label: 'This post', isHighlighted: true };
     return x === null ? otherPins : [...otherPins, ownPin];
   }, [floor, id, zoneId, x, y]);

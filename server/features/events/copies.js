@@ -1,6 +1,6 @@
 import { formatNumber } from '../../../rules/schemas/fields.js';
 import { LEADER_ROLES } from '../../../rules/roles.js';
-import { buildInterval } from '../../../rules/time.js';
+import { hasOfferedPeriod, parsePerson, toPeriod } from '../../../rules/staffing.js';
 import { getOrgRow, queryOrgRows } from '../../db/orgScope.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
@@ -32,10 +32,10 @@ async function loadSourceTeams(context, eventId) {
   );
 }
 
-function isRuledOutBy(answer, date, shift) {
-  if (answer?.state !== 'partial') return answer?.state === 'unavailable';
-  const { start, end } = buildInterval(date, answer.from, answer.to);
-  return shift.start < start || shift.end > end;
+function isRuledOutBy(availability, date, shift) {
+  if (!availability) return false;
+  const person = parsePerson({ availability, bookings: [], absences: [] }, date);
+  return !hasOfferedPeriod(person, toPeriod(shift));
 }
 
 /** A new event has no answers yet, so those given for other events on its date are used. */

@@ -3,7 +3,19 @@ export const createState = () => ({
   events: [],
   certificateTypes: [],
   checklistTemplates: [],
+  setupProgress: {
+    hasVenue: true,
+    hasPost: true,
+    hasStaff: true,
+    hasEvent: true,
+    hasBooking: true,
+  },
 });
+
+function patchRecord(records, { params, body: { clientId, ...changes } }) {
+  const record = records.find(({ id }) => id === params.id);
+  return Object.assign(record, changes);
+}
 
 export const handlers = {
   'GET /venues': ({ state }) => ({ items: state.venues }),
@@ -13,6 +25,16 @@ export const handlers = {
     return venue;
   },
   'GET /events': ({ state }) => ({ items: state.events }),
+  'GET /events/:id': ({ state, params }) => ({
+    teams: [],
+    ...state.events.find(({ id }) => id === params.id),
+  }),
+  'PATCH /events/:id': (request) => patchRecord(request.state.events, request),
+  'PATCH /floors/:id'(request) {
+    const floors = request.state.venues.flatMap((venue) => venue.floors);
+    return patchRecord(floors, request);
+  },
+  'GET /setup-progress': ({ state }) => state.setupProgress,
   'GET /checklist-templates': ({ state }) => ({ items: state.checklistTemplates }),
   'GET /certificate-types': ({ state }) => ({ items: state.certificateTypes }),
 };

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+import {
+  launchSignedIn,
+  openTab,
+  pressButton,
+  pressByRole,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
+import { buildUser } from '../../test-utils/app/fixtures';
+import { MemoryApiError } from '../../test-utils/memoryServer/createMemoryServer';
+
+const buildEvent = () => ({
+  id: randomUUID(),
+  name: 'Town v Rovers',
+  date: '2027-07-17',
+  start: '2027-07-17T12:00:00.000Z',
+  end: '2027-07-17T17:00:00.000Z',
+  shiftCount: 60,
+  filledCount: 57,
+  cancelled: false,
+});
+
+async function openControlHome() {
+  await launchSignedIn(buildUser({ role: 'admin' }));
+  await openTab('Control');
+}
+
+async function openEventDetail() {
+  server.state.events.push(buildEvent());
+  await openControlHome();
+  await pressButton('Event details');
+}
+
+test('Control lists the first steps until all are done', async () => {
+  server.state.setupProgress = { hasVenue: true, hasPost: true };
+  await openControlHome();
+
+  expect(await screen.findByText('2 of 5 done')).toBeOnTheScreen();
+});
+
+test('Control counts the open slots of the next event', async () => {
+  server.state.events.push(buildEvent());
+  await openControlHome();
+
+  expect(await screen.findByLabelText('Open slots: 3')).toBeOnTheScreen();
+});
+
+test('locking the rota sends only that field', async () => {
+  await openEventDetail();
+  await pressByRole('switch', 'Rota locked');
+
+  expect(server.getWrites('PATCH /events/:id')).toEqual([
+    { rotaLocked: true, clientId: expect.any(String) },
+  ]);
+});
+
+test('a refused postponement shows the reason in the form', async () => {
+  const message = 'People have already checked in.';
+  await openEventDetail();
+  server.injectFaults('PATCH /events/:id', [
+    new MemoryApiError(409, 'rule_violation', message, { date: message }),
+  ]);
+  await pressButton(/Postpone/);
+  await pressButton('Move to Sat 17 Jul');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('cancelling offline says that nobody has been told yet', async () => {
+  await openEventDetail();
+  await setConnected(false);
+  await pressButton(/Cancel event/);
+  await pressButton('Yes, cancel event');
+
+  expect(screen.getByText('This event is cancelled')).toBeOnTheScreen();
+  expect(screen.getByText(/Nobody has been told yet/)).toBeOnTheScreen();
+});
+
+test('a copy needs a date', async () => {
+  await openEventDetail();
+  await pressButton(/Copy to other dates/);
+  await pressButton('Create 1 event');
+
+  expect(screen.getByText('Choose the date.')).toBeOnTheScreen();
+});

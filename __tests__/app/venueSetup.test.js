@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  launchSignedIn,
+  openTab,
+  pressButton,
+  pressByRole,
+  restartApp,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
+import { buildUser } from '../../test-utils/app/fixtures';
+import { stubPickedDocument } from '../../test-utils/app/pickedDocuments';
+import { MemoryApiError } from '../../test-utils/memoryServer/createMemoryServer';
+
+const PLAN_FILE = { name: 'ground.png', bytes: new Uint8Array([1, 2, 3]) };
+const REFUSAL = new MemoryApiError(400, 'unreadable_file', 'That isn’t a picture we can read.');
+
+function buildVenue() {
+  const [venueId, floorId, zoneId] = [randomUUID(), randomUUID(), randomUUID()];
+  const post = { id: randomUUID(), zoneId, name: 'Gate 4', x: 0, y: 0, requiredTypeIds: [] };
+  const zone = { id: zoneId, floorId, name: 'North Stand', capacity: 0, posts: [post] };
+  const floor = { id: floorId, venueId, label: 'Ground level', widthPx: 1600, heightPx: 1000 };
+  return { id: venueId, name: 'Aldermoor Park', floors: [{ ...floor, zones: [zone] }] };
+}
+
+async function uploadPlan(file = PLAN_FILE) {
+  stubPickedDocument(file);
+  await pressButton('Upload plan');
+  await advanceTime(200);
+}
+
+beforeEach(async () => {
+  server.state.venues.push(buildVenue());
+  await launchSignedIn(buildUser({ role: 'admin' }));
+  await openTab('Control');
+  await pressButton(/Events & Posts/);
+  await pressByRole('radio', 'Venues & posts');
+  await pressButton(/Aldermoor Park/);
+});
+
+test('an accepted upload becomes the floor’s plan', async () => {
+  await uploadPlan();
+
+  const [fileId] = Object.keys(server.state.filesById);
+  expect(server.getWrites('PATCH /floors/:id')).toMatchObject([{ planFileId: fileId }]);
+  expect(screen.getByRole('button', { name: 'Replace plan' })).toBeOnTheScreen();
+});
+
+test('an upload in flight shows its progress', async () => {
+  server.injectFaults('PUT /files/:id', ['hang']);
+  await uploadPlan();
+
+  expect(screen.getByRole('progressbar', { name: 'Uploading ground.png' })).toBeOnTheScreen();
+});
+
+test('a plan chosen offline and later refused is reported and never linked', async () => {
+  await setConnected(false);
+  await uploadPlan();
+  server.injectFaults('PUT /files/:id', [REFUSAL]);
+  await setConnected(true);
+
+  expect(await screen.findByText('That isn’t a picture we can read.')).toBeOnTheScreen();
+  expect(server.getWrites('PATCH /floors/:id')).toEqual([]);
+});
+
+test('a plan chosen offline is linked after a restart and reconnection', async () => {
+  await setConnected(false);
+  await uploadPlan();
+  await restartApp();
+  await setConnected(true);
+  await advanceTime(200);
+
+  expect(server.getWrites('PATCH /floors/:id')).toHaveLength(1);
+});
+
+test('a file over 10 MB is refused without being uploaded', async () => {
+  await uploadPlan({ ...PLAN_FILE, size: 10 * 1024 * 1024 + 1 });
+
+  expect(screen.getByText('That is over the limit of 10 MB.')).toBeOnTheScreen();
+  expect(server.state.filesById).toEqual({});
+});
+
+test('a post cannot be saved until it is placed on the plan', async () => {
+  await pressButton('Add post to North Stand');
+  await pressButton('Save');
+
+  expect(screen.getByText('Tap the plan to place the pin.')).toBeOnTheScreen();
+});
