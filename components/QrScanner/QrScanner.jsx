@@ -1,34 +1,59 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useCameraPermissions } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Suspense, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BRAND } from '../../constants/palettes';
-import { CORNER } from '../../constants/tokens';
-import { Notice } from '../common';
+import { CORNER, GAP } from '../../constants/tokens';
+import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
+import { IconButton, Notice } from '../common';
+import { QrCamera } from './QrCamera';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
 /** Calls `onScan(text)` for every camera frame that contains a QR code. */
-export function QrScanner({ deniedMessage, onScan }) {
+export function QrScanner({ height = 320, deniedMessage, onScan }) {
   const [permission] = useCameraPermissions({ request: true });
-  if (permission?.status === 'denied') {
+  const isFocused = useIsScreenFocused();
+  const [hasMountError, setHasMountError] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  // On the web, expo-camera keeps calling the first onBarcodeScanned that it was given.
+  const onScanRef = useRef(onScan);
+  useLayoutEffect(() => {
+    onScanRef.current = onScan;
+  });
+
+  if (permission?.status === 'denied' || hasMountError) {
     return <Notice tone="caution" title="Tabard can’t use the camera" message={deniedMessage} />;
   }
   return (
-    <View style={styles.viewfinder}>
-      {permission?.granted && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          barcodeScannerSettings={SCANNER_SETTINGS}
-          onBarcodeScanned={({ data }) => onScan(data)}
-        />
+    <View style={[styles.viewfinder, { height }]}>
+      {permission?.granted && isFocused && (
+        <Suspense>
+          <QrCamera
+            style={StyleSheet.absoluteFill}
+            enableTorch={isTorchOn}
+            barcodeScannerSettings={SCANNER_SETTINGS}
+            onBarcodeScanned={({ data }) => onScanRef.current(data)}
+            onMountError={() => setHasMountError(true)}
+          />
+        </Suspense>
       )}
       <View style={styles.target} />
+      <IconButton
+        label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+        icon="flashlight"
+        tone={isTorchOn ? 'hiVis' : 'neutral'}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+        style={styles.torchButton}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewfinder: {
-    height: 320,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.panel,
@@ -36,10 +61,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   target: {
-    width: 220,
-    height: 220,
+    height: '75%',
+    aspectRatio: 1,
     borderRadius: CORNER.panel,
     borderWidth: 3,
     borderColor: BRAND.hiVis,
   },
+  torchButton: { position: 'absolute', right: GAP.md, bottom: GAP.md },
 });

@@ -1,0 +1,2 @@
+export { CaptainDashboard } from './CaptainDashboard';
+export { NoStewardsMessage } from './NoStewardsMessage';

@@ -1,0 +1,1 @@
+export { StoredPdf } from './StoredPdf';

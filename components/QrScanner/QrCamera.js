@@ -1,0 +1,1 @@
+export { CameraView as QrCamera } from 'expo-camera';

@@ -1,0 +1,55 @@
+import { useTeamMember } from '../../hooks/captain/useTeamMember';
+import { formatInterval } from '../../rules/time';
+import { getRowStatus } from '../../utils/board';
+import { canMarkArrived } from '../../utils/teams';
+import { joinParts } from '../../utils/text';
+import { formatTabardNumber } from '../../utils/users';
+import { Button, Column, FormSheet, Notice, Portrait, Row } from '../common';
+import { AttendanceChip, LicenceChip } from '../Status';
+import { DepartureFields } from './DepartureFields';
+import { MemberHistory } from './MemberHistory';
+
+const SUBMIT_LABELS = { stood_down: 'Mark stood down', left: 'Mark left' };
+
+export function MemberSheet({ row, now, absence, onMarkArrived, onClose }) {
+  const { form, history, errorMessage, undoLatestMark, callMember } = useTeamMember(row, onClose);
+
+  function markArrived() {
+    onClose();
+    onMarkArrived(row);
+  }
+
+  return (
+    <FormSheet
+      title={row.name}
+      subtitle={joinParts(row.postName, formatInterval(row), formatTabardNumber(row))}
+      form={form}
+      submitLabel={SUBMIT_LABELS[form.values.action]}
+      onClose={onClose}
+    >
+      <Row>
+        <Portrait name={row.name} photoUrl={row.photoUrl} size={64} />
+        <Column flex={1} gap="xs" align="flex-start">
+          <AttendanceChip status={getRowStatus(row, now)} />
+          <LicenceChip state={row.licenceState} />
+        </Column>
+        {Boolean(row.phone) && (
+          <Button
+            label="Call"
+            aria-label={`Call ${row.phone}`}
+            icon="call"
+            tone="brand"
+            onPress={callMember}
+          />
+        )}
+      </Row>
+      <Notice tone="danger" message={errorMessage} />
+      {absence && <Notice tone="caution" title="Can’t make it" message={absence.reason} />}
+      {canMarkArrived(row) && (
+        <Button label="Mark arrived" icon="checkmark" tone="good" onPress={markArrived} />
+      )}
+      {history.length > 0 && <MemberHistory entries={history} now={now} onUndo={undoLatestMark} />}
+      <DepartureFields form={form} />
+    </FormSheet>
+  );
+}

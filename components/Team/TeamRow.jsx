@@ -1,0 +1,138 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { usePalette } from '../../hooks/common/usePalette';
+import { FLAG_LABELS, STATUS_LABELS } from '../../rules/attendance';
+import { isLapsed } from '../../rules/licences';
+import { formatInterval } from '../../rules/time';
+import { formatAttendanceTimes } from '../../utils/shifts';
+import { canMarkArrived } from '../../utils/teams';
+import { joinParts } from '../../utils/text';
+import { STATUS_TONES } from '../../utils/tones';
+import { formatTabardNumber } from '../../utils/users';
+import {
+  Chip,
+  Column,
+  Icon,
+  IconWell,
+  ListItem,
+  PanelSegment,
+  Portrait,
+  Row,
+  StyledText,
+  Tappable,
+} from '../common';
+import { AttendanceChip, LicenceChip } from '../Status';
+
+const STATUS_ICONS = {
+  expected: 'ellipse-outline',
+  late: 'ellipse-outline',
+  arrived: 'checkmark-circle',
+  no_check_out: 'help-circle',
+  stood_down: 'remove-circle',
+  left: 'arrow-forward-circle',
+};
+
+function NameButton({ name, onPress }) {
+  const { fieldEdge } = usePalette();
+  return (
+    <Tappable onPress={onPress} style={styles.nameTarget}>
+      <View style={[styles.nameOutline, { borderColor: fieldEdge }]}>
+        <StyledText variant="bodyStrong">{name}</StyledText>
+        <Icon name="chevron-forward" size={16} />
+      </View>
+    </Tappable>
+  );
+}
+
+function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
+  const { tones } = usePalette();
+  const isMarkable = canMarkArrived(row);
+  const markArrived = () => isMarkable && onMarkArrived(row);
+  const showsAbsence = isAbsent && row.status === 'expected';
+  const hasFlags = isLapsed(row.licenceState) || showsAbsence || row.removed;
+
+  // The whole row takes a tap. The status button is its equivalent for keyboards and screen readers.
+  return (
+    <Pressable
+      accessible={false}
+      role="group"
+      aria-label={row.name}
+      tabIndex={-1}
+      onPress={markArrived}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && isMarkable && { backgroundColor: tones.good.fill },
+      ]}
+    >
+      <Portrait name={row.name} photoUrl={row.photoUrl} size={48} />
+      <Column flex={1} gap={null} align="flex-start" style={styles.details}>
+        <NameButton name={row.name} onPress={() => onOpen(row)} />
+        <StyledText variant="support" color="second" isNumeric>
+          {joinParts(formatTabardNumber(row), formatAttendanceTimes(row) || formatInterval(row))}
+        </StyledText>
+        {hasFlags && (
+          <Row gap="xs" wraps style={styles.flags}>
+            {isLapsed(row.licenceState) && <LicenceChip state={row.licenceState} />}
+            {showsAbsence && <Chip label="Can’t make it" tone="caution" />}
+            {row.removed && <Chip label={FLAG_LABELS.not_booked} tone="caution" />}
+          </Row>
+        )}
+      </Column>
+      <Tappable
+        aria-label={isMarkable ? `${STATUS_LABELS[status]}. Mark ${row.name} arrived` : undefined}
+        disabled={!isMarkable}
+        onPress={markArrived}
+        style={styles.status}
+      >
+        <Icon name={STATUS_ICONS[status]} size={34} color={STATUS_TONES[status]} />
+        <StyledText variant="label" color={STATUS_TONES[status]} isCentred>
+          {STATUS_LABELS[status]}
+        </StyledText>
+      </Tappable>
+    </Pressable>
+  );
+}
+
+function OpenSlotRow({ row }) {
+  return (
+    <ListItem
+      leading={<IconWell icon="person-add-outline" tone="neutral" size={44} />}
+      title="Open slot"
+      subtitle={formatInterval(row)}
+      trailing={<AttendanceChip status="open" />}
+    />
+  );
+}
+
+// Each new mark rebuilds every row that has a queued action, so `row` is compared by value.
+const arePropsEqual = (previous, next) =>
+  previous.onMarkArrived === next.onMarkArrived &&
+  JSON.stringify(previous) === JSON.stringify(next);
+
+export const TeamRow = memo(function TeamRow({ isFirst, isLast, ...props }) {
+  return (
+    <PanelSegment isFirst={isFirst} isLast={isLast}>
+      {props.row.userId ? <MemberRow {...props} /> : <OpenSlotRow row={props.row} />}
+    </PanelSegment>
+  );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.md },
+  details: { paddingLeft: GAP.md, paddingTop: GAP.xs, paddingBottom: GAP.sm + 2 },
+  nameTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_HEIGHT.target },
+  nameOutline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.xs,
+    marginVertical: GAP.xs,
+    paddingVertical: GAP.xs,
+    paddingLeft: GAP.sm,
+    paddingRight: GAP.xs,
+    borderRadius: CORNER.well,
+    borderWidth: 1,
+  },
+  flags: { maxWidth: '100%', paddingTop: GAP.xs },
+  status: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 88 },
+});

@@ -1,0 +1,3 @@
+export { MemberSheet } from './MemberSheet';
+export { ReleaseSheet } from './ReleaseSheet';
+export { TeamList } from './TeamList';

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { ACTION_LABELS } from '../../rules/attendance';
+import { playSuccessHaptic } from '../../services/device/haptics';
+import { getRowKey } from '../../utils/teams';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { useSubmitAction } from '../data/useSubmitAction';
+
+function createAttendanceMarks(submitAction) {
+  // A second tap can arrive before the first mark is stored and changes the row.
+  const busyRowKeys = new Set();
+
+  async function submitEntry(row, fields) {
+    const { shiftId, userId, postId } = row;
+    const summary = { title: `${ACTION_LABELS[fields.action]}: ${row.name}`, detail: row.postName };
+    const payload = { shiftId, userId, postId, ...fields };
+    const { id } = await submitAction('markAttendance', payload, { summary });
+    return id;
+  }
+
+  /** Each of `marks` is `{ row, entryId }`. */
+  async function undoMarks(marks) {
+    for (const { row, entryId } of marks) {
+      await submitEntry(row, { action: 'undo', voidedEntryId: entryId });
+    }
+  }
+
+  /**
+   * Appends an entry with `fields` ({ action, reason, scanned }) to each of `rows`, and resolves to
+   * the marks. With `toast` ({ message, tone }), it offers Undo.
+   */
+  async function markRows(rows, fields, toast) {
+    const rowKeys = rows.map(getRowKey);
+    if (rowKeys.some((key) => busyRowKeys.has(key))) return [];
+    const marks = [];
+    for (const key of rowKeys) busyRowKeys.add(key);
+    try {
+      for (const row of rows) marks.push({ row, entryId: await submitEntry(row, fields) });
+    } finally {
+      for (const key of rowKeys) busyRowKeys.delete(key);
+    }
+
+    playSuccessHaptic();
+    if (toast) {
+      const action = { label: 'Undo', onPress: () => undoMarks(marks).catch(showErrorToast) };
+      showToast(toast.message, { tone: toast.tone, action });
+    }
+    return marks;
+  }
+
+  return { markRows, undoMarks };
+}
+
+/** Returns `{ markRows, undoMarks }`, which keep their identity between renders. */
+export function useAttendanceMarks() {
+  const submitAction = useSubmitAction();
+  return useMemo(() => createAttendanceMarks(submitAction), [submitAction]);
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { briefingsQuery } from '../../services/api/briefings';
+import { playSuccessHaptic } from '../../services/device/haptics';
+import { isAwaitingBriefing, listBriefingMembers, listTeams } from '../../utils/teams';
+import { formatCount } from '../../utils/text';
+import { useAsyncTask } from '../common/useAsyncTask';
+import { useNow } from '../common/useNow';
+import { useDraft } from '../data/useDraft';
+import { combineQueries, useServerQuery } from '../data/useServerQuery';
+import { useSubmitAction } from '../data/useSubmitAction';
+import { useLedEvent } from './useLedEvent';
+import { useTeamRows } from './useTeamRows';
+
+const getIds = (records) => records.map((record) => record.id);
+const toggleId = (ids, id) =>
+  ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+
+/** `teamIds` is a comma-separated list of the teams to select initially. */
+export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
+  const navigation = useNavigation();
+  const submitAction = useSubmitAction();
+  const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
+  const { query: rowsQuery, rows } = useTeamRows(eventId);
+  const sittingsQuery = useServerQuery(briefingsQuery, { eventId });
+  const sittings = sittingsQuery.data?.items;
+  // { teamIds, attendeeIds, shownFileId }, each absent until the user sets it.
+  const [draft = {}, setDraft] = useDraft(`briefing.${eventId}`);
+  const updateDraft = (changes) => setDraft({ ...draft, ...changes });
+
+  const teams = useMemo(() => listTeams(rows).filter((team) => team.memberCount > 0), [rows]);
+  const teamIds = useMemo(() => {
+    const requestedIds = draft.teamIds ?? initialTeamIds.split(',');
+    return getIds(teams).filter((id) => teams.length === 1 || requestedIds.includes(id));
+  }, [teams, draft.teamIds, initialTeamIds]);
+  const members = useMemo(() => {
+    const teamRows = rows.filter((row) => teamIds.includes(row.teamId));
+    return listBriefingMembers(teamRows, sittings ?? []);
+  }, [rows, teamIds, sittings]);
+
+  const tickedIds = new Set(draft.attendeeIds);
+  const attendeeIds = getIds(members).filter((id) => tickedIds.has(id));
+  const untickedArrivalIds = getIds(members.filter(isAwaitingBriefing)).filter(
+    (id) => !tickedIds.has(id),
+  );
+  const setAttendeeIds = (ids) => updateDraft({ teamIds, attendeeIds: ids });
+  const showDocument = (fileId) => navigation.navigate('BriefingDocument', { fileId });
+
+  function openCurrentDocument() {
+    updateDraft({ shownFileId: event.briefingFileId });
+    showDocument(event.briefingFileId);
+  }
+
+  const saving = useAsyncTask(async () => {
+    const fileId = draft.shownFileId ?? event.briefingFileId;
+    const title = `Briefing of ${formatCount(attendeeIds.length, 'steward')}`;
+    await submitAction(
+      'recordBriefing',
+      { eventId, teamIds, attendeeIds, fileId },
+      { summary: { title, detail: event.name }, successMessage: 'Briefing saved' },
+    );
+    playSuccessHaptic();
+    // The same teams stay selected for a second sitting.
+    navigation.setParams({ teamIds: teamIds.join() });
+    setDraft(null);
+  });
+
+  return {
+    query: combineQueries(eventQuery, rowsQuery, sittingsQuery),
+    now: useNow(60_000),
+    event,
+    eventLabel,
+    teams,
+    teamIds,
+    members,
+    attendeeIds,
+    sittings,
+    toggleTeam: (teamId) => updateDraft({ teamIds: toggleId(teamIds, teamId) }),
+    toggleAttendee: (userId) => setAttendeeIds(toggleId(attendeeIds, userId)),
+    tickArrivals: () => setAttendeeIds([...attendeeIds, ...untickedArrivalIds]),
+    openCurrentDocument,
+    showDocument,
+    saveBriefing: saving.runTask,
+    saveError: saving.error?.message,
+  };
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { computeOccupancy } from '../../rules/headcounts';
+import { LIMITS } from '../../rules/limits';
+import { formatNumber } from '../../rules/schemas/fields';
+import { headcountSchema } from '../../rules/schemas/headcounts';
+import { validateSchema } from '../../rules/schemas/validate';
+import { playSuccessHaptic } from '../../services/device/haptics';
+import { useNow } from '../common/useNow';
+import { useSchemaForm } from '../common/useSchemaForm';
+import { useDraft } from '../data/useDraft';
+import { useSubmitAction } from '../data/useSubmitAction';
+import { useLedEvent } from './useLedEvent';
+import { useZoneHeadcounts } from './useZoneHeadcounts';
+
+const countSchema = headcountSchema.pick(['count']);
+const MAX_DIGITS = String(LIMITS.headcount).length;
+
+export function useHeadcount({ eventId, zoneId: initialZoneId }) {
+  const submitAction = useSubmitAction();
+  const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
+  const { query: zonesQuery, zones } = useZoneHeadcounts(event);
+  const [lastZoneId, setLastZoneId] = useDraft('lastHeadcountZoneId');
+  const [zoneId, selectZone] = useState(initialZoneId ?? lastZoneId);
+  const zone = zones.length === 1 ? zones[0] : zones.find(({ id }) => id === zoneId);
+
+  async function saveHeadcount({ count }) {
+    await submitAction(
+      'recordHeadcount',
+      { eventId, zoneId: zone.id, count },
+      {
+        summary: { title: `Headcount of ${formatNumber(count)}: ${zone.name}`, detail: event.name },
+        successMessage: 'Headcount saved',
+      },
+    );
+    playSuccessHaptic();
+    setLastZoneId(zone.id);
+  }
+
+  const form = useSchemaForm({
+    schema: countSchema,
+    initialValues: { count: '' },
+    onSubmit: saveHeadcount,
+  });
+  const countText = form.values.count;
+  const setCountText = (text) => form.setValue('count', text);
+  const { value, errors } = validateSchema(countSchema, form.values);
+  const enteredCount = errors ? null : value.count;
+  // Until a count is entered, the meter and the plus and minus keys use the zone's latest count.
+  const count = countText === '' ? (zone?.latest?.count ?? 0) : enteredCount;
+
+  function adjustCount(difference) {
+    setCountText(String(Math.min(Math.max((count ?? 0) + difference, 0), LIMITS.headcount)));
+  }
+
+  return {
+    query: event ? zonesQuery : eventQuery,
+    now: useNow(),
+    event,
+    eventLabel,
+    zones,
+    zone,
+    selectZone,
+    form,
+    countText,
+    countError: countText === '' ? null : errors?.count,
+    canSave: Boolean(zone) && enteredCount !== null,
+    occupancy: zone && count !== null ? computeOccupancy({ count, capacity: zone.capacity }) : null,
+    setCountText,
+    appendDigit: (digit) =>
+      setCountText((countText + digit).replace(/^0+(?=\d)/, '').slice(0, MAX_DIGITS)),
+    deleteDigit: () => setCountText(countText.slice(0, -1)),
+    adjustCount,
+  };
+}

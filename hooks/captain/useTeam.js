@@ -1,0 +1,62 @@
+import { useCallback, useMemo, useState } from 'react';
+import { isInCheckInWindow } from '../../rules/attendance';
+import { groupBy } from '../../rules/collections';
+import { isAdmin } from '../../rules/roles';
+import { absencesQuery } from '../../services/api/absences';
+import { eventPreChecksQuery } from '../../services/api/preChecks';
+import { getRowKey } from '../../utils/teams';
+import { showErrorToast } from '../../utils/toast';
+import { useNow } from '../common/useNow';
+import { useCurrentUser } from '../data/useCurrentUser';
+import { useServerQuery } from '../data/useServerQuery';
+import { useAttendanceMarks } from './useAttendanceMarks';
+import { useLedEvent } from './useLedEvent';
+import { useTeamFilters } from './useTeamFilters';
+import { TEAM_POLL_MS, useTeamRows } from './useTeamRows';
+
+const buildArrivalToast = (row, now) =>
+  isInCheckInWindow(row, now)
+    ? { message: `${row.name} arrived` }
+    : { message: `${row.name} arrived outside the check-in window`, tone: 'caution' };
+
+export function useTeam({ eventId, teamId }) {
+  const now = useNow();
+  const user = useCurrentUser();
+  const { query, rows } = useTeamRows(eventId);
+  const filters = useTeamFilters(rows, now, teamId);
+  const preChecks =
+    useServerQuery(eventPreChecksQuery, { eventId }, { pollMs: TEAM_POLL_MS }).data?.items ?? [];
+  const absences = useServerQuery(absencesQuery, { eventId }).data?.items ?? [];
+  const { markRows } = useAttendanceMarks();
+  const [openRowKey, setOpenRowKey] = useState(null);
+  const [isReleasing, setIsReleasing] = useState(false);
+
+  const { scopedRows } = filters;
+  const rowsByPost = useMemo(() => groupBy(scopedRows, (row) => row.postId), [scopedRows]);
+  const latestPreCheckByPost = new Map(preChecks.map((preCheck) => [preCheck.postId, preCheck]));
+
+  const markArrived = useCallback(
+    (row) =>
+      markRows([row], { action: 'arrived' }, buildArrivalToast(row, now)).catch(showErrorToast),
+    [markRows, now],
+  );
+
+  return {
+    query,
+    now,
+    eventLabel: useLedEvent(eventId).eventLabel,
+    hasRows: rows.length > 0,
+    filters,
+    rowsByPost,
+    latestPreCheckByPost,
+    findAbsence: (row) => absences.find((absence) => getRowKey(absence) === getRowKey(row)),
+    markArrived,
+    openRow: rows.find((row) => getRowKey(row) === openRowKey),
+    showRow: useCallback((row) => setOpenRowKey(getRowKey(row)), []),
+    closeRow: () => setOpenRowKey(null),
+    // An admin's unfiltered list is the whole event, which is never released or briefed as one.
+    isWholeEvent: isAdmin(user) && !filters.team && filters.teams.length > 1,
+    isReleasing,
+    setIsReleasing,
+  };
+}

@@ -1,0 +1,42 @@
+import { Linking } from 'react-native';
+import { sortEntries, STATUS_LABELS } from '../../rules/attendance';
+import { attendanceSchema } from '../../rules/schemas/attendance';
+import { findUndoableEntry } from '../../utils/teams';
+import { useAsyncTask } from '../common/useAsyncTask';
+import { useSchemaForm } from '../common/useSchemaForm';
+import { useAttendanceMarks } from './useAttendanceMarks';
+
+/** Drops the bracketed trunk prefix of "+44 (0)7700 900123", and all punctuation. */
+const buildPhoneUrl = (phone) => `tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`;
+
+export function useTeamMember(row, onRecorded) {
+  const { markRows, undoMarks } = useAttendanceMarks();
+  const undoableEntry = findUndoableEntry(row);
+
+  async function recordDeparture(fields) {
+    const message = `${row.name} ${STATUS_LABELS[fields.action].toLowerCase()}`;
+    await markRows([row], fields, { message });
+    onRecorded();
+  }
+
+  const form = useSchemaForm({
+    schema: attendanceSchema.pick(['action', 'reason']),
+    initialValues: { action: row.checkInAt ? 'left' : 'stood_down', reason: '' },
+    onSubmit: recordDeparture,
+  });
+  const undoing = useAsyncTask(() => undoMarks([{ row, entryId: undoableEntry.id }]));
+  const calling = useAsyncTask(() => Linking.openURL(buildPhoneUrl(row.phone)));
+  const voidedIds = row.entries.map((entry) => entry.voidedEntryId);
+
+  return {
+    form,
+    history: sortEntries(row.entries).map((entry) => ({
+      ...entry,
+      isVoided: voidedIds.includes(entry.id),
+      isUndoable: entry === undoableEntry,
+    })),
+    undoLatestMark: undoing.runTask,
+    callMember: calling.runTask,
+    errorMessage: calling.error ? 'This device can’t make calls.' : undoing.error?.message,
+  };
+}

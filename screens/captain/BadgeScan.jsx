@@ -1,0 +1,62 @@
+import { ScanResult } from '../../components/BadgeScan';
+import {
+  Button,
+  Chip,
+  EmptyMessage,
+  LoadingRows,
+  Page,
+  QueryBoundary,
+} from '../../components/common';
+import { QrScanner } from '../../components/QrScanner';
+import { useBadgeScan } from '../../hooks/captain/useBadgeScan';
+
+// Leaves room below the camera for the result on a small phone.
+const VIEWFINDER_HEIGHT = 240;
+
+export function BadgeScan({ route }) {
+  const scan = useBadgeScan(route.params.eventId);
+  const { counts } = scan;
+
+  function renderFooter() {
+    if (scan.canMarkArrived)
+      return <Button label="Mark arrived" size="large" onPress={scan.confirmArrival} />;
+    return (
+      scan.canUndo && <Button label="Undo" icon="arrow-undo" tone="brand" onPress={scan.undoScan} />
+    );
+  }
+
+  return (
+    <Page
+      title="Scan a badge"
+      subtitle={scan.eventLabel}
+      actions={
+        counts.all > 0 && <Chip label={`${counts.onPost} of ${counts.all} on`} tone="brand" />
+      }
+      footer={renderFooter()}
+    >
+      <QueryBoundary
+        query={scan.query}
+        placeholder={<LoadingRows headerHeight={VIEWFINDER_HEIGHT} rowCount={1} />}
+      >
+        {() => (
+          <>
+            <QrScanner
+              height={VIEWFINDER_HEIGHT}
+              deniedMessage="Allow it in Settings, or mark arrivals on the Team screen instead."
+              onScan={scan.handleScan}
+            />
+            {scan.outcome ? (
+              <ScanResult outcome={scan.outcome} row={scan.row} />
+            ) : (
+              <EmptyMessage
+                icon="qr-code-outline"
+                title="Ready for a badge"
+                message="Ask each steward to open their badge and hold it up to the camera."
+              />
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}
