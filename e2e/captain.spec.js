@@ -105,7 +105,7 @@ test('25 stewards are marked and briefed offline in at most 32 taps', async ({
   liveEvent,
 }) => {
   const fileId = await attachBriefingPdf(liveEvent, [PDF_TEXT]);
-  await bookStewards(liveEvent, 25);
+  const stewards = await bookStewards(liveEvent, 25);
   const page = await openApp(liveEvent.captain);
   await goOfflineAfterPrefetch(page, [fileId]);
   const tapCounter = await page.evaluateHandle(() => {
@@ -115,7 +115,7 @@ test('25 stewards are marked and briefed offline in at most 32 taps', async ({
   });
 
   await openCaptainTool(page, 'Team');
-  for (const { name } of await liveEvent.getBoardRows()) {
+  for (const { name } of stewards) {
     await pressButton(page, `Expected. Mark ${name} arrived`);
   }
   await pressButton(page, 'Brief team');

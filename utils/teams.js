@@ -1,5 +1,6 @@
 import { getEffectiveEntries, isBadgeAction } from '../rules/attendance';
-import { compareByName, getDistinctValues, groupBy } from '../rules/collections';
+import { compareByName, compareText, getDistinctValues, groupBy } from '../rules/collections';
+import { toMillis } from '../rules/time';
 import { getRowStatus } from './board';
 
 // A `row` is an item of the board query.
@@ -9,6 +10,12 @@ export const getIntervalKey = (row) => `${row.start} ${row.end}`;
 
 export const isBookedRow = (row) => Boolean(row.userId) && !row.removed;
 export const canMarkArrived = (row) => isBookedRow(row) && row.status !== 'arrived';
+
+/** Orders by start, then by name, with open slots last. */
+export const compareRows = (a, b) =>
+  toMillis(a.start) - toMillis(b.start) ||
+  Number(!a.userId) - Number(!b.userId) ||
+  compareText(a.name ?? '', b.name ?? '');
 
 /** `(row, now) => boolean` by filter name. */
 export const ROW_FILTERS = {

@@ -1,3 +1,4 @@
+import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
 import { formatInterval } from '../../rules/time';
 import { formatAttendanceTimes } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
@@ -45,8 +46,10 @@ const OUTCOME_NOTICES = {
 };
 
 function BadgeHolder({ row }) {
+  const hasLapsed = isLapsed(row.licenceState);
   return (
     <Panel>
+      {hasLapsed && <Notice tone="danger" title={LICENCE_LABELS[row.licenceState]} />}
       <Row gap="lg">
         <Portrait name={row.name} photoUrl={row.photoUrl} size={PORTRAIT_SIZE} />
         <Column flex={1} gap="xs" align="flex-start">
@@ -55,7 +58,7 @@ function BadgeHolder({ row }) {
           <StyledText variant="support" color="second" isNumeric>
             {joinParts(formatTabardNumber(row), formatAttendanceTimes(row) || formatInterval(row))}
           </StyledText>
-          <LicenceChip state={row.licenceState} />
+          {!hasLapsed && <LicenceChip state={row.licenceState} />}
           {!row.photoUrl && <Chip label="No photo" />}
         </Column>
       </Row>

@@ -2,10 +2,23 @@ import { StyleSheet, TextInput } from 'react-native';
 import { CORNER, TEXT_STYLES } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatCapacity, OCCUPANCY_TONES } from '../../utils/headcounts';
-import { Column, FieldFrame, IconButton, Meter, Row, StyledText } from '../common';
+import { Column, FieldFrame, Icon, Meter, Row, StyledText, Tappable } from '../common';
 import { OccupancyChip } from './OccupancyChip';
 
 const STEPPER_SIZE = 64;
+
+function StepButton({ label, icon, onPress }) {
+  const { fill } = usePalette().tones.brand;
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.stepper, { backgroundColor: fill }]}
+    >
+      <Icon name={icon} size={32} color="brand" />
+    </Tappable>
+  );
+}
 
 function CapacityMeter({ zone, occupancy }) {
   const fraction = occupancy.level === 'over' ? 1 : (occupancy.percent ?? 0) / 100;
@@ -33,13 +46,7 @@ export function CountDisplay({ headcount }) {
   return (
     <FieldFrame error={countError} style={styles.container}>
       <Row gap="sm">
-        <IconButton
-          label="Minus one"
-          icon="remove"
-          tone="brand"
-          onPress={() => adjustCount(-1)}
-          style={styles.stepper}
-        />
+        <StepButton label="Minus one" icon="remove" onPress={() => adjustCount(-1)} />
         {/* inputMode "none" leaves the keypad uncovered, and still accepts a hardware keyboard. */}
         <TextInput
           aria-label="Count"
@@ -56,13 +63,7 @@ export function CountDisplay({ headcount }) {
             { color: occupancy?.level === 'over' ? tones.danger.ink : text.strong },
           ]}
         />
-        <IconButton
-          label="Plus one"
-          icon="add"
-          tone="brand"
-          onPress={() => adjustCount(1)}
-          style={styles.stepper}
-        />
+        <StepButton label="Plus one" icon="add" onPress={() => adjustCount(1)} />
       </Row>
       {occupancy && <CapacityMeter zone={zone} occupancy={occupancy} />}
     </FieldFrame>

@@ -20,9 +20,13 @@ export function PdfViewer({ uri, onError }) {
   const scrollerRef = useRef(null);
   const scrollFractionRef = useRef(0);
 
-  // Keeps the same line at the top when zooming changes the height of the pages.
+  // Zooming resizes the pages. This centres them, and keeps the same line at the top.
   useLayoutEffect(() => {
-    scrollerRef.current.scrollTop = scrollFractionRef.current * scrollerRef.current.scrollHeight;
+    const scroller = scrollerRef.current;
+    scroller.scrollTo({
+      top: scrollFractionRef.current * scroller.scrollHeight,
+      left: (scroller.scrollWidth - scroller.clientWidth) / 2,
+    });
   }, [scale]);
 
   function handleScroll({ currentTarget: scroller }) {

@@ -1,6 +1,7 @@
 import { useTeamMember } from '../../hooks/captain/useTeamMember';
 import { formatInterval } from '../../rules/time';
 import { getRowStatus } from '../../utils/board';
+import { dialPhoneNumber } from '../../utils/phone';
 import { canMarkArrived } from '../../utils/teams';
 import { joinParts } from '../../utils/text';
 import { formatTabardNumber } from '../../utils/users';
@@ -12,7 +13,7 @@ import { MemberHistory } from './MemberHistory';
 const SUBMIT_LABELS = { stood_down: 'Mark stood down', left: 'Mark left' };
 
 export function MemberSheet({ row, now, absence, onMarkArrived, onClose }) {
-  const { form, history, errorMessage, undoLatestMark, callMember } = useTeamMember(row, onClose);
+  const { form, history, errorMessage, undoLatestMark } = useTeamMember(row, onClose);
 
   function markArrived() {
     onClose();
@@ -39,7 +40,7 @@ export function MemberSheet({ row, now, absence, onMarkArrived, onClose }) {
             aria-label={`Call ${row.phone}`}
             icon="call"
             tone="brand"
-            onPress={callMember}
+            onPress={() => dialPhoneNumber(row.phone)}
           />
         )}
       </Row>

@@ -72,7 +72,7 @@ export function useBadgeScan(eventId) {
 
   return {
     query,
-    eventLabel: useLedEvent(eventId).eventLabel,
+    eventName: useLedEvent(eventId).event?.name,
     counts: countRows(rows, useNow()),
     outcome: scan?.outcome,
     row: currentRow,

@@ -5,10 +5,13 @@ import { formatNumber } from '../../rules/schemas/fields';
 import { headcountSchema } from '../../rules/schemas/headcounts';
 import { validateSchema } from '../../rules/schemas/validate';
 import { playSuccessHaptic } from '../../services/device/haptics';
+import { formatExcess } from '../../utils/headcounts';
+import { showToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useDraft } from '../data/useDraft';
-import { useSubmitAction } from '../data/useSubmitAction';
+import { QUEUED_MESSAGE, useSubmitAction } from '../data/useSubmitAction';
+import { useIsOnline } from '../data/useSyncStatus';
 import { useLedEvent } from './useLedEvent';
 import { useZoneHeadcounts } from './useZoneHeadcounts';
 
@@ -17,6 +20,7 @@ const MAX_DIGITS = String(LIMITS.headcount).length;
 
 export function useHeadcount({ eventId, zoneId: initialZoneId }) {
   const submitAction = useSubmitAction();
+  const isOnline = useIsOnline();
   const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
   const { query: zonesQuery, zones } = useZoneHeadcounts(event);
   const [lastZoneId, setLastZoneId] = useDraft('lastHeadcountZoneId');
@@ -24,14 +28,22 @@ export function useHeadcount({ eventId, zoneId: initialZoneId }) {
   const zone = zones.length === 1 ? zones[0] : zones.find(({ id }) => id === zoneId);
 
   async function saveHeadcount({ count }) {
+    const occupancy = computeOccupancy({ count, capacity: zone.capacity });
+    const isOver = occupancy.level === 'over';
     await submitAction(
       'recordHeadcount',
       { eventId, zoneId: zone.id, count },
       {
         summary: { title: `Headcount of ${formatNumber(count)}: ${zone.name}`, detail: event.name },
-        successMessage: 'Headcount saved',
+        successMessage: isOver ? null : 'Headcount saved',
       },
     );
+    if (isOver) {
+      const savedMessage = isOnline ? 'Saved.' : QUEUED_MESSAGE;
+      showToast(`${savedMessage} ${formatExcess(occupancy)}: tell control by radio.`, {
+        tone: 'danger',
+      });
+    }
     playSuccessHaptic();
     setLastZoneId(zone.id);
   }

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { buildPostListItems } from '../../utils/board';
 import {
+  compareRows,
   countRows,
   getIntervalKey,
   getRowKey,
@@ -33,11 +34,10 @@ export function useTeamFilters(rows, now, initialTeamId = null) {
     const matchesSearch = createSearchMatcher(searchText);
     const matchesStatus = (row) =>
       ROW_FILTERS[status.filterName](row, now) || status.retainedKeys.has(getRowKey(row));
-    return buildPostListItems(
-      scopedRows.filter(
-        (row) => matchesStatus(row) && matchesSearch(row.name, row.postName, row.tabardNumber),
-      ),
+    const listedRows = scopedRows.filter(
+      (row) => matchesStatus(row) && matchesSearch(row.name, row.postName, row.tabardNumber),
     );
+    return buildPostListItems(listedRows.sort(compareRows));
   }, [scopedRows, searchText, status, now]);
 
   // Rows that match now stay listed once marked, so the list never moves under a thumb.

@@ -1,13 +1,9 @@
-import { Linking } from 'react-native';
 import { sortEntries, STATUS_LABELS } from '../../rules/attendance';
 import { attendanceSchema } from '../../rules/schemas/attendance';
 import { findUndoableEntry } from '../../utils/teams';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useAttendanceMarks } from './useAttendanceMarks';
-
-/** Drops the bracketed trunk prefix of "+44 (0)7700 900123", and all punctuation. */
-const buildPhoneUrl = (phone) => `tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`;
 
 export function useTeamMember(row, onRecorded) {
   const { markRows, undoMarks } = useAttendanceMarks();
@@ -25,7 +21,6 @@ export function useTeamMember(row, onRecorded) {
     onSubmit: recordDeparture,
   });
   const undoing = useAsyncTask(() => undoMarks([{ row, entryId: undoableEntry.id }]));
-  const calling = useAsyncTask(() => Linking.openURL(buildPhoneUrl(row.phone)));
   const voidedIds = row.entries.map((entry) => entry.voidedEntryId);
 
   return {
@@ -36,7 +31,6 @@ export function useTeamMember(row, onRecorded) {
       isUndoable: entry === undoableEntry,
     })),
     undoLatestMark: undoing.runTask,
-    callMember: calling.runTask,
-    errorMessage: calling.error ? 'This device can’t make calls.' : undoing.error?.message,
+    errorMessage: undoing.error?.message,
   };
 }

@@ -1,14 +1,8 @@
 import { ScanResult } from '../../components/BadgeScan';
-import {
-  Button,
-  Chip,
-  EmptyMessage,
-  LoadingRows,
-  Page,
-  QueryBoundary,
-} from '../../components/common';
+import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
 import { QrScanner } from '../../components/QrScanner';
 import { useBadgeScan } from '../../hooks/captain/useBadgeScan';
+import { joinParts } from '../../utils/text';
 
 // Leaves room below the camera for the result on a small phone.
 const VIEWFINDER_HEIGHT = 240;
@@ -28,10 +22,10 @@ export function BadgeScan({ route }) {
   return (
     <Page
       title="Scan a badge"
-      subtitle={scan.eventLabel}
-      actions={
-        counts.all > 0 && <Chip label={`${counts.onPost} of ${counts.all} on`} tone="brand" />
-      }
+      subtitle={joinParts(
+        counts.all > 0 && `${counts.onPost} of ${counts.all} on post`,
+        scan.eventName,
+      )}
       footer={renderFooter()}
     >
       <QueryBoundary
