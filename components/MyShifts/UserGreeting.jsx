@@ -1,4 +1,5 @@
 import { getLondonTime } from '../../rules/time';
+import { AlertBell } from '../Alerts';
 import { ListItem, Panel, Portrait } from '../common';
 
 function getGreeting(now) {
@@ -14,6 +15,7 @@ export function UserGreeting({ user, now }) {
         leading={<Portrait name={user.name} photoUrl={user.photoUrl} size={44} />}
         title={`${getGreeting(now)}, ${user.name.split(' ')[0]}`}
         subtitle={user.orgName}
+        trailing={<AlertBell />}
       />
     </Panel>
   );

@@ -1,4 +1,7 @@
+import { useAlertDelivery } from '../../hooks/alerts/useAlertDelivery';
+import { useAlertSummary } from '../../hooks/alerts/useAlertList';
 import { useShiftPrefetch } from '../../hooks/steward/useShiftPrefetch';
+import { Alerts } from '../../screens/steward/Alerts';
 import { Badge } from '../../screens/steward/Badge';
 import { MyShifts } from '../../screens/steward/MyShifts';
 import { ShiftDetail } from '../../screens/steward/ShiftDetail';
@@ -11,7 +14,15 @@ export const shiftRoutes = [
     component: MyShifts,
     icon: 'today',
     tab: { label: 'Shifts', order: 10 },
+    useSummary: useAlertSummary,
     useBackgroundWork: useShiftPrefetch,
+  },
+  {
+    name: 'Alerts',
+    path: 'alerts',
+    title: 'Alerts',
+    component: Alerts,
+    useBackgroundWork: useAlertDelivery,
   },
   { name: 'ShiftDetail', path: 'shifts/:shiftId', title: 'Shift', component: ShiftDetail },
   {

@@ -1,3 +1,5 @@
+import { applyAlertsRead } from './alerts';
+
 export const myShiftsQuery = { name: 'myShifts', getPath: () => '/me/shifts', pollMs: 15_000 };
 
 function applyShiftSeen({ items }, { payload }) {
@@ -13,6 +15,10 @@ export const myShiftsActions = {
       path: `/me/shifts/${shiftId}/seen`,
       body: { version },
     }),
-    applyTo: { myShifts: applyShiftSeen },
+    applyTo: {
+      myShifts: applyShiftSeen,
+      myAlerts: (body, { payload }) =>
+        applyAlertsRead(body, (alert) => alert.shiftId === payload.shiftId),
+    },
   },
 };

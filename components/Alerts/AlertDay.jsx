@@ -1,0 +1,35 @@
+import { getLondonTime } from '../../rules/time';
+import { formatRelativeDate } from '../../utils/shifts';
+import { Chip, ListItem, Panel, StyledText } from '../common';
+
+const APPEARANCE_BY_TYPE = {
+  'shift-changed': { icon: 'swap-horizontal', tone: 'brand' },
+  'availability-requested': { icon: 'calendar-outline', tone: 'info' },
+  'certificate-expiring': { icon: 'ribbon-outline', tone: 'caution' },
+  'certificate-rejected': { icon: 'ribbon-outline', tone: 'danger' },
+};
+
+export function AlertDay({ date, alerts, newIds, now, onOpen }) {
+  return (
+    <Panel isList title={formatRelativeDate(date, now)}>
+      {alerts.map((alert) => (
+        <ListItem
+          key={alert.id}
+          {...APPEARANCE_BY_TYPE[alert.type]}
+          title={alert.title}
+          subtitle={alert.body}
+          trailing={
+            <>
+              <StyledText variant="support" color="second" isNumeric>
+                {getLondonTime(alert.createdAt)}
+              </StyledText>
+              {newIds.includes(alert.id) && <Chip label="New" tone="info" />}
+            </>
+          }
+          hasChevron={false}
+          onPress={() => onOpen(alert)}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,3 @@
+export { AlertBell } from './AlertBell';
+export { AlertDay } from './AlertDay';
+export { PermissionNotice } from './PermissionNotice';
