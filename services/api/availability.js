@@ -4,7 +4,6 @@ import { definePostAction } from './actionHelpers';
 export const myAvailabilityQuery = {
   name: 'myAvailability',
   getPath: () => '/me/availability',
-  pollMs: 60_000,
 };
 
 /** Everyone's answers for one event. Users who have not answered are omitted. */
@@ -16,7 +15,7 @@ export const eventAvailabilityQuery = {
 
 function applyAnswer({ items }, { payload, record }) {
   const { eventId, state, from, to, note } = record ?? payload;
-  const answer = { state, from, to, note, isPending: !record };
+  const answer = { state, from, to, note };
   return { items: items.map((item) => (item.eventId === eventId ? { ...item, ...answer } : item)) };
 }
 
@@ -26,4 +25,11 @@ export const availabilityActions = {
     getOrderingKey: ({ eventId }) => `availability ${eventId}`,
     applyTo: { myAvailability: applyAnswer },
   }),
+  remindAvailability: {
+    buildRequest: ({ eventId }) => ({
+      method: 'POST',
+      path: `/events/${eventId}/availability/reminders`,
+    }),
+    invalidates: ['eventAvailability'],
+  },
 };

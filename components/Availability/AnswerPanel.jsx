@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
+import { formatDate, formatInterval } from '../../rules/time';
+import { ANSWER_CHIPS, formatAnswerTimes } from '../../utils/availability';
+import { joinParts } from '../../utils/text';
+import { Chip, IconButton, Panel, Row, StyledText } from '../common';
+import { AnswerSegments } from './AnswerSegments';
+
+function LockedAnswer({ state }) {
+  return (
+    <>
+      <Row gap="xs" wraps>
+        <Chip {...ANSWER_CHIPS[state ?? 'unanswered']} />
+        <Chip label="Rota locked" icon="lock-closed" />
+      </Row>
+      <StyledText variant="support" color="second">
+        If your plans have changed, tell control.
+      </StyledText>
+    </>
+  );
+}
+
+export function AnswerPanel({ event, onSelect, onEdit }) {
+  const { eventName, rotaLocked, state } = event;
+  const detail = joinParts(formatAnswerTimes(event), event.note);
+  return (
+    <Panel
+      title={eventName}
+      subtitle={joinParts(
+        formatDate(event.date),
+        event.start && formatInterval(event),
+        event.venueName,
+      )}
+      action={
+        !rotaLocked && (
+          <IconButton
+            label={`Times and note for ${eventName}`}
+            icon="create-outline"
+            tone="brand"
+            onPress={onEdit}
+          />
+        )
+      }
+      style={styles.panel}
+    >
+      {rotaLocked ? (
+        <LockedAnswer state={state} />
+      ) : (
+        <AnswerSegments label={eventName} isLabelHidden value={state} onChange={onSelect} />
+      )}
+      {detail !== '' && <StyledText color="second">{detail}</StyledText>}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: GAP.md } });
