@@ -50,6 +50,34 @@ export function findCertificateError({ issuedOn, expiresOn }, type, today) {
   return null;
 }
 
+/** `certificateSchema` plus the rules that the form can check before it queues a certificate. */
+export function createCertificateFormSchema({ types, today, isPhotoRequired }) {
+  const { typeId, expiresOn, imageFileId } = certificateSchema.fields;
+
+  function validateDates(values, { createError }) {
+    const type = types.find(({ id }) => id === values.typeId);
+    const error = type && findCertificateError(values, type, today);
+    return error ? createError(error) : true;
+  }
+
+  return certificateSchema
+    .shape({
+      userId: uuidField.required('Choose whose certificate this is.'),
+      typeId: typeId.oneOf(
+        types.map(({ id }) => id),
+        'That type is no longer in use. Choose another.',
+      ),
+      isExpiryOverridden: booleanField,
+      expiresOn: expiresOn.when('isExpiryOverridden', ([isOverridden], field) =>
+        isOverridden ? field.required('Enter the expiry date.') : field,
+      ),
+      imageFileId: isPhotoRequired
+        ? imageFileId.required('Take a photo of the document.')
+        : imageFileId,
+    })
+    .test('dates', validateDates);
+}
+
 export const certificateReviewSchema = createObjectSchema({
   review: createEnumField(['checked', 'rejected']).required('review is required.'),
   note: allowBlank(textField)

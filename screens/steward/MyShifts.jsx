@@ -6,12 +6,26 @@ import {
   Page,
   QueryBoundary,
 } from '../../components/common';
-import { CurrentShiftPanel, ShiftDayList, UserGreeting } from '../../components/MyShifts';
+import {
+  CurrentShiftPanel,
+  LicenceWarning,
+  ShiftDayList,
+  UserGreeting,
+} from '../../components/MyShifts';
 import { useMyShifts } from '../../hooks/steward/useMyShifts';
 
 export function MyShifts() {
-  const { query, now, user, currentShift, days, hasPastShifts, showsPastShifts, togglePastShifts } =
-    useMyShifts();
+  const {
+    query,
+    now,
+    user,
+    currentShift,
+    licenceWarning,
+    days,
+    hasPastShifts,
+    showsPastShifts,
+    togglePastShifts,
+  } = useMyShifts();
 
   return (
     <Page title="My Shifts" scrolls={false}>
@@ -22,6 +36,7 @@ export function MyShifts() {
           <Column>
             <UserGreeting user={user} now={now} />
             {currentShift && <CurrentShiftPanel shift={currentShift} now={now} />}
+            {licenceWarning && <LicenceWarning warning={licenceWarning} />}
           </Column>
         }
         empty={

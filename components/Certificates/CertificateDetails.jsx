@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { formatDateWithYear } from '../../rules/time';
+import { describeReview, getCertificateState, getStateChip } from '../../utils/certificates';
+import { Chip, Column, Notice, Row, StyledText } from '../common';
+import { StoredPhoto } from '../Photo';
+
+const formatExpiryDate = (date) => (date ? formatDateWithYear(date) : 'Doesn’t expire');
+
+function Fact({ label, value }) {
+  return (
+    <Row justify="space-between" align="flex-start">
+      <StyledText color="second" style={styles.label}>
+        {label}
+      </StyledText>
+      <StyledText variant="bodyStrong" selectable style={styles.value}>
+        {value}
+      </StyledText>
+    </Row>
+  );
+}
+
+export function CertificateDetails({ certificate, today }) {
+  const { imageFileId, number, issuedOn, expiresOn, computedExpiresOn } = certificate;
+  const state = getCertificateState(certificate, today);
+  return (
+    <Column>
+      <Row gap="sm" wraps>
+        <Chip {...getStateChip(state)} />
+        <StyledText variant="support" color="second">
+          {describeReview(certificate)}
+        </StyledText>
+      </Row>
+      {state === 'rejected' && <Notice tone="danger" message={certificate.reviewNote} />}
+      {imageFileId ? (
+        <StoredPhoto fileId={imageFileId} label="Photo of the document" style={styles.photo} />
+      ) : (
+        <Notice tone="neutral" icon="image-outline" message="No photo of the document" />
+      )}
+      <Fact label="Number" value={number || 'Not given'} />
+      <Fact label="Issued" value={formatDateWithYear(issuedOn)} />
+      <Fact label="Expiry" value={formatExpiryDate(expiresOn)} />
+      {expiresOn !== computedExpiresOn && (
+        <Fact label="Expiry by issue date" value={formatExpiryDate(computedExpiresOn)} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: 'auto', aspectRatio: 1.6 },
+  label: { flexShrink: 0 },
+  value: { textAlign: 'right' },
+});

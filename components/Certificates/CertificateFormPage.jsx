@@ -1,0 +1,96 @@
+import { getCertificateStatus } from '../../rules/licences';
+import { formatExpiry, getStateChip } from '../../utils/certificates';
+import { formatCount } from '../../utils/text';
+import {
+  Button,
+  DateField,
+  Notice,
+  Page,
+  Panel,
+  QueryBoundary,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../common';
+import { PhotoField } from '../Photo';
+
+const toTypeOption = ({ id, name, validityMonths }) => ({
+  value: id,
+  label: name,
+  description: validityMonths ? `Lasts ${formatCount(validityMonths, 'month')}` : 'Doesn’t expire',
+});
+
+function DateFields({ form }) {
+  const { type, expiresOn, today, values } = form;
+  return (
+    <Panel title="Dates">
+      <DateField label="Issue date" maxDate={today} {...form.getFieldProps('issuedOn')} />
+      {expiresOn !== undefined && (
+        <Notice
+          tone={getStateChip(getCertificateStatus({ expiresOn }, today)).tone}
+          title={formatExpiry(expiresOn, today)}
+        />
+      )}
+      {(type?.allowOverride || values.isExpiryOverridden) && (
+        <SwitchField
+          label="The document shows another expiry"
+          value={values.isExpiryOverridden}
+          onChange={form.setExpiryOverridden}
+        />
+      )}
+      {values.isExpiryOverridden && (
+        <DateField label="Expiry date" {...form.getFieldProps('expiresOn')} />
+      )}
+    </Panel>
+  );
+}
+
+/** `form` is the result of useCertificateForm. `children` are extra fields, shown first. */
+export function CertificateFormPage({ form, children }) {
+  const errorCount = Object.keys(form.errors).length;
+  const errorSummary = errorCount > 0 ? `${formatCount(errorCount, 'thing')} to fix above.` : null;
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.formError ?? errorSummary} />
+      <Button
+        label="Save certificate"
+        size="large"
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Page title="Add a certificate" footer={form.query.data && footer}>
+      <QueryBoundary query={form.query}>
+        {() => (
+          <>
+            <Panel title="Document">
+              {children}
+              <SelectField
+                label="Type"
+                options={form.types.map(toTypeOption)}
+                emptyMessage="Control hasn’t set up any certificate types."
+                {...form.getFieldProps('typeId')}
+                onChange={form.selectType}
+              />
+              <PhotoField
+                label={`Photo of the document${form.isPhotoRequired ? '' : ' (optional)'}`}
+                onCameraUnavailable={form.markCameraUnavailable}
+                {...form.getFieldProps('imageFileId')}
+              />
+              <TextField
+                label="Number (if it has one)"
+                autoCapitalize="characters"
+                autoCorrect={false}
+                {...form.getFieldProps('number')}
+              />
+            </Panel>
+            <DateFields form={form} />
+          </>
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+import { useCertificateReview } from '../../hooks/certificates/useCertificateReview';
+import { CertificateDetails } from '../Certificates';
+import {
+  Button,
+  Column,
+  EmptyMessage,
+  FormSheet,
+  LoadingRows,
+  Notice,
+  Panel,
+  QueryBoundary,
+  Row,
+  Sheet,
+  StyledText,
+  TextField,
+} from '../common';
+
+function ReviewPanel({ certificate, today, review }) {
+  const { check, startRejection } = review;
+  return (
+    <Panel>
+      <CertificateDetails certificate={certificate} today={today} />
+      {certificate.review !== 'rejected' && (
+        <Row gap="sm">
+          <Button label="Reject" tone="danger" onPress={() => startRejection(certificate.id)} />
+          {certificate.review === 'unchecked' && (
+            <Column flex={1}>
+              <Button
+                label="Mark checked"
+                icon="checkmark"
+                isBusy={check.isRunning}
+                onPress={() => check.runTask(certificate.id)}
+              />
+            </Column>
+          )}
+        </Row>
+      )}
+    </Panel>
+  );
+}
+
+function RejectionSheet({ holder, form, onClose }) {
+  return (
+    <FormSheet
+      title="Reject this certificate?"
+      submitLabel="Reject certificate"
+      form={form}
+      onClose={onClose}
+    >
+      <StyledText color="second">
+        It stops counting, {holder.name} is told why, and each event that relied on it gets a note.
+        This can’t be undone.
+      </StyledText>
+      <TextField label="Reason" multiline {...form.getFieldProps('note')} />
+    </FormSheet>
+  );
+}
+
+/** One person's certificates of one type. `row` is a row of the licence list. */
+export function ReviewSheet({ row, today, onAdd, onClose }) {
+  const review = useCertificateReview(row, onClose);
+  const { holder } = row;
+  const footer = (
+    <>
+      <Notice tone="danger" message={review.check.error?.message} />
+      <Button label="Add one for them" icon="add" tone="brand" onPress={onAdd} />
+    </>
+  );
+
+  function renderCertificates() {
+    if (review.certificates.length === 0) {
+      return (
+        <EmptyMessage
+          icon="ribbon-outline"
+          title="None on file"
+          message={`${holder.name} can add it from their profile, or you can add it here.`}
+        />
+      );
+    }
+    return review.certificates.map((certificate) => (
+      <ReviewPanel key={certificate.id} certificate={certificate} today={today} review={review} />
+    ));
+  }
+
+  return (
+    <Sheet title={holder.name} subtitle={row.typeName} footer={footer} onClose={onClose}>
+      <QueryBoundary query={review.query} placeholder={<LoadingRows rowCount={3} />}>
+        {renderCertificates}
+      </QueryBoundary>
+      {review.isRejecting && (
+        <RejectionSheet
+          holder={holder}
+          form={review.rejectionForm}
+          onClose={review.cancelRejection}
+        />
+      )}
+    </Sheet>
+  );
+}

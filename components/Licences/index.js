@@ -1,0 +1,2 @@
+export { LicenceList } from './LicenceList';
+export { ReviewSheet } from './ReviewSheet';

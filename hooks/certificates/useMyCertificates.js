@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { indexById } from '../../rules/collections';
+import { findBestCertificate, getRequiredTypes, isLapsed } from '../../rules/licences';
+import { isAdmin } from '../../rules/roles';
+import { getLondonDate } from '../../rules/time';
+import { myCertificatesQuery } from '../../services/api/certificates';
+import { certificateTypesQuery } from '../../services/api/certificateTypes';
+import { myShiftsQuery } from '../../services/api/myShifts';
+import { listUpcomingShifts } from '../../utils/certificates';
+import { useAsyncTask } from '../common/useAsyncTask';
+import { useNow } from '../common/useNow';
+import { useCurrentUser } from '../data/useCurrentUser';
+import { combineQueries, useServerQuery } from '../data/useServerQuery';
+import { useSubmitAction } from '../data/useSubmitAction';
+
+/** `licences` has a `{ type, state, certificate }` for each type that the user needs or holds. */
+function useOwnCertificates(queryOptions) {
+  const now = useNow(60_000);
+  const today = getLondonDate(now);
+  const user = useCurrentUser();
+  const typeResult = useServerQuery(certificateTypesQuery, {}, queryOptions);
+  const certificateResult = useServerQuery(myCertificatesQuery, {}, queryOptions);
+  const shifts = listUpcomingShifts(useServerQuery(myShiftsQuery).data?.items ?? [], now);
+
+  const types = typeResult.data?.items ?? [];
+  const typesById = indexById(types);
+  const certificates = (certificateResult.data?.items ?? []).map((certificate) => ({
+    ...certificate,
+    typeName: typesById.get(certificate.typeId)?.name,
+  }));
+  const requiredTypes = [
+    ...(isAdmin(user) ? [] : getRequiredTypes(types)),
+    ...shifts.flatMap((shift) => getRequiredTypes(types, shift)),
+  ];
+  const licences = types
+    .filter((type) => !type.archived)
+    .map((type) => ({ type, ...findBestCertificate(type, certificates, today) }))
+    .filter(({ type, certificate }) => certificate || requiredTypes.includes(type));
+
+  return { query: combineQueries(typeResult, certificateResult), today, certificates, licences };
+}
+
+export function useCertificateSummary() {
+  const { query, licences } = useOwnCertificates();
+  if (!query.data) return null;
+  return {
+    count: licences.filter(({ state }) => state !== 'valid').length,
+    tone: licences.some(({ state }) => isLapsed(state)) ? 'danger' : 'caution',
+  };
+}
+
+export function useMyCertificates() {
+  const { query, today, certificates, licences } = useOwnCertificates({ pollMs: 15_000 });
+  const [selectedId, setSelectedId] = useState(null);
+  const isCurrent = (certificate) =>
+    licences.some((licence) => licence.certificate === certificate);
+  return {
+    query,
+    today,
+    licences,
+    formerCertificates: certificates.filter((certificate) => !isCurrent(certificate)),
+    selectedCertificate: certificates.find(({ id }) => id === selectedId),
+    setSelectedId,
+  };
+}
+
+export function useCertificateRemoval({ id, typeName }) {
+  const submitAction = useSubmitAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const options = {
+    summary: { title: `Remove ${typeName}` },
+    successMessage: 'Certificate removed',
+  };
+  const task = useAsyncTask(() => submitAction('removeCertificate', { id }, options));
+  return { ...task, isConfirming, setIsConfirming };
+}

@@ -1,0 +1,13 @@
+import { CertificateFormPage } from '../../components/Certificates';
+import { SelectField } from '../../components/common';
+import { useCertificateForm, useHolderOptions } from '../../hooks/certificates/useCertificateForm';
+
+export function AddStaffCertificate({ route }) {
+  const form = useCertificateForm({ ...route.params, requiresPhoto: false });
+  const holderOptions = useHolderOptions();
+  return (
+    <CertificateFormPage form={form}>
+      <SelectField label="Person" options={holderOptions} {...form.getFieldProps('userId')} />
+    </CertificateFormPage>
+  );
+}

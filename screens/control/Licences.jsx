@@ -1,0 +1,45 @@
+import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
+import { LicenceList, ReviewSheet } from '../../components/Licences';
+import { useLicences } from '../../hooks/certificates/useLicences';
+
+export function Licences({ navigation }) {
+  const licences = useLicences();
+  const { selectedRow, selectRow } = licences;
+
+  function openForm(params) {
+    selectRow(null);
+    navigation.navigate('AddStaffCertificate', params);
+  }
+
+  function renderList() {
+    if (licences.hasRows) return <LicenceList licences={licences} />;
+    return (
+      <EmptyMessage
+        icon="ribbon-outline"
+        title="No licences yet"
+        message="People appear here when they add a certificate, or when you make a type required."
+      />
+    );
+  }
+
+  return (
+    <Page
+      title="Licences"
+      actions={<Button label="Add" icon="add" size="small" onPress={openForm} />}
+      isFullWidth
+      scrolls={false}
+    >
+      <QueryBoundary query={licences.query} placeholder={<LoadingRows headerHeight={76} />}>
+        {renderList}
+      </QueryBoundary>
+      {selectedRow && (
+        <ReviewSheet
+          row={selectedRow}
+          today={licences.today}
+          onAdd={() => openForm({ userId: selectedRow.holder.id, typeId: selectedRow.typeId })}
+          onClose={() => selectRow(null)}
+        />
+      )}
+    </Page>
+  );
+}

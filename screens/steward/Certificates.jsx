@@ -1,0 +1,68 @@
+import {
+  CertificateItem,
+  MissingCertificateItem,
+  OwnCertificateSheet,
+} from '../../components/Certificates';
+import { Button, EmptyMessage, Page, Panel, QueryBoundary } from '../../components/common';
+import { useMyCertificates } from '../../hooks/certificates/useMyCertificates';
+
+export function Certificates({ navigation }) {
+  const { query, today, licences, formerCertificates, selectedCertificate, setSelectedId } =
+    useMyCertificates();
+  const openForm = (params) => navigation.navigate('AddCertificate', params);
+
+  const renderCertificate = (certificate) => (
+    <CertificateItem
+      key={certificate.id}
+      certificate={certificate}
+      today={today}
+      onPress={() => setSelectedId(certificate.id)}
+    />
+  );
+
+  function renderLicence({ type, certificate }) {
+    if (certificate) return renderCertificate(certificate);
+    return (
+      <MissingCertificateItem
+        key={type.id}
+        type={type}
+        onPress={() => openForm({ typeId: type.id })}
+      />
+    );
+  }
+
+  const renderLists = () => (
+    <>
+      {licences.length > 0 ? (
+        <Panel isList>{licences.map(renderLicence)}</Panel>
+      ) : (
+        <EmptyMessage
+          icon="ribbon-outline"
+          title="No certificates yet"
+          message="Add your licences and training. Tabard reminds you before they expire."
+        />
+      )}
+      {formerCertificates.length > 0 && (
+        <Panel isList title="No longer in use">
+          {formerCertificates.map(renderCertificate)}
+        </Panel>
+      )}
+    </>
+  );
+
+  return (
+    <Page
+      title="Certificates"
+      footer={<Button label="Add a certificate" icon="add" size="large" onPress={openForm} />}
+    >
+      <QueryBoundary query={query}>{renderLists}</QueryBoundary>
+      {selectedCertificate && (
+        <OwnCertificateSheet
+          certificate={selectedCertificate}
+          today={today}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </Page>
+  );
+}
