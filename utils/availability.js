@@ -1,3 +1,4 @@
+import { getDistinctValues } from '../rules/collections';
 import { addDaysToDate, addMonthsToDate, formatDate } from '../rules/time';
 
 const DAYS_PER_WEEK = 7;
@@ -10,6 +11,8 @@ export const ANSWER_CHIPS = {
   unanswered: { label: 'No answer', tone: 'info', icon: 'help' },
 };
 
+export const LOCKED_CHIP = { label: 'Rota locked', tone: 'neutral', icon: 'lock-closed' };
+
 /** "14:00–18:00" for a partial answer, otherwise null. */
 export function formatAnswerTimes({ state, from, to }) {
   if (state !== 'partial') return null;
@@ -18,10 +21,12 @@ export function formatAnswerTimes({ state, from, to }) {
 
 export const needsAnswer = (event) => !event.state && !event.rotaLocked;
 
-/** The key of ANSWER_CHIPS that summarises the answers for `events`, which share a date. */
-export function getDayState(events) {
-  if (events.some((event) => !event.state)) return 'unanswered';
-  return events.every((event) => event.state === events[0].state) ? events[0].state : 'partial';
+/** The chip props that summarise the answers for `events`, which share a date. */
+export function getDayChip(events) {
+  if (events.some(needsAnswer)) return ANSWER_CHIPS.unanswered;
+  const states = getDistinctValues(events.map((event) => event.state));
+  if (states.length === 0) return LOCKED_CHIP;
+  return states.length === 1 ? ANSWER_CHIPS[states[0]] : ANSWER_CHIPS.partial;
 }
 
 export const getMonthStart = (date) => `${date.slice(0, 7)}-01`;

@@ -1,6 +1,6 @@
 import { getLondonTime } from '../../rules/time';
 import { formatRelativeDate } from '../../utils/shifts';
-import { Chip, ListItem, Panel, StyledText } from '../common';
+import { Chip, ListItem, Panel, Row, StyledText } from '../common';
 
 const APPEARANCE_BY_TYPE = {
   'shift-changed': { icon: 'swap-horizontal', tone: 'brand' },
@@ -18,17 +18,15 @@ export function AlertDay({ date, alerts, newIds, now, onOpen }) {
           {...APPEARANCE_BY_TYPE[alert.type]}
           title={alert.title}
           subtitle={alert.body}
-          trailing={
-            <>
-              <StyledText variant="support" color="second" isNumeric>
-                {getLondonTime(alert.createdAt)}
-              </StyledText>
-              {newIds.includes(alert.id) && <Chip label="New" tone="info" />}
-            </>
-          }
-          hasChevron={false}
           onPress={() => onOpen(alert)}
-        />
+        >
+          <Row gap="sm">
+            <StyledText variant="support" color="faint" isNumeric>
+              {getLondonTime(alert.createdAt)}
+            </StyledText>
+            {newIds.includes(alert.id) && <Chip label="New" tone="info" />}
+          </Row>
+        </ListItem>
       ))}
     </Panel>
   );

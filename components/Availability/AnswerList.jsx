@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { formatDateTime } from '../../rules/time';
 import { ANSWER_CHIPS, formatAnswerTimes } from '../../utils/availability';
+import { dialPhoneNumber } from '../../utils/phone';
 import { formatCount, joinParts } from '../../utils/text';
 import { describeUserRole } from '../../utils/users';
 import {
@@ -10,6 +11,7 @@ import {
   Column,
   EmptyMessage,
   Figures,
+  IconButton,
   ListItem,
   Notice,
   PanelSegment,
@@ -60,7 +62,12 @@ function AnswerListHeader({ availability }) {
 }
 
 function AnswerRow({ row }) {
-  const detail = joinParts(formatAnswerTimes(row), row.note);
+  const { label, tone } = ANSWER_CHIPS[row.state];
+  const detail = joinParts(
+    formatAnswerTimes(row),
+    row.note,
+    row.state === 'unanswered' && row.phone,
+  );
   return (
     <ListItem
       role="group"
@@ -68,7 +75,18 @@ function AnswerRow({ row }) {
       leading={<Portrait name={row.name} photoUrl={row.photoUrl} />}
       title={row.name}
       subtitle={describeUserRole(row)}
-      trailing={<Chip {...ANSWER_CHIPS[row.state]} />}
+      trailing={
+        <Row gap="xs">
+          {row.state === 'unanswered' && Boolean(row.phone) && (
+            <IconButton
+              label={`Call ${row.name}`}
+              icon="call-outline"
+              onPress={() => dialPhoneNumber(row.phone)}
+            />
+          )}
+          <Chip label={label} tone={tone} />
+        </Row>
+      }
     >
       {detail !== '' && <StyledText variant="support">{detail}</StyledText>}
     </ListItem>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { formatDate, formatInterval } from '../../rules/time';
-import { ANSWER_CHIPS, formatAnswerTimes } from '../../utils/availability';
+import { ANSWER_CHIPS, formatAnswerTimes, LOCKED_CHIP } from '../../utils/availability';
 import { joinParts } from '../../utils/text';
 import { Chip, IconButton, Panel, Row, StyledText } from '../common';
 import { AnswerSegments } from './AnswerSegments';
@@ -11,10 +11,10 @@ function LockedAnswer({ state }) {
     <>
       <Row gap="xs" wraps>
         <Chip {...ANSWER_CHIPS[state ?? 'unanswered']} />
-        <Chip label="Rota locked" icon="lock-closed" />
+        <Chip {...LOCKED_CHIP} />
       </Row>
       <StyledText variant="support" color="second">
-        If your plans have changed, tell control.
+        Answers are closed. If your plans change, tell control.
       </StyledText>
     </>
   );

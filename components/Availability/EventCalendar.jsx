@@ -3,7 +3,7 @@ import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { groupBy } from '../../rules/collections';
 import { formatDate } from '../../rules/time';
-import { ANSWER_CHIPS, buildMonthWeeks, getDayState } from '../../utils/availability';
+import { buildMonthWeeks, getDayChip } from '../../utils/availability';
 import { Icon, IconButton, Panel, Row, StyledText, Tappable } from '../common';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -26,7 +26,7 @@ function PlainDay({ date, isToday }) {
 }
 
 function EventDay({ date, events, isSelected, onPress }) {
-  const { label, tone, icon } = ANSWER_CHIPS[getDayState(events)];
+  const { label, tone, icon } = getDayChip(events);
   const { fill, ink } = usePalette().tones[tone];
   return (
     <Tappable

@@ -41,7 +41,9 @@ function TableCell({ flex, title, detail, variant }) {
 export function LicenceRow({ row, today, onPress }) {
   const { holder, typeName, state } = row;
   const isWide = useIsWide();
-  const expiry = state === 'missing' ? null : formatExpiry(row.expiresOn, today);
+  const expiry = ['missing', 'rejected'].includes(state)
+    ? null
+    : formatExpiry(row.expiresOn, today);
   const chips = (
     <>
       <Chip {...getStateChip(state)} />

@@ -24,7 +24,9 @@ function useCalendar(events) {
   const months = getDistinctValues(events.map((event) => getMonthStart(event.date)));
   const monthIndex = Math.max(0, months.indexOf(selection.monthStart));
   const monthStart = months[monthIndex];
-  const monthEvents = events.filter((event) => getMonthStart(event.date) === monthStart);
+  const monthEvents = events
+    .filter((event) => getMonthStart(event.date) === monthStart)
+    .sort((a, b) => a.rotaLocked - b.rotaLocked);
   const dateEvents = monthEvents.filter((event) => event.date === selection.date);
 
   return {
