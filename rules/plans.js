@@ -18,3 +18,12 @@ export function toPlanPoint(viewPoint, planRect, zoom) {
   const y = ((viewPoint.y - zoom.y) / zoom.scale - planRect.top) / planRect.height;
   return x >= 0 && x <= 1 && y >= 0 && y <= 1 ? { x, y } : null;
 }
+
+/** The inverse of toPlanPoint. The directive lets pin animations call it on the UI thread. */
+export function toViewPoint(planPoint, planRect, zoom) {
+  'worklet';
+  return {
+    x: (planRect.left + planPoint.x * planRect.width) * zoom.scale + zoom.x,
+    y: (planRect.top + planPoint.y * planRect.height) * zoom.scale + zoom.y,
+  };
+}

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { BRAND } from '../../constants/palettes';
 import { usePalette } from '../../hooks/common/usePalette';
 
 const GRID_PATH = Array.from(
@@ -11,8 +12,10 @@ const GRID_PATH = Array.from(
 /** The plan at `uri`, or a grid if the floor has no plan or it has not been downloaded. */
 export function PlanImage({ uri, style }) {
   const { surface, fieldEdge } = usePalette();
+  // A transparent plan with dark lines would be invisible on the dark surface.
+  const backgroundColor = uri ? BRAND.white : surface;
   return (
-    <View style={[styles.container, { backgroundColor: surface }, style]}>
+    <View style={[styles.container, { backgroundColor }, style]}>
       {uri ? (
         <Image
           alt=""

@@ -3,30 +3,51 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { BRAND, PALETTES } from '../../constants/palettes';
 import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
+import { toViewPoint } from '../../rules/plans';
 import { Icon, StyledText, Tappable } from '../common';
 
 const PIN_WIDTH = 56;
 const PIN_HEIGHT = MIN_HEIGHT.target;
+// The caution ink is a brown that is hard to tell from red at pin size.
+const AMBER_COLOURS = { fill: '#FFB020', ink: PALETTES.light.text.strong };
+
+/** Plans are usually light images, so pins use the light palette in both colour schemes. */
+export const getPinColours = (tone) =>
+  tone === 'caution' ? AMBER_COLOURS : { fill: PALETTES.light.tones[tone].ink, ink: BRAND.white };
+
+function PinContent({ pin: { text, icon = 'ellipse', isCluster }, colour }) {
+  if (!text) return <Icon name={icon} size={icon === 'ellipse' ? 10 : 15} color={colour} />;
+  return (
+    <>
+      {isCluster && <Icon name={icon} size={12} color={colour} />}
+      <StyledText variant="label" color={colour} numberOfLines={1} allowFontScaling={false}>
+        {text}
+      </StyledText>
+    </>
+  );
+}
 
 /** The tip of the pin is at (`pin.x`, `pin.y`). Its size does not change with `zoom`. */
-export function PlanPin({ pin, planRect, zoom }) {
-  const { label, text, icon = 'ellipse', tone = 'brand', isHighlighted, onPress } = pin;
-  // Plans are usually light images, so pins use the light palette in both colour schemes.
-  const colour = PALETTES.light.tones[tone].ink;
+export function PlanPin({ pin, planRect, zoom, isFocusable }) {
+  const { x, y, label, tone = 'brand', isHighlighted, isInverted, isCluster, onPress } = pin;
+  const { fill, ink } = getPinColours(tone);
 
-  const point = useSharedValue({ x: pin.x, y: pin.y });
+  const point = useSharedValue({ x, y });
   useEffect(() => {
-    point.set(withTiming({ x: pin.x, y: pin.y }, { duration: TRANSITION_MS }));
-  }, [point, pin.x, pin.y]);
+    const hasMoved = point.get().x !== x || point.get().y !== y;
+    if (hasMoved) point.set(withTiming({ x, y }, { duration: TRANSITION_MS }));
+  }, [point, x, y]);
 
   const positionStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    const tipX = (planRect.left + point.get().x * planRect.width) * scale + x;
-    const tipY = (planRect.top + point.get().y * planRect.height) * scale + y;
-    return { transform: [{ translateX: tipX - PIN_WIDTH / 2 }, { translateY: tipY - PIN_HEIGHT }] };
+    const tip = toViewPoint(point.get(), planRect, zoom.get());
+    const translateY = isInverted ? tip.y : tip.y - PIN_HEIGHT;
+    return { transform: [{ translateX: tip.x - PIN_WIDTH / 2 }, { translateY }] };
   });
 
   const Container = onPress ? Tappable : View;
+  const roleProps = onPress
+    ? { role: 'button', tabIndex: isFocusable ? 0 : -1, onPress }
+    : { role: 'img' };
   return (
     <Animated.View
       style={[
@@ -38,32 +59,21 @@ export function PlanPin({ pin, planRect, zoom }) {
     >
       <Container
         accessible
-        role={onPress ? 'button' : 'img'}
         aria-label={label}
-        onPress={onPress}
-        style={styles.pin}
+        style={[styles.pin, isInverted && styles.invertedPin]}
+        {...roleProps}
       >
         <View
           style={[
             styles.head,
-            { backgroundColor: colour },
+            { backgroundColor: fill },
+            isCluster && styles.clusterHead,
             isHighlighted && styles.highlightedHead,
           ]}
         >
-          {text ? (
-            <StyledText
-              variant="label"
-              color={BRAND.white}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {text}
-            </StyledText>
-          ) : (
-            <Icon name={icon} size={icon === 'ellipse' ? 10 : 15} color={BRAND.white} />
-          )}
+          <PinContent pin={pin} colour={ink} />
         </View>
-        <View style={[styles.tip, { borderTopColor: colour }]} />
+        <View style={[styles.tip, { borderTopColor: fill }, isInverted && styles.invertedTip]} />
       </Container>
     </Animated.View>
   );
@@ -74,16 +84,20 @@ const styles = StyleSheet.create({
   raised: { zIndex: 1 },
   inert: { pointerEvents: 'none' },
   pin: { width: PIN_WIDTH, height: PIN_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  invertedPin: { flexDirection: 'column-reverse' },
   head: {
+    flexDirection: 'row',
     minWidth: 28,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     paddingHorizontal: GAP.xs,
     borderRadius: CORNER.round,
     borderWidth: 2,
     borderColor: BRAND.white,
   },
+  clusterHead: { borderRadius: GAP.sm },
   highlightedHead: {
     minWidth: 34,
     height: 34,
@@ -99,4 +113,5 @@ const styles = StyleSheet.create({
     borderLeftColor: 'transparent',
     borderRightColor: 'transparent',
   },
+  invertedTip: { marginTop: 0, marginBottom: -2, transform: [{ rotate: '180deg' }] },
 });

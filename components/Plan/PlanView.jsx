@@ -1,30 +1,65 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
-import { CORNER, GAP, TRANSITION_MS } from '../../constants/tokens';
+import { CORNER, TRANSITION_MS } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
+import { usePlanCursor } from '../../hooks/common/usePlanCursor';
 import { MAX_PLAN_SCALE, usePlanZoom } from '../../hooks/common/usePlanZoom';
 import { useStoredFile } from '../../hooks/data/useStoredFile';
-import { fitPlan, toPlanPoint } from '../../rules/plans';
-import { IconButton, Row, StyledText } from '../common';
+import { fitPlan, toPlanPoint, toViewPoint } from '../../rules/plans';
+import { clusterPins, getCentroid, isInView } from '../../utils/pinClusters';
+import { ClusterSheet } from './ClusterSheet';
+import { PinLayer } from './PinLayer';
+import { PlanCursor } from './PlanCursor';
 import { PlanImage } from './PlanImage';
-import { PlanPin } from './PlanPin';
+import { PlanToolbar } from './PlanToolbar';
 
-const ZOOM_STEP = 2;
+const CLUSTER_ZOOM_STEP = 3;
+const CURSOR_CAPTION = 'Move with the arrow keys, faster with Shift. Enter places the pin.';
 
 /**
  * A zoomable floor plan. Each of `pins` is `{ id, x, y, label, text, icon, tone, isHighlighted,
- * onPress }`. `onPressPlan` receives plan fractions `{ x, y }`. `style` must set a height or flex.
+ * isInverted, onPress }`. `onPressPlan` receives plan fractions `{ x, y }` from a tap or the
+ * keyboard. `style` must set a height or flex.
  */
 export function PlanView({ floor, pins, caption, onPressPlan, style }) {
-  const { page, surface, edge } = usePalette();
+  const { page, edge } = usePalette();
   const { uri } = useStoredFile(floor.planFileId);
   const viewRef = useRef(null);
-  const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
-  const { zoom, settledScale, zoomBy, gesture } = usePlanZoom(viewRef, viewSize);
-  const planRect = fitPlan(floor, viewSize);
-  const touchAction = settledScale > 1 ? 'none' : 'pan-y';
+  const [viewSize, setViewSize] = useState(() => Dimensions.get('window'));
+  const [listedPins, setListedPins] = useState(null);
+  const { zoom, settledZoom, zoomBy, gesture } = usePlanZoom(viewRef, viewSize);
+  const { widthPx, heightPx } = floor;
+  // A stable object, because every pin's animation restarts when it changes.
+  const planRect = useMemo(
+    () => fitPlan({ widthPx, heightPx }, viewSize),
+    [widthPx, heightPx, viewSize],
+  );
+  const getViewPoint = (planPoint) => toViewPoint(planPoint, planRect, settledZoom);
+  const planLabel = `Plan of ${floor.label}`;
+  const touchAction = settledZoom.scale > 1 ? 'none' : 'pan-y';
+
+  function panIntoView(planPoint) {
+    const viewPoint = getViewPoint(planPoint);
+    if (!isInView(viewPoint, viewSize)) zoomBy(1, viewPoint);
+  }
+
+  const { cursor, focusProps } = usePlanCursor({
+    initialPoint: pins.length === 1 ? pins[0] : pins.find((pin) => pin.isHighlighted),
+    scale: settledZoom.scale,
+    onMove: panIntoView,
+    onSubmit: onPressPlan,
+  });
+
+  function openCluster(cluster) {
+    const isSeparable = clusterPins(cluster, planRect, MAX_PLAN_SCALE).length > 1;
+    if (isSeparable && settledZoom.scale < MAX_PLAN_SCALE) {
+      zoomBy(CLUSTER_ZOOM_STEP, getViewPoint(getCentroid(cluster)));
+    } else {
+      setListedPins(cluster);
+    }
+  }
 
   const tapGesture = Gesture.Tap()
     .enabled(Boolean(onPressPlan))
@@ -49,9 +84,10 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
       <View
         ref={viewRef}
         role="group"
-        aria-label={`Plan of ${floor.label}`}
+        aria-label={planLabel}
         onLayout={handleLayout}
         style={styles.viewport}
+        {...(onPressPlan && focusProps)}
       >
         <GestureDetector gesture={gesture} touchAction={touchAction}>
           <View collapsable={false} style={styles.fill}>
@@ -67,30 +103,27 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
                   </Animated.View>
                 </View>
               </GestureDetector>
-              {pins.map((pin) => (
-                <PlanPin key={pin.id} pin={pin} planRect={planRect} zoom={zoom} />
-              ))}
+              <PinLayer
+                pins={pins}
+                planRect={planRect}
+                viewSize={viewSize}
+                zoom={zoom}
+                settledZoom={settledZoom}
+                onPressCluster={openCluster}
+              />
             </Animated.View>
           </View>
         </GestureDetector>
+        {cursor && <PlanCursor viewPoint={getViewPoint(cursor)} />}
       </View>
-      <Row gap="xs" style={[styles.toolbar, { backgroundColor: surface, borderColor: edge }]}>
-        <StyledText variant="support" color="second" style={styles.fill}>
-          {caption ?? floor.label}
-        </StyledText>
-        <IconButton
-          label="Zoom out"
-          icon="remove"
-          disabled={settledScale <= 1}
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          label="Zoom in"
-          icon="add"
-          disabled={settledScale >= MAX_PLAN_SCALE}
-          onPress={() => zoomBy(ZOOM_STEP)}
-        />
-      </Row>
+      <PlanToolbar
+        caption={cursor ? CURSOR_CAPTION : (caption ?? floor.label)}
+        planLabel={planLabel}
+        uri={uri}
+        scale={settledZoom.scale}
+        onZoom={zoomBy}
+      />
+      {listedPins && <ClusterSheet pins={listedPins} onClose={() => setListedPins(null)} />}
     </View>
   );
 }
@@ -100,5 +133,4 @@ const styles = StyleSheet.create({
   frame: { borderRadius: CORNER.panel, borderWidth: 1, overflow: 'hidden' },
   viewport: { flex: 1, overflow: 'hidden' },
   zoomLayer: { flex: 1, transformOrigin: 'left top' },
-  toolbar: { paddingLeft: GAP.lg, paddingRight: GAP.xs, borderTopWidth: 1 },
 });

@@ -1,2 +1,3 @@
 export { FloorSwitcher } from './FloorSwitcher';
+export { getPinColours } from './PlanPin';
 export { PlanView } from './PlanView';

@@ -6,7 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { TRANSITION_MS } from '../../constants/tokens';
 
 export const MAX_PLAN_SCALE = 8;
+const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 const WHEEL_SENSITIVITY = 0.002;
+const WHEEL_DEBOUNCE_MS = 100;
 
 /** Limits the translation so that the zoomed content always covers the view. */
 function clampZoom({ scale, x, y }, { width, height }) {
@@ -28,30 +30,40 @@ function scaleZoom(zoom, factor, focalPoint, viewSize) {
   return clampZoom({ scale, x, y }, viewSize);
 }
 
-/** Pinch, pan, wheel and button zoom for the view in `viewRef`. `zoom` is a shared value. */
+/**
+ * Pinch, pan, wheel and button zoom for the view in `viewRef`. `zoom` is a shared value, and
+ * `settledZoom` is its value in React state as of the end of the last gesture.
+ */
 export function usePlanZoom(viewRef, viewSize) {
-  const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
-  const [settledScale, setSettledScale] = useState(1);
+  const zoom = useSharedValue(NO_ZOOM);
+  const [settledZoom, setSettledZoom] = useState(NO_ZOOM);
+  const viewCentre = { x: viewSize.width / 2, y: viewSize.height / 2 };
 
   const pinchGesture = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewSize));
     })
-    .onEnd(() => scheduleOnRN(setSettledScale, zoom.get().scale));
+    .onEnd(() => scheduleOnRN(setSettledZoom, zoom.get()));
 
   // Disabled at scale 1, so that a drag over the plan scrolls the page.
   const panGesture = Gesture.Pan()
-    .enabled(settledScale > 1)
+    .enabled(settledZoom.scale > 1)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();
       zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, viewSize));
-    });
+    })
+    .onEnd(() => scheduleOnRN(setSettledZoom, zoom.get()));
 
-  function zoomBy(factor) {
-    const centre = { x: viewSize.width / 2, y: viewSize.height / 2 };
-    const target = scaleZoom(zoom.get(), factor, centre, viewSize);
+  /** Multiplies the scale by `factor`, and moves `viewPoint` to the centre of the view. */
+  function zoomBy(factor, viewPoint = viewCentre) {
+    const centredZoom = {
+      scale: settledZoom.scale,
+      x: settledZoom.x + viewCentre.x - viewPoint.x,
+      y: settledZoom.y + viewCentre.y - viewPoint.y,
+    };
+    const target = scaleZoom(centredZoom, factor, viewCentre, viewSize);
     zoom.set(withTiming(target, { duration: TRANSITION_MS }));
-    setSettledScale(target.scale);
+    setSettledZoom(target);
   }
 
   const handleWheel = useEffectEvent((event) => {
@@ -62,17 +74,21 @@ export function usePlanZoom(viewRef, viewSize) {
     if (target.scale === 1 && zoom.get().scale === 1) return;
     event.preventDefault();
     zoom.set(target);
-    setSettledScale(target.scale);
   });
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
     const element = viewRef.current;
-    const listener = (event) => handleWheel(event);
+    let settleTimer;
+    function listener(event) {
+      handleWheel(event);
+      clearTimeout(settleTimer);
+      settleTimer = setTimeout(() => setSettledZoom(zoom.get()), WHEEL_DEBOUNCE_MS);
+    }
     // React registers onWheel as passive, which cannot prevent the page from scrolling.
     element.addEventListener('wheel', listener, { passive: false });
     return () => element.removeEventListener('wheel', listener);
-  }, [viewRef]);
+  }, [viewRef, zoom]);
 
-  return { zoom, settledScale, zoomBy, gesture: Gesture.Simultaneous(pinchGesture, panGesture) };
+  return { zoom, settledZoom, zoomBy, gesture: Gesture.Simultaneous(pinchGesture, panGesture) };
 }
