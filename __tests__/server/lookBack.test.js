@@ -1,0 +1,157 @@
+import {
+  createEventFixture,
+  createSolidImage,
+  toEventInstant,
+} from '../../test-utils/server/fixtures.js';
+import { setUpTestServer } from '../../test-utils/server/testServer.js';
+
+const server = setUpTestServer();
+
+const getPastBoard = ({ admin, event }, time) =>
+  admin.ok.get(`/events/${event.id}/board?at=${toEventInstant(time)}`);
+
+function postAt(time, agent, path, body) {
+  server.setTime(toEventInstant(time));
+  return agent.ok.postFieldWrite(path, body);
+}
+
+async function replacePlan({ admin, floor }, widthPx) {
+  const bytes = await createSolidImage(widthPx, 100).png().toBuffer();
+  const plan = await admin.ok.uploadFile(bytes, { kind: 'plan' });
+  await admin.ok.patch(`/floors/${floor.id}`, { planFileId: plan.id });
+}
+
+const createRequiredType = ({ admin }) =>
+  admin.ok.post('/certificate-types', {
+    name: 'Door licence',
+    validityMonths: 36,
+    requiredForRole: true,
+  });
+
+test('the answer is unchanged by a move, rename, new plan, renewal and deactivation', async () => {
+  const fixture = await createEventFixture(server);
+  const { admin, steward, post, otherPost } = fixture;
+  await replacePlan(fixture, 200);
+  const { id: typeId } = await createRequiredType(fixture);
+  await postAt('12:00', steward, '/certificates', { typeId, number: 'A1', issuedOn: '2024-01-10' });
+  const shift = await fixture.saveShift();
+  await postAt('17:50', steward, '/attendance', { shiftId: shift.id, action: 'check_in' });
+  const getAnswers = () =>
+    Promise.all(['17:00', '19:00'].map((time) => getPastBoard(fixture, time)));
+  server.setTime(toEventInstant('19:30'));
+  const expectedAnswers = await getAnswers();
+
+  await fixture.saveShift({ ...shift, postId: otherPost.id });
+  await admin.ok.patch(`/posts/${post.id}`, { name: 'Gate D', x: 0.9 });
+  await admin.ok.patch(`/users/${steward.id}`, { name: 'Asha Hughes' });
+  await replacePlan(fixture, 300);
+  await postAt('19:40', steward, '/certificates', { typeId, number: 'A2', issuedOn: '2027-07-01' });
+  await fixture.saveShift({ userId: null });
+  await postAt('19:50', steward, '/attendance', { shiftId: shift.id, action: 'check_out' });
+  await admin.ok.patch(`/users/${steward.id}`, { active: false });
+
+  expect(await getAnswers()).toEqual(expectedAnswers);
+  expect(expectedAnswers[1]).toMatchObject({
+    items: [
+      {
+        name: 'Asha Patel',
+        postName: 'Gate 4',
+        status: 'arrived',
+        licenceLapsed: true,
+        licences: [{ number: 'A1', state: 'expired' }],
+      },
+    ],
+    floors: [{ widthPx: 200, posts: [{ name: 'Gate 4', x: 0.25 }] }],
+  });
+});
+
+test('a check-in that synced later counts from when it occurred', async () => {
+  const fixture = await createEventFixture(server);
+  const shift = await fixture.saveShift();
+  const body = { shiftId: shift.id, action: 'check_in', deviceAt: toEventInstant('17:50') };
+  await postAt('23:00', fixture.steward, '/attendance', body);
+
+  expect((await getPastBoard(fixture, '17:49')).items).toMatchObject([{ status: 'expected' }]);
+  expect((await getPastBoard(fixture, '17:50')).items).toMatchObject([
+    { status: 'arrived', entries: [{ receivedAt: toEventInstant('23:00') }] },
+  ]);
+});
+
+test('a check-in that synced after a rename does not rename the post in the past', async () => {
+  const fixture = await createEventFixture(server);
+  const shift = await fixture.saveShift();
+  server.setTime(toEventInstant('22:30'));
+  await fixture.admin.ok.patch(`/posts/${fixture.post.id}`, { name: 'Gate D' });
+  const body = { shiftId: shift.id, action: 'check_in', deviceAt: toEventInstant('17:50') };
+  await postAt('23:00', fixture.steward, '/attendance', body);
+
+  expect((await getPastBoard(fixture, '19:00')).items).toMatchObject([{ postName: 'Gate 4' }]);
+});
+
+test('a certificate added after booking counts for someone who has not arrived', async () => {
+  const fixture = await createEventFixture(server);
+  const { id: typeId } = await createRequiredType(fixture);
+  await fixture.saveShift();
+  await postAt('14:00', fixture.steward, '/certificates', { typeId, issuedOn: '2027-01-10' });
+
+  expect((await getPastBoard(fixture, '13:00')).items).toMatchObject([{ licenceState: 'missing' }]);
+  expect((await getPastBoard(fixture, '15:00')).items).toMatchObject([{ licenceState: 'valid' }]);
+});
+
+test('a concern is listed with its status from its report until it is resolved', async () => {
+  const fixture = await createEventFixture(server);
+  const { admin, steward, event, floor } = fixture;
+  const concern = await postAt('18:00', steward, '/concerns', {
+    eventId: event.id,
+    category: 'Crowding',
+    description: 'Queue on the stairs',
+    floorId: floor.id,
+    x: 0.5,
+    y: 0.5,
+  });
+  await postAt('18:10', admin, `/concerns/${concern.id}/acknowledge`);
+  await postAt('18:20', admin, `/concerns/${concern.id}/resolve`);
+
+  const boards = await Promise.all(
+    ['17:55', '18:05', '18:15', '18:25'].map((time) => getPastBoard(fixture, time)),
+  );
+  const statuses = boards.map(({ concerns }) => concerns.map(({ status }) => status));
+  expect(statuses).toEqual([[], ['open'], ['acknowledged'], []]);
+});
+
+test('each zone has its latest headcount up to the time', async () => {
+  const fixture = await createEventFixture(server);
+  const body = { eventId: fixture.event.id, zoneId: fixture.zone.id };
+  await postAt('18:00', fixture.captain, '/headcounts', { ...body, count: 100 });
+  await postAt('18:30', fixture.captain, '/headcounts', { ...body, count: 520 });
+  await postAt('19:30', fixture.captain, '/headcounts', { ...body, count: 480 });
+
+  expect((await getPastBoard(fixture, '19:00')).headcounts).toMatchObject([
+    { zoneName: 'North Stand', count: 520, capacity: 500 },
+  ]);
+});
+
+test('a person is briefed from the time of the briefing', async () => {
+  const fixture = await createEventFixture(server);
+  const { captain, steward, event, team } = fixture;
+  await fixture.saveShift();
+  const body = { eventId: event.id, teamIds: [team.id], attendeeIds: [steward.id] };
+  await postAt('17:30', captain, '/briefings', body);
+
+  expect((await getPastBoard(fixture, '17:00')).items).toMatchObject([{ briefedAt: null }]);
+  expect((await getPastBoard(fixture, '18:00')).items).toMatchObject([
+    { briefedAt: toEventInstant('17:30') },
+  ]);
+});
+
+test('a captain cannot look back', async () => {
+  const { captain, event } = await createEventFixture(server);
+  const response = await captain.get(`/events/${event.id}/board?at=${toEventInstant('12:00')}`);
+  expect(response.status).toBe(403);
+});
+
+test.each(['15:10', '', '2027-02-30T15:10:00Z'])('at=%p is refused', async (at) => {
+  const { admin, event } = await createEventFixture(server);
+  const { body } = await admin.get(`/events/${event.id}/board?at=${at}`);
+  expect(body.error.fields.at).toMatch(/ISO 8601/);
+});

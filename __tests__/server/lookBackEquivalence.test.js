@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import { MINUTE_MS, toIso, toMillis } from '../../rules/time.js';
+import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
+import { setUpTestServer } from '../../test-utils/server/testServer.js';
+
+const server = setUpTestServer();
+
+const FIRST_STEP_MS = toMillis(toEventInstant('17:00'));
+const STEP_MS = 7 * MINUTE_MS;
+const TIMEOUT_MS = 120_000;
+
+// `delayMinutes` makes entries arrive in a different order from that in which they occurred.
+const stepArbitrary = fc.record({
+  action: fc.constantFrom(
+    ...['check_in', 'check_out', 'arrived', 'stood_down', 'left', 'undo', 'correct'],
+    ...['move', 'reassign', 'unassign', 'toggle_cancelled'],
+  ),
+  shiftIndex: fc.nat(3),
+  stewardIndex: fc.nat(2),
+  delayMinutes: fc.nat(90),
+});
+
+/** Sends one random write. A refusal is a valid outcome. */
+async function applyStep({ admin, captain, stewards, event, otherPost, ...fixture }, step, nowMs) {
+  const { items: shifts } = await admin.ok.get(`/events/${event.id}/rota`);
+  const shift = shifts[step.shiftIndex % shifts.length];
+  const shiftChanges = {
+    move: { postId: otherPost.id },
+    reassign: { userId: stewards[step.stewardIndex].id },
+    unassign: { userId: null },
+    toggle_cancelled: { cancelled: !shift.cancelled },
+  }[step.action];
+  if (shiftChanges) return fixture.postRota([{ ...shift, ...shiftChanges }]);
+
+  const steward = stewards.find(({ id }) => id === shift.userId) ?? stewards[step.stewardIndex];
+  const subject = { shiftId: shift.id, userId: steward.id };
+  const occurredAt = toIso(nowMs - step.delayMinutes * MINUTE_MS);
+  const entries = await server
+    .db('entries')
+    .where({ ...subject, kind: 'attendance' })
+    .orderBy('number');
+  const voidedEntryId = entries.at(-1)?.id;
+  if (step.action === 'correct') {
+    const correction = { action: 'arrived', occurredAt, voidedEntryId, reason: 'Paper sheet' };
+    return admin.post('/corrections', { ...subject, ...correction });
+  }
+  return (step.action.startsWith('check_') ? steward : captain).postFieldWrite('/attendance', {
+    ...subject,
+    action: step.action,
+    deviceAt: occurredAt,
+    voidedEntryId: step.action === 'undo' ? voidedEntryId : null,
+  });
+}
+
+/** Contact details and portraits are not part of the record. */
+const normaliseRows = (rows) =>
+  Object.fromEntries(
+    rows.map(({ phone, photoUrl, ...row }) => [`${row.shiftId} ${row.userId}`, row]),
+  );
+
+async function assertBoardsMatch(steps) {
+  server.setTime(toEventInstant('12:00'));
+  const fixture = await createEventFixture(server);
+  const { admin, steward, event, createUser, saveShift } = fixture;
+  const stewards = [steward, await createUser('Ben Hughes'), await createUser('Chloe Barker')];
+  const type = await admin.ok.post('/certificate-types', {
+    name: 'Door licence',
+    requiredForRole: true,
+  });
+  await saveShift();
+  await saveShift({ userId: stewards[1].id, start: toEventInstant('18:30') });
+  await steward.ok.postFieldWrite('/certificates', { typeId: type.id, issuedOn: '2027-01-10' });
+
+  let nowMs = FIRST_STEP_MS;
+  for (const step of steps) {
+    nowMs += STEP_MS;
+    server.setTime(nowMs);
+    const { status } = await applyStep({ ...fixture, stewards }, step, nowMs);
+    expect(status).toBeLessThan(500);
+  }
+
+  const liveRows = await fixture.getBoardRows();
+  const { items: pastRows } = await admin.ok.get(`/events/${event.id}/board?at=${toIso(nowMs)}`);
+  expect(pastRows).toHaveLength(liveRows.length);
+  expect(normaliseRows(pastRows)).toMatchObject(normaliseRows(liveRows));
+}
+
+test(
+  'the live board equals the look-back at now, in whatever order entries arrive',
+  async () => {
+    const stepsArbitrary = fc.array(stepArbitrary, { minLength: 8, maxLength: 20 });
+    await fc.assert(fc.asyncProperty(stepsArbitrary, assertBoardsMatch), {
+      seed: 6,
+      numRuns: 25,
+      endOnFailure: true,
+    });
+  },
+  TIMEOUT_MS,
+);

@@ -1,0 +1,68 @@
+import { prepareStatement } from '../../db/statements.js';
+import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
+
+// Each query reads the record of `:eventId` as of the instant `:at`.
+
+const PAST_ENTRIES_SQL = `entries where "eventId" = :eventId and "occurredAt" <= :at`;
+
+/** The latest entry for each assignee of each shift. A shift's last row is its current booking. */
+export const selectPastBookings = prepareStatement(`
+  select e."shiftId", e."userId", e."postId", e.action = 'cancelled' as cancelled,
+    e.detail -> 'team' as team, e.detail ->> 'start' as start, e.detail ->> 'end' as "end",
+    e.detail -> 'licence' as licence
+  from (
+    select max(number) as number
+    from ${PAST_ENTRIES_SQL} and kind = 'shift' group by "shiftId", "userId") latest
+  join entries e using (number)
+  order by number`);
+
+/** Includes later undos and corrections, which may void an earlier entry. */
+export const selectPastAttendance = prepareStatement(`
+  select ${ATTENDANCE_COLUMNS_SQL},
+    detail - 'user' - 'location' || jsonb_build_object('postId', "postId") as snapshot
+  from entries
+  where "eventId" = :eventId and kind = 'attendance'
+    and ("occurredAt" <= :at or "voidedEntryId" is not null)
+  order by number`);
+
+// A snapshot is taken on receipt, so one received after `:at` is used only if there is no other.
+const prepareSnapshotQuery = (idColumn, detailKey) =>
+  prepareStatement(`
+    select e."${idColumn}" as id, e.detail -> '${detailKey}' as snapshot
+    from (
+      select coalesce(max(number) filter (where "receivedAt" <= :at), min(number)) as number
+      from ${PAST_ENTRIES_SQL} and kind in ('shift', 'attendance') and "${idColumn}" is not null
+      group by "${idColumn}") latest
+    join entries e using (number)
+    order by e."receivedAt" <= :at, number`);
+
+export const selectPastUsers = prepareSnapshotQuery('userId', 'user');
+export const selectPastLocations = prepareSnapshotQuery('postId', 'location');
+
+export const selectPastCertificates = prepareStatement(`
+  select id, "userId", "typeId", number, "issuedOn", "expiresOn",
+    case when "reviewedAt" <= :at then review else 'unchecked' end as review
+  from certificates
+  where "userId" in (select unnest(cast(:userIds as uuid[]))) and "createdAt" <= :at`);
+
+export const selectPastBriefings = prepareStatement(`
+  select "userId", min("occurredAt") as "briefedAt"
+  from ${PAST_ENTRIES_SQL} and kind = 'briefed' group by "userId"`);
+
+/** Concerns that were open or acknowledged, urgent ones first. */
+export const selectActiveConcerns = prepareStatement(`
+  select history.id, history.status, e."occurredAt", e."receivedAt", e.detail -> 'concern' as concern
+  from (
+    select "subjectId" as id, min(number) as number,
+      case when bool_or(action = 'acknowledged') then 'acknowledged' else 'open' end as status
+    from ${PAST_ENTRIES_SQL} and kind = 'concern'
+    group by "subjectId"
+    having not bool_or(action in ('resolved', 'withdrawn'))) history
+  join entries e using (number)
+  order by e.detail #> '{concern,urgent}' desc, e."occurredAt", number`);
+
+export const selectPastHeadcounts = prepareStatement(`
+  select distinct on ("subjectId")
+    "subjectId" as "zoneId", "occurredAt", "receivedAt", "actorName", detail
+  from ${PAST_ENTRIES_SQL} and kind = 'headcount'
+  order by "subjectId", "occurredAt" desc, number desc`);

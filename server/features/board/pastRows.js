@@ -1,0 +1,99 @@
+import { deriveAttendance } from '../../../rules/attendance.js';
+import { groupBy } from '../../../rules/collections.js';
+import { evaluateLicence } from '../../../rules/licences.js';
+import { getLondonDate } from '../../../rules/time.js';
+import {
+  selectPastAttendance,
+  selectPastBookings,
+  selectPastBriefings,
+  selectPastCertificates,
+  selectPastUsers,
+} from './pastQueries.js';
+import { serialiseBoardRow } from './serialise.js';
+
+/** Ids of the entries after `at`, and of those that they void: a voided entry was never true. */
+function findExcludedIds(entries, at) {
+  const excludedIds = new Set();
+  for (const { id, occurredAt, voidedEntryId } of entries.toReversed()) {
+    if (occurredAt > at || excludedIds.has(id)) excludedIds.add(id).add(voidedEntryId);
+  }
+  return excludedIds;
+}
+
+/** One shift's current booking, and every other assignee who has attendance `entries` on it. */
+function listAssignments(bookings = [], entries = []) {
+  const entriesByUser = groupBy(entries, (entry) => entry.userId);
+  const bookedAssignments = bookings.map((booking) => ({
+    ...booking,
+    removed: booking.cancelled || booking !== bookings.at(-1),
+    entries: entriesByUser.get(booking.userId) ?? [],
+  }));
+  // These users were booked after the event, such as from a paper sheet. They fill an open slot.
+  const retrospectiveAssignments = [...entriesByUser.values()]
+    .filter(([{ userId }]) => !bookings.some((booking) => booking.userId === userId))
+    .map((userEntries) => {
+      const [{ shiftId, userId, snapshot }] = userEntries;
+      return { ...snapshot, shiftId, userId, removed: false, entries: userEntries };
+    });
+
+  return [...bookedAssignments, ...retrospectiveAssignments]
+    .filter((assignment) => !assignment.removed || assignment.entries.length > 0)
+    .filter((assignment) => assignment.userId || retrospectiveAssignments.length === 0);
+}
+
+/** The licence recorded at arrival. Before one, the booked types against `certificates`. */
+function getPastLicence(assignment, entries, certificates = []) {
+  const { arrival } = deriveAttendance(entries);
+  if (arrival) return arrival.snapshot.licence;
+  if (!assignment.userId) return null;
+  const types = assignment.licence.items.map((item) => ({ id: item.typeId, name: item.typeName }));
+  return evaluateLicence(getLondonDate(assignment.start), types, certificates);
+}
+
+const compareAssignments = (a, b) =>
+  a.start.localeCompare(b.start) || a.shiftId.localeCompare(b.shiftId);
+
+/** Board rows as of `bindings.at`. `locations` holds the location snapshots by post id. */
+export async function loadPastRows(db, bindings, locations) {
+  const [bookings, attendance, users, briefings] = await Promise.all([
+    selectPastBookings(db, bindings),
+    selectPastAttendance(db, bindings),
+    selectPastUsers(db, bindings),
+    selectPastBriefings(db, bindings),
+  ]);
+  const usersById = new Map(users.map(({ id, snapshot }) => [id, snapshot]));
+  const certificates = await selectPastCertificates(db, {
+    ...bindings,
+    userIds: [...usersById.keys()],
+  });
+  const certificatesByUser = groupBy(certificates, (certificate) => certificate.userId);
+  const briefingTimes = new Map(briefings.map(({ userId, briefedAt }) => [userId, briefedAt]));
+  const excludedIds = findExcludedIds(attendance, bindings.at);
+
+  function serialisePastRow(assignment) {
+    const { userId, postId, team } = assignment;
+    const { name = null, tabardNumber = null } = usersById.get(userId) ?? {};
+    const entries = assignment.entries.filter((entry) => !excludedIds.has(entry.id));
+    const licence = getPastLicence(assignment, entries, certificatesByUser.get(userId));
+    const row = serialiseBoardRow({
+      assignment: { ...assignment, name, tabardNumber, phone: null },
+      location: locations.get(postId),
+      team,
+      licence,
+      entries: entries.map(({ snapshot, ...entry }) => entry),
+    });
+    return Object.assign(row, {
+      licences: licence?.items ?? [],
+      briefedAt: briefingTimes.get(userId) ?? null,
+      wasCorrectedLater: entries.length < assignment.entries.length,
+    });
+  }
+
+  const bookingsByShift = groupBy(bookings, (booking) => booking.shiftId);
+  const pastAttendance = attendance.filter((entry) => entry.occurredAt <= bindings.at);
+  const entriesByShift = groupBy(pastAttendance, (entry) => entry.shiftId);
+  return [...new Set([...bookingsByShift.keys(), ...entriesByShift.keys()])]
+    .flatMap((id) => listAssignments(bookingsByShift.get(id), entriesByShift.get(id)))
+    .sort(compareAssignments)
+    .map(serialisePastRow);
+}

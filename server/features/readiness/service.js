@@ -1,0 +1,56 @@
+import { wasSentLate } from '../../../rules/clockSkew.js';
+import { listOutstandingItems, toRecordedItem } from '../../../rules/readiness.js';
+import { getOrgRow } from '../../db/orgScope.js';
+import { createFieldError } from '../../http/errors.js';
+import { loadActiveConcerns } from '../board/pastBoard.js';
+import { getBoard } from '../board/service.js';
+import { appendEntries } from '../record/append.js';
+import { loadPostLocations } from '../venues/locations.js';
+
+const serialiseSignOff = ({ id, actorName, occurredAt, detail }) => ({
+  id,
+  actorName,
+  occurredAt,
+  ...detail,
+});
+
+/** The inputs of listOutstandingItems other than the board. They do not depend on the time. */
+export async function getReadiness(context) {
+  const { db, params } = context;
+  const { id: eventId, venueId } = await getOrgRow(context, 'events', params.id);
+  const queryEntries = (kind) => db('entries').where({ eventId, kind });
+  const locations = await loadPostLocations(context, venueId);
+  const checkedIds = new Set(await queryEntries('pre_check').pluck('postId'));
+  const briefedUserIds = await queryEntries('briefed').distinct().pluck('userId');
+  const concerns = await loadActiveConcerns(db, { eventId, at: 'infinity' });
+  const signOffs = await queryEntries('sign_off').orderBy(['occurredAt', 'number']);
+
+  const posts = [...locations.values()].map((location) => ({
+    postId: location.postId,
+    postName: location.postName,
+    critical: location.critical && !location.archived,
+    needsPreCheck: Boolean(location.checklistTemplateId) && !checkedIds.has(location.postId),
+  }));
+  return { posts, briefedUserIds, concerns, signOffs: signOffs.map(serialiseSignOff) };
+}
+
+async function assertNothingOutstanding(context) {
+  const { items: rows } = await getBoard(context);
+  const [firstItem] = listOutstandingItems(rows, await getReadiness(context), context.now);
+  if (!firstItem) return;
+  const message = `Something is outstanding, so sign off again with a reason. ${toRecordedItem(firstItem).text}`;
+  throw createFieldError('reason', message, 'rule_violation');
+}
+
+/** Stores the list that the signer saw, which may differ from the server's if they were offline. */
+export async function recordSignOff(context) {
+  const { clientId, params, input, provenance } = context;
+  const event = await getOrgRow(context, 'events', params.id);
+  if (!input.reason && !wasSentLate(provenance)) await assertNothingOutstanding(context);
+
+  const detail = { reason: input.reason ?? null, outstanding: input.outstanding };
+  const [entry] = await appendEntries(context, [
+    { id: clientId, eventId: event.id, kind: 'sign_off', action: 'signed', detail },
+  ]);
+  return serialiseSignOff(entry);
+}
