@@ -8,6 +8,8 @@ import { CLOCK_FLAG_LABELS, wasSentLate } from '../rules/clockSkew';
 import { compareText, getDistinctValues, groupBy } from '../rules/collections';
 import { formatTimeRelativeTo } from '../rules/time';
 
+export const getRowKey = (row) => `${row.shiftId} ${row.userId}`;
+
 /** The display status of a board row, or "open" for an unfilled slot. */
 export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
 
@@ -20,7 +22,7 @@ export function buildPostListItems(rows) {
     { type: 'post', key: postRows[0].postId, rows: postRows },
     ...postRows.map((row, index) => ({
       type: 'row',
-      key: `${row.shiftId} ${row.userId}`,
+      key: getRowKey(row),
       row,
       isFirst: index === 0,
       isLast: index === postRows.length - 1,
@@ -28,7 +30,7 @@ export function buildPostListItems(rows) {
   ]);
 }
 
-function describeSource(entry) {
+export function describeSource(entry) {
   if (entry.flags.includes('correction')) return `Entered by ${entry.actorName}`;
   if (isBadgeAction(entry)) return entry.action === 'check_in' ? 'Self check-in' : 'Self check-out';
   return `${entry.flags.includes('scanned') ? 'Badge scanned' : 'Marked'} by ${entry.actorName}`;

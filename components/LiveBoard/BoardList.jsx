@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { getRowStatus } from '../../utils/board';
-import { PanelSegment, Row, StyledText, VirtualList } from '../common';
+import { EmptyMessage, PanelSegment, Row, StyledText, VirtualList } from '../common';
+import { BoardFilters } from './BoardFilters';
 import { BoardRow } from './BoardRow';
 
 function PostHeading({ rows, now }) {
@@ -23,17 +24,25 @@ function PostHeading({ rows, now }) {
   );
 }
 
-/** `items` come from buildPostListItems. */
-export function BoardList({ items, now, isTable, ...listProps }) {
+/** `board` is the result of useBoardFilters. `rowProps` are passed to each BoardRow. */
+export function BoardList({ board, now, ...rowProps }) {
   function renderItem({ item }) {
     if (item.type === 'post') return <PostHeading rows={item.rows} now={now} />;
     return (
       <PanelSegment isFirst={item.isFirst} isLast={item.isLast}>
-        <BoardRow row={item.row} now={now} isTable={isTable} />
+        <BoardRow row={item.row} now={now} {...rowProps} />
       </PanelSegment>
     );
   }
-  return <VirtualList data={items} renderItem={renderItem} {...listProps} />;
+  const clearAction = { label: 'Clear filters', tone: 'brand', onPress: board.clearFilters };
+  return (
+    <VirtualList
+      data={board.listItems}
+      renderItem={renderItem}
+      header={<BoardFilters board={board} />}
+      empty={<EmptyMessage icon="search" title="Nobody matches" action={clearAction} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

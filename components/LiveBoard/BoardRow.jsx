@@ -1,74 +1,97 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { isLapsed } from '../../rules/licences';
+import { formatInterval } from '../../rules/time';
 import { describeAttendance, getRowStatus } from '../../utils/board';
 import { formatAttendanceTimes } from '../../utils/shifts';
-import { formatInterval } from '../../rules/time';
 import { joinParts } from '../../utils/text';
 import { formatTabardNumber } from '../../utils/users';
-import { Chip, Column, IconWell, ListItem, Portrait, Row, StyledText } from '../common';
+import { Chip, Column, IconWell, ListItem, Portrait, Row, StyledText, Tappable } from '../common';
 import { AttendanceChip, LicenceChip } from '../Status';
 
-export function BoardRow({ row, now, isTable }) {
+function TableRow({ portrait, name, booking, statusChip, times, source, chips }) {
+  return (
+    <Row style={styles.tableRow}>
+      {portrait}
+      <Column flex={1} gap={null}>
+        <StyledText variant="bodyStrong">{name}</StyledText>
+        <StyledText variant="support" color="second">
+          {booking}
+        </StyledText>
+      </Column>
+      <Column align="flex-start" style={styles.statusCell}>
+        {statusChip}
+      </Column>
+      <Row flex={1.5} gap="xs" justify="space-between" wraps>
+        <Column gap={null}>
+          {times !== '' && <StyledText isNumeric>{times}</StyledText>}
+          {source !== '' && (
+            <StyledText variant="support" color="second">
+              {source}
+            </StyledText>
+          )}
+        </Column>
+        {chips}
+      </Row>
+    </Row>
+  );
+}
+
+function CompactRow({ portrait, name, booking, statusChip, times, source, chips }) {
+  return (
+    <ListItem leading={portrait} title={name} subtitle={booking} trailing={statusChip}>
+      {source !== '' && <StyledText variant="support">{joinParts(times, source)}</StyledText>}
+      {chips}
+    </ListItem>
+  );
+}
+
+/** `getExtraChips(row)` returns Chip props. `onPressRow(row)` is not called for an open slot. */
+export function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
   const { source, warnings } = describeAttendance(row);
   const name = row.name ?? 'Open slot';
-  const booking = joinParts(formatInterval(row), formatTabardNumber(row));
-  const times = formatAttendanceTimes(row);
-  const statusChip = <AttendanceChip status={getRowStatus(row, now)} />;
   const portrait = row.userId ? (
     <Portrait name={row.name} photoUrl={row.photoUrl} />
   ) : (
     <IconWell icon="person-add-outline" tone="neutral" />
   );
-  const warningChips = (
-    <Row gap="xs" wraps>
+  const chips = (
+    <Row gap="xs" wraps style={styles.chips}>
       {isLapsed(row.licenceState) && <LicenceChip state={row.licenceState} />}
+      {getExtraChips?.(row).map((chip) => (
+        <Chip key={chip.label} {...chip} />
+      ))}
       {warnings.map((warning) => (
         <Chip key={warning} label={warning} tone="caution" />
       ))}
     </Row>
   );
 
-  if (!isTable) {
-    return (
-      <ListItem
-        role="group"
-        aria-label={name}
-        leading={portrait}
-        title={name}
-        subtitle={booking}
-        trailing={statusChip}
-      >
-        {source !== '' && <StyledText variant="support">{joinParts(times, source)}</StyledText>}
-        {warningChips}
-      </ListItem>
-    );
-  }
+  const Layout = isTable ? TableRow : CompactRow;
+  const content = (
+    <Layout
+      portrait={portrait}
+      name={name}
+      booking={joinParts(formatInterval(row), formatTabardNumber(row))}
+      statusChip={<AttendanceChip status={getRowStatus(row, now)} />}
+      times={formatAttendanceTimes(row)}
+      source={source}
+      chips={chips}
+    />
+  );
   return (
-    <Row role="group" aria-label={name} style={styles.tableRow}>
-      {portrait}
-      <Column flex={3} gap={null}>
-        <StyledText variant="bodyStrong">{name}</StyledText>
-        <StyledText variant="support" color="second">
-          {booking}
-        </StyledText>
-      </Column>
-      <Column flex={2} align="flex-start">
-        {statusChip}
-      </Column>
-      <Column flex={3} gap={null}>
-        {times !== '' && <StyledText isNumeric>{times}</StyledText>}
-        {source !== '' && (
-          <StyledText variant="support" color="second">
-            {source}
-          </StyledText>
-        )}
-      </Column>
-      <Column flex={4}>{warningChips}</Column>
-    </Row>
+    <View role="group" aria-label={name}>
+      {onPressRow && row.userId ? (
+        <Tappable onPress={() => onPressRow(row)}>{content}</Tappable>
+      ) : (
+        content
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   tableRow: { minHeight: MIN_HEIGHT.row, paddingVertical: GAP.sm, paddingHorizontal: GAP.lg },
+  statusCell: { width: 104 },
+  chips: { maxWidth: '100%' },
 });

@@ -1,50 +1,54 @@
-import { EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
+import { Button, Column, LoadingRows, Page, QueryBoundary, Row } from '../../components/common';
 import { EventSelector, NoEventMessage } from '../../components/EventSelector';
-import { BoardFilters, BoardList } from '../../components/LiveBoard';
+import { AttendanceSheet, BoardList, NoShiftsMessage } from '../../components/LiveBoard';
+import { LiveMap } from '../../components/StaffingMap';
 import { useIsWide } from '../../hooks/common/useIsWide';
+import { useFitsTableAndPane } from '../../hooks/control/useFitsTableAndPane';
 import { useLiveBoard } from '../../hooks/control/useLiveBoard';
 
-export function LiveBoard({ navigation }) {
-  const board = useLiveBoard();
+export function LiveBoard() {
+  const { query, selection, now, board, isMapHidden, toggleMap } = useLiveBoard();
+  const fitsTableAndMap = useFitsTableAndPane();
   const isWide = useIsWide();
-  const { event } = board.selection;
+  const { event } = selection;
+  const showsMap = isWide && !isMapHidden;
+  const isTable = showsMap ? fitsTableAndMap : isWide;
 
   function renderBoard() {
     if (!event) return <NoEventMessage />;
-    if (board.rowCount === 0) {
-      const openRota = () => navigation.navigate('Rota', { eventId: event.id });
-      return (
-        <EmptyMessage
-          icon="people-outline"
-          title="Nobody is booked yet"
-          message="Add shifts to the rota and they appear here."
-          action={{ label: 'Open the rota', onPress: openRota }}
-        />
-      );
-    }
+    if (board.rowCount === 0) return <NoShiftsMessage eventId={event.id} />;
     return (
-      <BoardList
-        items={board.listItems}
-        now={board.now}
-        isTable={isWide}
-        header={<BoardFilters board={board} />}
-        empty={
-          <EmptyMessage
-            icon="search"
-            title="Nobody matches"
-            action={{ label: 'Clear filters', tone: 'brand', onPress: board.clearFilters }}
-          />
-        }
-      />
+      <Row flex={1} gap="lg" align="stretch">
+        <Column flex={3}>
+          <BoardList board={board} now={now} isTable={isTable} onPressRow={board.selectRow} />
+        </Column>
+        {showsMap && (
+          <Column flex={2}>
+            <LiveMap event={event} onPressRow={board.selectRow} />
+          </Column>
+        )}
+      </Row>
     );
   }
 
+  const mapButton = isWide && (
+    <Button
+      label={showsMap ? 'Hide map' : 'Show map'}
+      icon="map-outline"
+      tone="brand"
+      size="small"
+      onPress={toggleMap}
+    />
+  );
   return (
-    <Page title="Live Board" isFullWidth scrolls={false}>
-      <EventSelector selection={board.selection} />
-      <QueryBoundary query={board.query} placeholder={<LoadingRows headerHeight={76} />}>
+    <Page title="Live Board" actions={mapButton} isFullWidth scrolls={false}>
+      <EventSelector selection={selection} />
+      <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={76} />}>
         {renderBoard}
       </QueryBoundary>
+      {board.selectedRow && (
+        <AttendanceSheet row={board.selectedRow} now={now} onClose={board.deselectRow} />
+      )}
     </Page>
   );
 }

@@ -1,0 +1,24 @@
+import { getRowStatus } from '../../utils/board';
+import { formatShiftTimes } from '../../utils/shifts';
+import { joinParts } from '../../utils/text';
+import { Row, Sheet } from '../common';
+import { AttendanceChip, LicenceChip } from '../Status';
+import { EntryHistory } from './EntryHistory';
+
+/** A board row's booking, status and timed history, followed by `children`. */
+export function BoardRowSheet({ row, now, renderAction, children, ...sheetProps }) {
+  return (
+    <Sheet
+      title={row.name}
+      subtitle={joinParts(row.postName, row.teamName, formatShiftTimes(row))}
+      {...sheetProps}
+    >
+      <Row gap="xs" wraps>
+        <AttendanceChip status={getRowStatus(row, now)} />
+        <LicenceChip state={row.licenceState} />
+      </Row>
+      <EntryHistory row={row} renderAction={renderAction} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { OutstandingList } from './OutstandingList';
+export { SignOffList } from './SignOffList';
+export { SignOffSheet } from './SignOffSheet';

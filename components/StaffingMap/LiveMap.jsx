@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useVenueMap } from '../../hooks/steward/useVenueMap';
+import { LoadingRows, Notice, QueryBoundary } from '../common';
+import { StaffingMap } from './StaffingMap';
+
+/** The StaffingMap of `event` as it is now. `shiftId` selects which own post is highlighted. */
+export function LiveMap({ event, shiftId, ...mapProps }) {
+  const navigation = useNavigation();
+  const { id: eventId, venueId } = event;
+  const { query, mapData, isStaffingUnavailable } = useVenueMap({ eventId, venueId, shiftId });
+  const openConcern = ({ id }) => navigation.navigate('ConcernDetail', { eventId, concernId: id });
+
+  return (
+    <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={320} rowCount={2} />}>
+      {() => (
+        <>
+          {isStaffingUnavailable && (
+            <Notice
+              tone="caution"
+              message="Staffing couldn’t be loaded, so posts aren’t coloured."
+            />
+          )}
+          <StaffingMap mapData={mapData} onPressConcern={openConcern} {...mapProps} />
+        </>
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,2 @@
+export { LiveMap } from './LiveMap';
+export { StaffingMap } from './StaffingMap';

@@ -1,0 +1,71 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { compareText } from '../../rules/collections';
+import { buildPostListItems, getRowKey, getRowStatus } from '../../utils/board';
+import { createSearchMatcher } from '../../utils/text';
+
+const NO_FILTERS = { searchText: '', status: null, teamId: null, zoneId: null };
+
+/** The booked post, and any other at which the user checked in while offline. */
+const listPostNames = (row) => [
+  row.postName,
+  ...row.entries
+    .filter(({ flags }) => flags.includes('other_post'))
+    .map(({ postName }) => postName),
+];
+
+function filterRows(rows, { searchText, status, teamId, zoneId }, now) {
+  const matchesSearch = createSearchMatcher(searchText);
+  return rows.filter(
+    (row) =>
+      (!status || getRowStatus(row, now) === status) &&
+      (!teamId || row.teamId === teamId) &&
+      (!zoneId || row.zoneId === zoneId) &&
+      // Matched separately, so that "Gate 4" does not find tabard 114 at Gate 1.
+      (matchesSearch(row.name, ...listPostNames(row)) || matchesSearch(row.name, row.tabardNumber)),
+  );
+}
+
+function listOptions(rows, valueField, labelField) {
+  const labelsByValue = new Map(rows.map((row) => [row[valueField], row[labelField]]));
+  return [...labelsByValue]
+    .map(([value, label]) => ({ value, label }))
+    .sort((a, b) => compareText(a.label, b.label));
+}
+
+function summariseRows(rows, now) {
+  const statusCounts = { arrived: 0, expected: 0, late: 0, open: 0 };
+  for (const row of rows) {
+    const status = getRowStatus(row, now);
+    if (status in statusCounts) statusCounts[status] += 1;
+  }
+  return {
+    statusCounts,
+    rowCount: rows.length,
+    teamOptions: listOptions(rows, 'teamId', 'teamName'),
+    zoneOptions: listOptions(rows, 'zoneId', 'zoneName'),
+  };
+}
+
+/** Totals, filters and the selected row of a board. `rows` is undefined while loading. */
+export function useBoardFilters(eventId, rows, now) {
+  const [filtersByEvent, setFiltersByEvent] = useState({});
+  const [selectedKey, setSelectedKey] = useState(null);
+  const filters = filtersByEvent[eventId] ?? NO_FILTERS;
+  const deferredFilters = useDeferredValue(filters);
+  const summary = useMemo(() => summariseRows(rows ?? [], now), [rows, now]);
+  const listItems = useMemo(
+    () => buildPostListItems(filterRows(rows ?? [], deferredFilters, now)),
+    [rows, deferredFilters, now],
+  );
+
+  return {
+    ...summary,
+    listItems,
+    filters,
+    updateFilters: (changes) => setFiltersByEvent({ [eventId]: { ...filters, ...changes } }),
+    clearFilters: () => setFiltersByEvent({}),
+    selectedRow: selectedKey && rows?.find((row) => getRowKey(row) === selectedKey),
+    selectRow: (row) => setSelectedKey(getRowKey(row)),
+    deselectRow: () => setSelectedKey(null),
+  };
+}

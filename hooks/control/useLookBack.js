@@ -1,0 +1,76 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { toSlotGroups } from '../../rules/coverage';
+import { instantField } from '../../rules/schemas/fields';
+import { MINUTE_MS, toIso, toMillis } from '../../rules/time';
+import { boardQuery, pastBoardQuery } from '../../services/api/board';
+import { buildTimeline, floorToMinute } from '../../utils/lookBack';
+import { useDebouncedValue } from '../common/useDebouncedValue';
+import { useNow } from '../common/useNow';
+import { useServerQuery } from '../data/useServerQuery';
+import { useBoardFilters } from './useBoardFilters';
+import { useSelectedEvent } from './useSelectedEvent';
+
+/** The selected event, and its current board `rows`, from which the timeline is drawn. */
+export function useLookBack() {
+  const navigation = useNavigation();
+  const selection = useSelectedEvent();
+  const eventId = selection.event?.id;
+  const query = useServerQuery(
+    boardQuery,
+    { eventId },
+    { enabled: Boolean(eventId), pollMs: MINUTE_MS },
+  );
+
+  function selectEvent(newEventId) {
+    navigation.setParams({ at: undefined });
+    selection.selectEvent(newEventId);
+  }
+
+  return {
+    query: eventId ? query : selection.query,
+    selection: { ...selection, selectEvent },
+    rows: query.data?.items,
+  };
+}
+
+/** The chosen minute in epoch milliseconds, or null. It is mirrored in the `at` param. */
+function useChosenMinute() {
+  const navigation = useNavigation();
+  const { at } = useRoute().params ?? {};
+  const [chosenMs, setChosenMs] = useState(() =>
+    at && instantField.isValidSync(at) ? floorToMinute(at) : null,
+  );
+  // Browsers limit how often the URL may change.
+  const debouncedMs = useDebouncedValue(chosenMs, 400);
+  useEffect(() => {
+    if (debouncedMs) navigation.setParams({ at: toIso(debouncedMs) });
+  }, [debouncedMs, navigation]);
+  return [chosenMs, setChosenMs];
+}
+
+/** The event as it stood at the chosen minute. `pastBoard` is retained while the next one loads. */
+export function usePastBoard(eventId, currentRows) {
+  const now = useNow(MINUTE_MS);
+  const timeline = useMemo(() => buildTimeline(currentRows, now), [currentRows, now]);
+  const [chosenMs, setChosenMs] = useChosenMinute();
+  const minuteMs = chosenMs ?? timeline?.defaultMs ?? now;
+  // The end of the minute, so that "15:10" includes every entry whose time is shown as 15:10.
+  const at = toIso(minuteMs + MINUTE_MS - 1);
+  const query = useServerQuery(pastBoardQuery, { eventId, at: useDebouncedValue(at) });
+
+  const [pastBoard, setPastBoard] = useState(query.data);
+  if (query.data && query.data !== pastBoard) setPastBoard(query.data);
+  const rows = pastBoard?.items;
+  const shownMs = pastBoard && toMillis(pastBoard.at);
+  const slotGroups = useMemo(() => rows && toSlotGroups(rows), [rows]);
+
+  return {
+    query: { ...query, data: query.error ? null : pastBoard },
+    isStale: pastBoard?.at !== at,
+    timeControl: { timeline, now, valueMs: minuteMs, onChange: setChosenMs },
+    board: useBoardFilters(eventId, rows, shownMs),
+    mapData: { ...pastBoard, rows, slotGroups, now: shownMs },
+    pastBoard,
+  };
+}
