@@ -2,8 +2,10 @@ import './services/device/polyfills';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import App from './App';
+import { loadStoredAccount } from './redux/storedAccount';
 import { deviceLock } from './services/device/deviceLock';
 import { webReleases } from './services/offline/webReleases';
+import { registerBackgroundSync } from './services/session/backgroundSync';
 import { getFixedServerUrl } from './settings/serverUrl';
 
 function ProductionApp() {
@@ -17,4 +19,5 @@ function ProductionApp() {
   );
 }
 
+registerBackgroundSync(loadStoredAccount);
 registerRootComponent(ProductionApp);

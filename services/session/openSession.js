@@ -1,5 +1,6 @@
 import { subscribeToSyncTriggers } from '../offline/syncTriggers';
 import { deleteCredentials, readCredentials, writeCredentials } from './credentials';
+import { claimQueues } from './queueOwner';
 import { loadSessionServices } from './sessionServices';
 
 async function enqueueBadgeKey(account, credentials, outbox) {
@@ -34,11 +35,7 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
     onSyncChange: handleSyncChange,
     onUnauthorised: (error) => !isClosed && onUnauthorised(error),
   });
-  const { queries, outbox, files, getQueuedItems } = services;
-
-  function drainQueues() {
-    return Promise.all([outbox.drainQueue(), files.drainQueue()]);
-  }
+  const { queries, outbox, files, getQueuedItems, drainQueues, stopReplay } = services;
 
   function syncNow() {
     const refetch = queries.queryClient.refetchQueries(
@@ -51,6 +48,7 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
   const cachedData = queries.queryClient.getQueriesData({});
   await files.deleteUnreferencedFiles([cachedData, getQueuedItems(), getDrafts()]);
   await enqueueBadgeKey(account, credentials, outbox);
+  const releaseQueues = claimQueues({ drainQueues });
   const unsubscribe = subscribeToSyncTriggers({
     serverUrl: account.serverUrl,
     onSyncNeeded: syncNow,
@@ -61,8 +59,8 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
   function closeSession() {
     isClosed = true;
     unsubscribe();
-    outbox.stopReplay();
-    files.stopReplay();
+    stopReplay();
+    releaseQueues();
   }
 
   /** Deletes the token, cache and downloads. Queued items, drafts and their files are retained. */

@@ -75,6 +75,26 @@ export async function loadSessionServices({ account, token, onSyncChange, onUnau
     onProgress: (uploadProgress) => onSyncChange({ uploadProgress }),
   });
 
+  /** Resolves when neither queue can send anything now. */
+  async function drainQueues() {
+    await Promise.all([outbox.drainQueue(), files.drainQueue()]);
+  }
+
+  function stopReplay() {
+    outbox.stopReplay();
+    files.stopReplay();
+  }
+
   const getQueuedItems = () => [...actionQueue.getItems(), ...uploadQueue.getItems()];
-  return { scopeId, sendRequest, timeSync, queries, outbox, files, getQueuedItems };
+  return {
+    scopeId,
+    sendRequest,
+    timeSync,
+    queries,
+    outbox,
+    files,
+    getQueuedItems,
+    drainQueues,
+    stopReplay,
+  };
 }
