@@ -1,0 +1,51 @@
+import { useConcernAnswer } from '../../hooks/concerns/useConcernAnswer';
+import { canTransition, isUnresolved } from '../../rules/concerns';
+import { Button, Column, Notice, Row, TextField } from '../common';
+
+export function AnswerForm({ concern }) {
+  const { form, submitAnswer, runningTransition } = useConcernAnswer(concern);
+  const canAcknowledge = canTransition(concern, 'acknowledge');
+  const canResolve = canTransition(concern, 'resolve');
+
+  return (
+    <>
+      {/* A half-typed note stays visible if someone else closes the concern. */}
+      {(isUnresolved(concern) || form.isDirty) && (
+        <TextField
+          label="Note"
+          hint={
+            canResolve || form.isSubmitting
+              ? 'Optional. The reporter sees it, and it goes in the event’s record.'
+              : 'Not saved: someone else closed this concern first.'
+          }
+          placeholder="What is being done?"
+          multiline
+          inputStyle={{ minHeight: 76 }}
+          {...form.getFieldProps('note')}
+        />
+      )}
+      <Notice tone="danger" message={form.formError} />
+      {canResolve && (
+        // Both buttons keep their positions, so that a double tap on Acknowledge cannot resolve.
+        <Row gap="sm">
+          <Column flex={1}>
+            <Button
+              label={canAcknowledge ? 'Acknowledge' : 'Acknowledged'}
+              disabled={!canAcknowledge}
+              isBusy={runningTransition === 'acknowledge'}
+              onPress={() => submitAnswer('acknowledge')}
+            />
+          </Column>
+          <Column flex={1}>
+            <Button
+              label="Resolve"
+              tone={canAcknowledge ? 'brand' : 'primary'}
+              isBusy={runningTransition === 'resolve'}
+              onPress={() => submitAnswer('resolve')}
+            />
+          </Column>
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { View } from 'react-native';
+import { useSectionScroll } from '../../hooks/common/useSectionScroll';
+import { useConcernForm } from '../../hooks/concerns/useConcernForm';
+import { useIsOnline } from '../../hooks/data/useSyncStatus';
+import {
+  Button,
+  Column,
+  EmptyMessage,
+  Notice,
+  Page,
+  Panel,
+  QueryBoundary,
+  SwitchField,
+  TextField,
+} from '../common';
+import { EventSelector } from '../EventSelector';
+import { PhotoField } from '../Photo';
+import { CategoryChoices } from './CategoryChoices';
+import { ClearFormButton } from './ClearFormButton';
+import { LocationFields } from './LocationFields';
+
+function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
+  const isOnline = useIsOnline();
+  const { scrollRef, contentRef, registerSection, scrollToSection } = useSectionScroll();
+  const { form, location } = useConcernForm({
+    defaults,
+    source,
+    onInvalidSection: scrollToSection,
+    onSubmitted,
+  });
+  const isFromRadio = source === 'radio';
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.formError} />
+      {location.floor ? (
+        <Button
+          label={isFromRadio ? 'Log concern' : 'Send report'}
+          size="large"
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      ) : (
+        <Button label="Choose an event with a plan" size="large" disabled />
+      )}
+    </>
+  );
+
+  return (
+    <Page {...pageProps} subtitle={location.event?.name} footer={footer} scrollRef={scrollRef}>
+      <Column ref={contentRef} collapsable={false} gap="lg">
+        {!isOnline && !isFromRadio && (
+          <Notice
+            tone="caution"
+            icon="radio-outline"
+            message="No signal. Control won’t get this until you reconnect. If it is urgent, use your radio."
+          />
+        )}
+        <View ref={registerSection('details')} collapsable={false}>
+          <Panel title="What is it?">
+            <CategoryChoices {...form.getFieldProps('category')} />
+            <TextField
+              label="Description"
+              placeholder="What can you see? Is anyone at risk?"
+              multiline
+              {...form.getFieldProps('description')}
+            />
+            {isFromRadio && (
+              <TextField
+                label="Called in by"
+                hint="Optional. A name or call sign."
+                {...form.getFieldProps('callerName')}
+              />
+            )}
+            <SwitchField
+              label="Urgent"
+              hint="Stays on control’s screens until they acknowledge it"
+              tone="danger"
+              {...form.getFieldProps('urgent')}
+            />
+            {!isFromRadio && (
+              <PhotoField label="Photo (optional)" {...form.getFieldProps('photoFileId')} />
+            )}
+          </Panel>
+        </View>
+        <View ref={registerSection('location')} collapsable={false}>
+          <Panel title="Where is it?">
+            <EventSelector selection={location} style={{ maxWidth: '100%' }} />
+            <LocationFields form={form} location={location} />
+          </Panel>
+        </View>
+        {form.isDirty && <ClearFormButton onClear={form.resetForm} />}
+      </Column>
+    </Page>
+  );
+}
+
+/** `defaults` is a useReportDefaults result. `source` is "app" or "radio". */
+export function ConcernFormPage({ title, actions, ...formProps }) {
+  const { query, eventId, getInitialPin } = formProps.defaults;
+  if (query.data && eventId) {
+    // Remounting gives an untouched form the new defaults. An edited one reloads its draft.
+    const key = JSON.stringify([eventId, getInitialPin(eventId)]);
+    return <ConcernForm key={key} title={title} actions={actions} {...formProps} />;
+  }
+  return (
+    <Page title={title} actions={actions}>
+      <QueryBoundary query={query}>
+        {() => (
+          <EmptyMessage
+            icon="calendar-outline"
+            title="No event to report on"
+            message="A concern belongs to an event, and none is planned. Tell your overseer directly."
+          />
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}

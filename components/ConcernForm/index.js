@@ -1,0 +1,1 @@
+export { ConcernFormPage } from './ConcernFormPage';

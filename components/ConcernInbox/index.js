@@ -1,0 +1,3 @@
+export { InboxFilters } from './InboxFilters';
+export { InboxList } from './InboxList';
+export { OtherEventsButton } from './OtherEventsButton';

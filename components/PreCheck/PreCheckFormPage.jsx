@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { useSectionScroll } from '../../hooks/common/useSectionScroll';
+import { usePreCheckForm } from '../../hooks/preChecks/usePreCheckForm';
+import { formatCount, joinParts } from '../../utils/text';
+import { Button, Column, Meter, Notice, Page, StyledText } from '../common';
+import { PreCheckItem } from './PreCheckItem';
+
+export function PreCheckFormPage({ title, subtitle, ...formOptions }) {
+  const { scrollRef, contentRef, registerSection, scrollToSection } = useSectionScroll();
+  const form = usePreCheckForm({ ...formOptions, onInvalidItem: scrollToSection });
+  const { results } = form.values;
+  const markedCount = results.filter(({ result }) => result).length;
+  const issueCount = results.filter(({ result }) => result === 'Issue').length;
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.formError} />
+      <StyledText variant="label" color="second" isNumeric>
+        {joinParts(
+          `${markedCount} of ${results.length} checked`,
+          issueCount > 0 && `${formatCount(issueCount, 'issue')} will go to control`,
+        )}
+      </StyledText>
+      <Meter label="Items checked" fraction={markedCount / results.length} />
+      <Button label="Submit" size="large" isBusy={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+
+  return (
+    <Page title={title} subtitle={subtitle} footer={footer} scrollRef={scrollRef}>
+      <Column ref={contentRef} collapsable={false}>
+        {results.map(({ itemId, text }, index) => (
+          <View
+            key={itemId}
+            ref={registerSection(index)}
+            collapsable={false}
+            role="group"
+            aria-label={text}
+          >
+            <PreCheckItem form={form} index={index} />
+          </View>
+        ))}
+      </Column>
+    </Page>
+  );
+}

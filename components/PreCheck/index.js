@@ -1,0 +1,3 @@
+export { PostCheckList } from './PostCheckList';
+export { PostCheckSheet } from './PostCheckSheet';
+export { PreCheckFormPage } from './PreCheckFormPage';

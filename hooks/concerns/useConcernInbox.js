@@ -1,0 +1,91 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { compareText, getDistinctValues, groupBy } from '../../rules/collections';
+import { isAdmin } from '../../rules/roles';
+import { eventConcernsQuery } from '../../services/api/concerns';
+import { compareByPriority, filterConcerns, isUrgentAndUnresolved } from '../../utils/concerns';
+import { useIsWide } from '../common/useIsWide';
+import { useNow } from '../common/useNow';
+import { useSelectedEvent } from '../control/useSelectedEvent';
+import { useCurrentUser } from '../data/useCurrentUser';
+import { useServerQuery } from '../data/useServerQuery';
+import { useOpenConcerns } from './useOpenConcerns';
+
+const NO_FILTERS = { searchText: '', status: null, category: null, floorLabel: null };
+
+const listOptions = (concerns, field) =>
+  getDistinctValues(concerns.map((concern) => concern[field]))
+    .sort(compareText)
+    .map((value) => ({ value, label: value }));
+
+function summariseConcerns(concerns) {
+  const counts = { open: 0, acknowledged: 0, resolved: 0, withdrawn: 0 };
+  for (const { status } of concerns) counts[status] += 1;
+  return {
+    allConcerns: [...concerns].sort(compareByPriority),
+    counts: { ...counts, urgent: concerns.filter(isUrgentAndUnresolved).length },
+    categoryOptions: listOptions(concerns, 'category'),
+    floorOptions: listOptions(concerns, 'floorLabel'),
+  };
+}
+
+/** The tab's count covers every event, so the inbox says where the remainder is. */
+function useOtherEvents(eventId) {
+  const concerns = (useOpenConcerns() ?? []).filter((concern) => concern.eventId !== eventId);
+  return [...groupBy(concerns, (concern) => concern.eventId)].map(([id, eventConcerns]) => ({
+    id,
+    name: eventConcerns[0].eventName,
+    openCount: eventConcerns.length,
+  }));
+}
+
+export function useConcernInbox() {
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const selection = useSelectedEvent();
+  const eventId = selection.event?.id;
+  const query = useServerQuery(eventConcernsQuery, { eventId }, { enabled: Boolean(eventId) });
+  const items = query.data?.items;
+  const summary = useMemo(() => summariseConcerns(items ?? []), [items]);
+
+  const [filtersByEvent, setFiltersByEvent] = useState({});
+  const filters = filtersByEvent[eventId] ?? NO_FILTERS;
+  const deferredFilters = useDeferredValue(filters);
+  const concerns = useMemo(
+    () => filterConcerns(summary.allConcerns, deferredFilters),
+    [summary, deferredFilters],
+  );
+
+  // Pins the first concern in the URL, so that a new arrival cannot replace the one being answered.
+  const concernId = useRoute().params?.concernId;
+  const defaultConcernId = isWide && !concernId ? concerns[0]?.id : undefined;
+  useEffect(() => {
+    if (defaultConcernId) navigation.setParams({ concernId: defaultConcernId });
+  }, [defaultConcernId, navigation]);
+
+  function selectEvent(newEventId) {
+    selection.selectEvent(newEventId);
+    navigation.setParams({ concernId: undefined });
+  }
+
+  function selectConcern({ id }) {
+    if (isWide) navigation.setParams({ concernId: id });
+    else navigation.navigate('ConcernDetail', { eventId, concernId: id });
+  }
+
+  return {
+    ...summary,
+    query: eventId ? query : selection.query,
+    selection: { ...selection, selectEvent },
+    otherEvents: useOtherEvents(eventId),
+    canLogRadioCall: isAdmin(useCurrentUser()),
+    now: useNow(),
+    isWide,
+    concerns,
+    selectedConcern: isWide ? summary.allConcerns.find(({ id }) => id === concernId) : undefined,
+    selectConcern,
+    filters,
+    updateFilters: (changes) => setFiltersByEvent({ [eventId]: { ...filters, ...changes } }),
+    clearFilters: () => setFiltersByEvent({}),
+  };
+}

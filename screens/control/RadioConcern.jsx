@@ -1,0 +1,16 @@
+import { ConcernFormPage } from '../../components/ConcernForm';
+import { useReportDefaults } from '../../hooks/concerns/useReportDefaults';
+import { NO_PIN } from '../../utils/concernLocation';
+
+export function RadioConcern({ navigation, route }) {
+  const defaults = useReportDefaults();
+  const eventId = route.params?.eventId ?? defaults.eventId;
+  return (
+    <ConcernFormPage
+      title="Log a radio call"
+      defaults={{ ...defaults, eventId, getInitialPin: () => NO_PIN }}
+      source="radio"
+      onSubmitted={(params) => navigation.popTo('ConcernInbox', params)}
+    />
+  );
+}
