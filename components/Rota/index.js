@@ -1,1 +1,2 @@
-export { ShiftSheet } from './ShiftSheet';
+export { RotaHeaderActions } from './RotaHeaderActions';
+export { RotaWorkspace } from './RotaWorkspace';

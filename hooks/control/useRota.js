@@ -1,30 +1,59 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
+import { indexById } from '../../rules/collections';
+import { MINUTE_MS } from '../../rules/time';
+import { absencesQuery } from '../../services/api/absences';
 import { eventQuery } from '../../services/api/events';
-import { rotaQuery } from '../../services/api/rota';
-import { usersQuery } from '../../services/api/users';
+import { rotaPeopleQuery, rotaQuery, unseenRemovalsQuery } from '../../services/api/rota';
 import { venuesQuery } from '../../services/api/venues';
-import { listVenuePosts } from '../../utils/venues';
+import { applyEdits } from '../../utils/rotaEdits';
+import { listUnseenRecipients } from '../../utils/rotaRecipients';
+import { buildRota, buildRotaLookups } from '../../utils/rotaRows';
+import { useNow } from '../common/useNow';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
-import { useSelectedEvent } from './useSelectedEvent';
+import { useRotaEdits } from './useRotaEdits';
 
-export function useRota() {
-  const selection = useSelectedEvent();
-  const eventId = selection.event?.id;
-  const rota = useServerQuery(rotaQuery, { eventId }, { enabled: Boolean(eventId) });
-  const event = useServerQuery(eventQuery, { eventId }, { enabled: Boolean(eventId) });
-  const users = useServerQuery(usersQuery);
-  const venues = useServerQuery(venuesQuery);
-  const [isAddingShift, setIsAddingShift] = useState(false);
-  const venue = venues.data?.items.find(({ id }) => id === selection.event?.venueId);
+const POLL_OPTIONS = { pollMs: rotaQuery.pollMs };
+const NO_ITEMS = [];
+
+function useRotaLookups(eventId) {
+  const eventResult = useServerQuery(eventQuery, { eventId });
+  const peopleResult = useServerQuery(rotaPeopleQuery, { eventId });
+  const absencesResult = useServerQuery(absencesQuery, { eventId }, POLL_OPTIONS);
+  const venuesResult = useServerQuery(venuesQuery, {}, POLL_OPTIONS);
+  const event = eventResult.data;
+  const people = peopleResult.data;
+  const absences = absencesResult.data?.items ?? NO_ITEMS;
+  const venue = venuesResult.data?.items.find(({ id }) => id === event?.venueId);
 
   return {
-    query: eventId ? combineQueries(rota, event, users, venues) : selection.query,
-    selection,
-    event: event.data,
-    shifts: (rota.data?.items ?? []).filter((shift) => !shift.cancelled),
-    users: users.data?.items ?? [],
-    posts: venue ? listVenuePosts(venue) : [],
-    isAddingShift,
-    setIsAddingShift,
+    query: combineQueries(eventResult, peopleResult, { ...venuesResult, data: venue }),
+    lookups: useMemo(
+      () => venue && people && buildRotaLookups({ event, venue, people, absences }),
+      [event, venue, people, absences],
+    ),
+  };
+}
+
+/** `rota` is the buildRota result with staged edits applied. It is set once `query` has data. */
+export function useRota(eventId) {
+  const now = useNow(MINUTE_MS);
+  const { query: lookupsQuery, lookups } = useRotaLookups(eventId);
+  const shiftsResult = useServerQuery(rotaQuery, { eventId });
+  const storedShifts = shiftsResult.data?.items ?? NO_ITEMS;
+  const removals = useServerQuery(unseenRemovalsQuery, { eventId }).data?.items ?? NO_ITEMS;
+  const storedById = useMemo(() => indexById(storedShifts), [storedShifts]);
+  const { edits, ...editor } = useRotaEdits(eventId, storedById);
+
+  return {
+    query: combineQueries(shiftsResult, lookupsQuery),
+    editor,
+    rota: useMemo(
+      () => lookups && buildRota(applyEdits(storedById, edits), lookups, now),
+      [lookups, storedById, edits, now],
+    ),
+    unseenRecipients: useMemo(
+      () => lookups && listUnseenRecipients({ storedShifts, removals }, lookups, now),
+      [lookups, storedShifts, removals, now],
+    ),
   };
 }

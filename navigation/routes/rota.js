@@ -1,5 +1,8 @@
+import { useRotaSummary } from '../../hooks/control/useUpcomingAbsences';
+import { useOwnAbsencesQuery, useOwnAbsenceSummary } from '../../hooks/steward/useOwnAbsence';
 import { ADMIN_ROLES } from '../../rules/roles';
 import { Rota } from '../../screens/control/Rota';
+import { Absence } from '../../screens/steward/Absence';
 
 export const rotaRoutes = [
   {
@@ -11,5 +14,16 @@ export const rotaRoutes = [
     icon: 'grid',
     description: 'Put people on posts',
     menus: { control: { group: 'Planning', order: 220 }, event: { order: 10 } },
+    useSummary: useRotaSummary,
+  },
+  {
+    name: 'Absence',
+    path: 'shifts/:shiftId/absence',
+    title: 'I can’t make it',
+    component: Absence,
+    icon: 'hand-left',
+    menus: { shift: { order: 90, description: 'Tell control' } },
+    useSummary: useOwnAbsenceSummary,
+    useBackgroundWork: useOwnAbsencesQuery,
   },
 ];

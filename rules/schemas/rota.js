@@ -3,8 +3,10 @@ import { buildInterval, getDurationMs, HOUR_MS } from '../time.js';
 import {
   booleanField,
   createArrayField,
+  createIntegerField,
   createObjectSchema,
   dateField,
+  formatNumber,
   instantField,
   timeField,
   uuidField,
@@ -13,6 +15,8 @@ import {
 
 // The length of the day on which British Summer Time ends.
 const MAX_SHIFT_DURATION_MS = 25 * HOUR_MS;
+
+export const EDITABLE_SHIFT_FIELDS = ['postId', 'teamId', 'userId', 'start', 'end', 'cancelled'];
 
 const assignmentFields = {
   postId: uuidField.required('Choose a post.'),
@@ -65,9 +69,8 @@ const createBoundaryTimeField = (boundary) =>
       buildInterval(parent.date, parent.startTime, parent.endTime)[boundary] !== null,
   );
 
-/** A shift as entered in a form: a London date and two local times. */
-export const shiftFormSchema = createObjectSchema({
-  ...assignmentFields,
+/** A shift's times as entered in a form: a London date and two local times. */
+export const slotTimesFormSchema = createObjectSchema({
   date: dateField.required('Choose the day.'),
   startTime: createBoundaryTimeField('start').required('Enter the start time.'),
   endTime: createBoundaryTimeField('end')
@@ -77,4 +80,19 @@ export const shiftFormSchema = createObjectSchema({
       'The end can’t be the same as the start.',
       (endTime, { parent }) => endTime !== parent.startTime,
     ),
+});
+
+export const newSlotsFormSchema = slotTimesFormSchema.shape({
+  postIds: createArrayField(uuidField, LIMITS.shiftsPerSave).min(1, 'Choose at least one post.'),
+  teamId: assignmentFields.teamId,
+  slotsPerPost: createIntegerField(1, LIMITS.shiftsPerSave).test(
+    'total',
+    `Add at most ${formatNumber(LIMITS.shiftsPerSave)} slots in all.`,
+    (slotsPerPost, { parent }) => slotsPerPost * parent.postIds.length <= LIMITS.shiftsPerSave,
+  ),
+});
+
+export const moveFormSchema = createObjectSchema({
+  postId: uuidField.nullable(),
+  teamId: uuidField.nullable(),
 });

@@ -1,71 +1,50 @@
-import {
-  Button,
-  EmptyMessage,
-  ListItem,
-  Page,
-  PanelSegment,
-  QueryBoundary,
-  VirtualList,
-} from '../../components/common';
+import { useState } from 'react';
+import { LoadingRows, Page, QueryBoundary } from '../../components/common';
 import { EventSelector, NoEventMessage } from '../../components/EventSelector';
-import { ShiftSheet } from '../../components/Rota';
+import { RotaHeaderActions, RotaWorkspace } from '../../components/Rota';
 import { useRota } from '../../hooks/control/useRota';
-import { formatInterval } from '../../rules/time';
-import { joinParts } from '../../utils/text';
+import { useSelectedEvent } from '../../hooks/control/useSelectedEvent';
 
-export function Rota() {
-  const { query, selection, event, shifts, users, posts, isAddingShift, setIsAddingShift } =
-    useRota();
-
-  const renderItem = ({ item: shift, index }) => (
-    <PanelSegment isFirst={index === 0} isLast={index === shifts.length - 1}>
-      <ListItem
-        icon="person-outline"
-        title={users.find(({ id }) => id === shift.userId)?.name ?? 'Open slot'}
-        subtitle={joinParts(
-          posts.find(({ id }) => id === shift.postId)?.name,
-          formatInterval(shift),
-        )}
-      />
-    </PanelSegment>
+function RotaPage({ selection, query, actions, children }) {
+  return (
+    <Page title="Rota" isFullWidth scrolls={false} actions={actions}>
+      <EventSelector selection={selection} />
+      <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={76} />}>
+        {children}
+      </QueryBoundary>
+    </Page>
   );
+}
 
-  function renderShifts() {
-    if (!event) return <NoEventMessage />;
-    return (
-      <VirtualList
-        data={shifts}
-        renderItem={renderItem}
-        empty={
-          <EmptyMessage
-            icon="grid-outline"
-            title="No shifts yet"
-            message="Add a shift to book someone on a post."
-          />
-        }
-      />
-    );
-  }
+function EventRota({ selection }) {
+  const rotaState = useRota(selection.event.id);
+  const { query, rota } = rotaState;
+  // The `sheet` prop of RotaSheet, or null.
+  const [sheet, setSheet] = useState(null);
+  const actions = query.data && <RotaHeaderActions rota={rota} onOpenSheet={setSheet} />;
 
   return (
-    <Page
-      title="Rota"
-      isFullWidth
-      scrolls={false}
-      actions={
-        event && <Button label="Add shift" size="small" onPress={() => setIsAddingShift(true)} />
-      }
-    >
-      <EventSelector selection={selection} />
-      <QueryBoundary query={query}>{renderShifts}</QueryBoundary>
-      {isAddingShift && (
-        <ShiftSheet
-          event={event}
-          posts={posts}
-          users={users}
-          onClose={() => setIsAddingShift(false)}
+    <RotaPage selection={selection} query={query} actions={actions}>
+      {() => (
+        <RotaWorkspace
+          rotaState={rotaState}
+          selection={selection}
+          sheet={sheet}
+          onOpenSheet={setSheet}
+          onCloseSheet={() => setSheet(null)}
         />
       )}
-    </Page>
+    </RotaPage>
+  );
+}
+
+export function Rota() {
+  const selection = useSelectedEvent();
+  // The key resets filters, selection and undo history when another event is chosen.
+  if (selection.event) return <EventRota key={selection.event.id} selection={selection} />;
+  return (
+    <RotaPage selection={selection} query={selection.query}>
+      {() => <NoEventMessage />}
+    </RotaPage>
   );
 }

@@ -6,6 +6,26 @@ export const rotaQuery = {
   pollMs: 3000,
 };
 
+/** Everyone who could be booked on an event, with their availability, licences and other shifts. */
+export const rotaPeopleQuery = {
+  name: 'rotaPeople',
+  getPath: ({ eventId }) => `/events/${eventId}/rota/people`,
+  pollMs: 10_000,
+};
+
+export const unseenRemovalsQuery = {
+  name: 'unseenRemovals',
+  getPath: ({ eventId }) => `/events/${eventId}/rota/unseen-removals`,
+  pollMs: 3000,
+};
+
+/** Resolves to `{ items, unfilled }` for the rota with the unsaved `shifts` applied. */
+export async function requestSuggestion(sendRequest, eventId, shifts) {
+  const path = `/events/${eventId}/rota/suggestion`;
+  const { body } = await sendRequest({ method: 'POST', path, body: { shifts } });
+  return body;
+}
+
 function applyRotaSave(body, { payload, record }, { eventId }) {
   if (payload.eventId !== eventId) return body;
   const savedShifts =
@@ -22,5 +42,6 @@ export const rotaActions = {
     }),
     getOrderingKey: ({ eventId }) => eventId,
     applyTo: { rota: applyRotaSave },
+    invalidates: ['unseenRemovals', 'absences', 'upcomingAbsences'],
   },
 };

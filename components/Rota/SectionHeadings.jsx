@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { listEditableRows } from '../../hooks/control/useRotaList';
+import { joinParts } from '../../utils/text';
+import { Chip, Column, IconButton, Row, StyledText, Tappable } from '../common';
+import { CheckMark } from './CheckMark';
+
+const formatFilledCount = ({ filled, needed }) =>
+  needed === 0 ? 'No slots' : `${filled} of ${needed} filled`;
+
+function getFilledTone({ open, needed }) {
+  if (needed === 0) return 'neutral';
+  return open === 0 ? 'good' : 'caution';
+}
+
+/** A checkbox that selects every one of `rows`. */
+function SectionCheckbox({ name, rows, selectedIds, onToggleRows, children }) {
+  const editableRows = listEditableRows(rows);
+  const isDisabled = editableRows.length === 0;
+  const isChecked = !isDisabled && editableRows.every((row) => selectedIds.has(row.id));
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={`All slots at ${name}`}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onToggleRows(rows)}
+      style={styles.checkbox}
+    >
+      <View style={isDisabled && styles.disabled}>
+        <CheckMark isChecked={isChecked} />
+      </View>
+      {children}
+    </Tappable>
+  );
+}
+
+export function ZoneHeading({ item: { name, floorLabel, rows, counts }, ...selectionProps }) {
+  return (
+    <Row gap="sm" style={styles.zone}>
+      <SectionCheckbox name={name} rows={rows} {...selectionProps}>
+        <Row gap="sm" align="baseline" flex={1}>
+          <StyledText variant="section">{name}</StyledText>
+          <StyledText variant="support" color="second" numberOfLines={1} style={styles.floor}>
+            {floorLabel}
+          </StyledText>
+        </Row>
+      </SectionCheckbox>
+      <Chip label={formatFilledCount(counts)} tone={getFilledTone(counts)} />
+    </Row>
+  );
+}
+
+export function PostHeading({ item, onOpenSheet, ...selectionProps }) {
+  const { post, rows, counts, soleTeamName } = item;
+  const details = joinParts(soleTeamName, post.critical && 'Critical', post.archived && 'Archived');
+  const name = joinParts(post.name, formatFilledCount(counts), details);
+  return (
+    <Row gap={null}>
+      <SectionCheckbox name={name} rows={rows} {...selectionProps}>
+        <Column flex={1} gap={null}>
+          <StyledText variant="bodyStrong">{post.name}</StyledText>
+          <StyledText variant="support" color="second">
+            <StyledText variant="support" color={getFilledTone(counts)} isNumeric>
+              {formatFilledCount(counts)}
+            </StyledText>
+            {details && ` · ${details}`}
+          </StyledText>
+        </Column>
+      </SectionCheckbox>
+      {!post.archived && (
+        <IconButton
+          label={`Add slots at ${post.name}`}
+          icon="add"
+          onPress={() => onOpenSheet({ name: 'add', postId: post.id })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    minHeight: MIN_HEIGHT.button,
+    paddingLeft: GAP.md + 1,
+  },
+  disabled: { opacity: 0.3 },
+  zone: { paddingTop: GAP.md, paddingHorizontal: GAP.xs + 1 },
+  floor: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { buildRotaListItems, countRowsByState } from '../../utils/rotaList';
+
+const NO_FILTERS = { searchText: '', state: null, teamId: null, zoneId: null };
+const NO_SELECTION = new Set();
+
+// A queued shift's next version is unknown until the server answers, so it cannot be edited.
+export const listEditableRows = (rows) => rows.filter((row) => !row.isPending);
+
+function useRowSelection(listItems) {
+  const [selectedIds, setSelectedIds] = useState(NO_SELECTION);
+
+  /** Deselects `rows` if they are all selected, and otherwise selects them. */
+  const toggleRows = useCallback((rows) => {
+    const ids = new Set(listEditableRows(rows).map((row) => row.id));
+    setSelectedIds((current) =>
+      [...ids].every((id) => current.has(id))
+        ? new Set([...current].filter((id) => !ids.has(id)))
+        : new Set([...current, ...ids]),
+    );
+  }, []);
+
+  const listedRows = listItems.flatMap((item) => (item.type === 'zone' ? item.rows : []));
+  return {
+    selectedIds,
+    // Excludes rows that a filter hides, so that an action changes only what is listed.
+    selectedRows: listEditableRows(listedRows).filter((row) => selectedIds.has(row.id)),
+    toggleRows,
+    selectAllRows: () => setSelectedIds(new Set(listEditableRows(listedRows).map(({ id }) => id))),
+    clearSelection: () => setSelectedIds(NO_SELECTION),
+  };
+}
+
+/** Filters and selection. The route's `postId` param limits the list to one post. */
+export function useRotaList(rota, chunkSize) {
+  const navigation = useNavigation();
+  const paramPostId = useRoute().params?.postId;
+  const post = rota.postsById.get(paramPostId);
+  const postId = post?.id;
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const deferredFilters = useDeferredValue(filters);
+  const listItems = useMemo(
+    () => buildRotaListItems(rota, { ...deferredFilters, postId }, chunkSize),
+    [rota, deferredFilters, postId, chunkSize],
+  );
+
+  return {
+    ...useRowSelection(listItems),
+    listItems,
+    counts: useMemo(() => countRowsByState(rota.rows), [rota]),
+    filters,
+    filteredPostName: post?.name,
+    updateFilters: (changes) => setFilters({ ...filters, ...changes }),
+    clearFilters() {
+      setFilters(NO_FILTERS);
+      navigation.setParams({ postId: undefined });
+    },
+  };
+}
