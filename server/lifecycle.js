@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '../rules/time.js';
-import { startJobRunner } from './jobs/runner.js';
+import { superviseJobRunner } from './jobs/supervisor.js';
 import { SetupError } from './settings.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
@@ -21,11 +21,11 @@ export async function startServer(app, services) {
   } catch (error) {
     throw new SetupError(`Cannot listen on ${host}:${port} (${error.code}). Change HOST or PORT.`);
   }
-  const jobRunner = await startJobRunner(services);
+  const stopJobRunner = superviseJobRunner(services);
 
   async function stopServer() {
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([once(httpServer.close(), 'close'), jobRunner.stop()]);
+    await Promise.all([once(httpServer.close(), 'close'), stopJobRunner()]);
     clearTimeout(timer);
     await services.db.destroy();
   }

@@ -13,7 +13,7 @@ function PortraitImage({ fileId }) {
   // The disk cache is disabled so that no copy outlives sign-out.
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri }}
       recyclingKey={fileId}
       cachePolicy="memory"
