@@ -1,6 +1,6 @@
 /** The server's record once `action` is sent. Until then, its payload with `isPending` set. */
 export const getActionRecord = (action) =>
-  action.record ?? { id: action.clientId, ...action.payload, isPending: true };
+  action.record ?? { ...action.payload, id: action.payload.id ?? action.clientId, isPending: true };
 
 /** An action kind that POSTs its payload to `path`. */
 export const definePostAction = (path, options) => ({
