@@ -10,7 +10,10 @@ export const handlers = {
     const shift = state.shifts.find(({ id }) => id === params.id);
     return Object.assign(shift, { seenByUser: true });
   },
-  'GET /events/:id/board': ({ state }) => ({ items: state.boardRows }),
+  'GET /events/:id/board': ({ state, query }) => ({
+    items: state.boardRows,
+    ...(query.at && { at: query.at, itemDetails: [], floors: [], concerns: [], headcounts: [] }),
+  }),
   'POST /attendance'({ state, body, user }) {
     const entry = {
       ...body,
