@@ -2,10 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { getDistinctValues } from '../../rules/collections';
 import { useSession } from './useSession';
 
+function getRetryIntervalMs({ state }) {
+  if (state.data) return false;
+  return state.error?.code === 'file_pending' ? 3000 : 15_000;
+}
+
 const FILE_QUERY_OPTIONS = {
   staleTime: Infinity,
   gcTime: 60_000,
-  refetchInterval: (query) => (query.state.data ? false : 15_000),
+  refetchInterval: getRetryIntervalMs,
 };
 
 /** A local `uri` for `fileId`, downloaded if necessary. `error.code` may be "file_pending". */
