@@ -18,11 +18,12 @@ const haveSameClientIds = (a, b) =>
  */
 export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}) {
   const { queries } = useSession();
+  const isFocused = useIsScreenFocused();
   const options = queries.buildQueryOptions(query, args);
   const result = useQuery({
     ...options,
     enabled,
-    subscribed: useIsScreenFocused(),
+    subscribed: isFocused,
     refetchInterval: pollMs ?? query.pollMs ?? DEFAULT_POLL_MS,
   });
 
@@ -31,7 +32,8 @@ export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}
       state.sync.actions.filter(
         (action) => action.state !== 'refused' && ACTION_KINDS[action.kind].applyTo?.[query.name],
       ),
-    haveSameClientIds,
+    // A screen lower in the stack does not render again until it is focused.
+    (previous, next) => !isFocused || haveSameClientIds(previous, next),
   );
 
   const body = result.data?.body;
