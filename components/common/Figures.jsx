@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
     flexBasis: 72,
     alignItems: 'center',
     paddingVertical: GAP.md,
-    paddingHorizontal: GAP.xs,
     borderRadius: CORNER.field,
     borderWidth: 1,
   },
