@@ -25,12 +25,10 @@ async function createCorrectionFixture() {
     });
   }
 
-  async function getPastRows(time) {
-    const { items } = await admin.ok.get(`/events/${event.id}/board?at=${toEventInstant(time)}`);
-    return items;
-  }
+  const getPastBoard = (time) =>
+    admin.ok.get(`/events/${event.id}/board?at=${toEventInstant(time)}`);
 
-  return { ...fixture, shift, checkIn, postCorrection, getPastRows };
+  return { ...fixture, shift, checkIn, postCorrection, getPastBoard };
 }
 
 test('an added time is on the board with its author, reason and flag', async () => {
@@ -57,16 +55,17 @@ test('a corrected time takes effect, and the original entry stays', async () => 
 });
 
 test('looking back between the original and the corrected time ignores the original', async () => {
-  const { checkIn, postCorrection, getPastRows } = await createCorrectionFixture();
+  const { checkIn, postCorrection, getPastBoard } = await createCorrectionFixture();
   const original = await checkIn('17:40');
   const { body: firstCorrection } = await postCorrection({
     voidedEntryId: original.id,
     occurredAt: toEventInstant('17:50'),
   });
   await postCorrection({ voidedEntryId: firstCorrection.id });
-  expect(await getPastRows('18:00')).toMatchObject([
-    { status: 'expected', wasCorrectedLater: true },
-  ]);
+  expect(await getPastBoard('18:00')).toMatchObject({
+    items: [{ status: 'expected' }],
+    itemDetails: [{ wasCorrectedLater: true }],
+  });
 });
 
 test('an entry can be struck out', async () => {
@@ -87,13 +86,13 @@ test('an added time takes the post that was booked at that time', async () => {
 });
 
 test('a person who is booked and entered afterwards appears when looking back', async () => {
-  const { captain, saveShift, postCorrection, getPastRows } = await createCorrectionFixture();
+  const { captain, saveShift, postCorrection, getPastBoard } = await createCorrectionFixture();
   const openSlot = await saveShift({ userId: null });
   server.setTime(toEventInstant('08:00', 2));
   await saveShift({ ...openSlot, userId: captain.id });
   await postCorrection({ shiftId: openSlot.id, userId: captain.id });
 
-  const rows = (await getPastRows('19:00')).filter((row) => row.shiftId === openSlot.id);
+  const rows = (await getPastBoard('19:00')).items.filter((row) => row.shiftId === openSlot.id);
   expect(rows).toMatchObject([{ name: 'Carys Morgan', status: 'arrived', removed: false }]);
 });
 

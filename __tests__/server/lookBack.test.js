@@ -58,9 +58,9 @@ test('the answer is unchanged by a move, rename, new plan, renewal and deactivat
         postName: 'Gate 4',
         status: 'arrived',
         licenceLapsed: true,
-        licences: [{ number: 'A1', state: 'expired' }],
       },
     ],
+    itemDetails: [{ licences: [{ number: 'A1', state: 'expired' }] }],
     floors: [{ widthPx: 200, posts: [{ name: 'Gate 4', x: 0.25 }] }],
   });
 });
@@ -138,8 +138,8 @@ test('a person is briefed from the time of the briefing', async () => {
   const body = { eventId: event.id, teamIds: [team.id], attendeeIds: [steward.id] };
   await postAt('17:30', captain, '/briefings', body);
 
-  expect((await getPastBoard(fixture, '17:00')).items).toMatchObject([{ briefedAt: null }]);
-  expect((await getPastBoard(fixture, '18:00')).items).toMatchObject([
+  expect((await getPastBoard(fixture, '17:00')).itemDetails).toMatchObject([{ briefedAt: null }]);
+  expect((await getPastBoard(fixture, '18:00')).itemDetails).toMatchObject([
     { briefedAt: toEventInstant('17:30') },
   ]);
 });

@@ -52,12 +52,6 @@ async function applyStep({ admin, captain, stewards, event, otherPost, ...fixtur
   });
 }
 
-/** Contact details and portraits are not part of the record. */
-const normaliseRows = (rows) =>
-  Object.fromEntries(
-    rows.map(({ phone, photoUrl, ...row }) => [`${row.shiftId} ${row.userId}`, row]),
-  );
-
 async function assertBoardsMatch(steps) {
   server.setTime(toEventInstant('12:00'));
   const fixture = await createEventFixture(server);
@@ -81,8 +75,7 @@ async function assertBoardsMatch(steps) {
 
   const liveRows = await fixture.getBoardRows();
   const { items: pastRows } = await admin.ok.get(`/events/${event.id}/board?at=${toIso(nowMs)}`);
-  expect(pastRows).toHaveLength(liveRows.length);
-  expect(normaliseRows(pastRows)).toMatchObject(normaliseRows(liveRows));
+  expect(pastRows).toEqual(liveRows);
 }
 
 test(

@@ -61,7 +61,10 @@ export function usePastBoard(eventId, currentRows) {
 
   const [pastBoard, setPastBoard] = useState(query.data);
   if (query.data && query.data !== pastBoard) setPastBoard(query.data);
-  const rows = pastBoard?.items;
+  const rows = useMemo(
+    () => pastBoard?.items.map((row, index) => ({ ...row, ...pastBoard.itemDetails[index] })),
+    [pastBoard],
+  );
   const shownMs = pastBoard && toMillis(pastBoard.at);
   const slotGroups = useMemo(() => rows && toSlotGroups(rows), [rows]);
 

@@ -4,9 +4,12 @@ import { HOUR_MS, MINUTE_MS, toIso, toMillis } from '../../../rules/time.js';
 /** Signs off shortly after the start, against the record as it stood then. */
 async function signOff({ admin, setTime }, event, start) {
   const at = toIso(toMillis(start) + 20 * MINUTE_MS);
-  const { items: rows, concerns } = await admin.ok.get(`/events/${event.id}/board?at=${at}`);
+  const pastBoard = await admin.ok.get(`/events/${event.id}/board?at=${at}`);
+  const { items: rows, itemDetails, concerns } = pastBoard;
   const { posts } = await admin.ok.get(`/events/${event.id}/readiness`);
-  const briefedUserIds = rows.filter((row) => row.briefedAt).map((row) => row.userId);
+  const briefedUserIds = rows
+    .filter((row, index) => itemDetails[index].briefedAt)
+    .map((row) => row.userId);
   setTime(at);
   await admin.ok.postFieldWrite(`/events/${event.id}/sign-offs`, {
     outstanding: listOutstandingItems(rows, { posts, briefedUserIds, concerns }, at).map(

@@ -54,12 +54,14 @@ export async function getPastBoard(context) {
   const bindings = { eventId: event.id, at: input.at };
   const locationRows = await selectPastLocations(db, bindings);
   const locations = new Map(locationRows.map(({ id, snapshot }) => [id, snapshot]));
-  const [items, floors, concerns, headcountRows] = await Promise.all([
+  const [pastRows, floors, concerns, headcountRows] = await Promise.all([
     loadPastRows(db, bindings, locations),
     loadPastFloors(db, [...locations.values()]),
     loadActiveConcerns(db, bindings),
     selectPastHeadcounts(db, bindings),
   ]);
   const headcounts = headcountRows.map(({ detail, ...row }) => ({ ...detail, ...row }));
-  return { ...bindings, items, floors, concerns, headcounts };
+  const items = pastRows.map(({ row }) => row);
+  const itemDetails = pastRows.map(({ details }) => details);
+  return { at: input.at, items, itemDetails, floors, concerns, headcounts };
 }

@@ -25,6 +25,7 @@ function listAssignments(bookings = [], entries = []) {
   const entriesByUser = groupBy(entries, (entry) => entry.userId);
   const bookedAssignments = bookings.map((booking) => ({
     ...booking,
+    former: booking !== bookings.at(-1),
     removed: booking.cancelled || booking !== bookings.at(-1),
     entries: entriesByUser.get(booking.userId) ?? [],
   }));
@@ -50,10 +51,12 @@ function getPastLicence(assignment, entries, certificates = []) {
   return evaluateLicence(getLondonDate(assignment.start), types, certificates);
 }
 
-const compareAssignments = (a, b) =>
-  a.start.localeCompare(b.start) || a.shiftId.localeCompare(b.shiftId);
+// The live board's order.
+const getSortKey = ({ start, shiftId, former, userId }) =>
+  `${start} ${shiftId} ${former} ${userId}`;
+const compareAssignments = (a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1);
 
-/** Board rows as of `bindings.at`. `locations` holds the location snapshots by post id. */
+/** `{ row, details }` for each board row at `bindings.at`. `locations` are snapshots by post id. */
 export async function loadPastRows(db, bindings, locations) {
   const [bookings, attendance, users, briefings] = await Promise.all([
     selectPastBookings(db, bindings),
@@ -82,11 +85,12 @@ export async function loadPastRows(db, bindings, locations) {
       licence,
       entries: entries.map(({ snapshot, ...entry }) => entry),
     });
-    return Object.assign(row, {
+    const details = {
       licences: licence?.items ?? [],
       briefedAt: briefingTimes.get(userId) ?? null,
       wasCorrectedLater: entries.length < assignment.entries.length,
-    });
+    };
+    return { row, details };
   }
 
   const bookingsByShift = groupBy(bookings, (booking) => booking.shiftId);
