@@ -1,5 +1,5 @@
-import { CONCERN_STATUS_LABELS } from '../rules/concerns';
 import { COVERAGE_LABELS, isPresent } from '../rules/coverage';
+import { formatConcernHeadline, getConcernChip } from './concerns';
 
 export const COVERAGE_TONES = {
   full: 'good',
@@ -31,16 +31,18 @@ export function describeCoverage(coverage) {
 export function buildPostPin({ id, name, x, y, coverage, isOwn }) {
   const { tone, text, label } = describeCoverage(coverage);
   const postLabel = isOwn ? `Your post, ${name}` : name;
-  return { id, x, y, tone, text, label: `${postLabel}: ${label}`, isHighlighted: isOwn };
+  const icon = isOwn ? 'person' : null;
+  return { id, x, y, tone, text, title: name, label: `${postLabel}: ${label}`, icon };
 }
 
 /** Inverted, because a concern is often at exactly the position of a post. */
-export const buildConcernPin = ({ id, x, y, category, status, urgent }) => ({
-  id,
-  x,
-  y,
-  label: `${urgent ? 'Urgent concern' : 'Concern'}: ${category}, ${CONCERN_STATUS_LABELS[status]}`,
+export const buildConcernPin = (concern) => ({
+  id: concern.id,
+  x: concern.x,
+  y: concern.y,
+  label: `Concern: ${formatConcernHeadline(concern)}, ${getConcernChip(concern).label}`,
   icon: 'warning',
-  tone: urgent ? 'danger' : 'info',
+  // Not the status tone, because amber on the map means a post that is short.
+  tone: concern.urgent ? 'danger' : 'info',
   isInverted: true,
 });

@@ -1,50 +1,75 @@
-// Minimum distances between pins, in points. A crowded plan needs more, or the pins would hide it.
+import { toViewPoint } from '../rules/plans';
+
+export const PIN_TITLE_WIDTH = 132;
+
+// Sizes are in points. Each spacing is a minimum distance between the heads of two pins.
 const PIN_SPACING = { x: 40, y: 30 };
+// Larger, so that the pins of a crowded floor do not hide its plan.
 const CROWDED_PIN_SPACING = { x: 64, y: 50 };
+// Smaller, so that a highlighted pin merges only with one that it would hide.
+const HIGHLIGHTED_PIN_SPACING = { x: 24, y: 20 };
+const TITLED_PIN_SPACING = { x: PIN_TITLE_WIDTH, y: 60 };
+const TIP_TO_HEAD_DISTANCE = 22;
+const MIN_EDGE_DISTANCE = 32;
+
 const CROWDED_PIN_COUNT = 40;
 const TONES_BY_SEVERITY = ['danger', 'caution', 'info', 'good', 'neutral'];
 
 const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/**
- * Groups `pins` that would overlap when `planRect` is zoomed to `scale`. A highlighted pin stays
- * alone, and inverted pins group only with each other.
- */
-export function clusterPins(pins, planRect, scale) {
+const areWithin = (a, b, spacing) =>
+  Math.abs(a.head.x - b.head.x) < spacing.x && Math.abs(a.head.y - b.head.y) < spacing.y;
+
+/** Adds each pin's `head` position at `scale`, and flips any that the top or bottom edge would clip. */
+export function layOutPins(pins, planRect, scale) {
+  const contentHeight = (2 * planRect.top + planRect.height) * scale;
+  return pins.map((pin) => {
+    const tip = toViewPoint(pin, planRect, { scale, x: 0, y: 0 });
+    const hasRoomBelow = contentHeight - tip.y >= MIN_EDGE_DISTANCE;
+    const isInverted = tip.y < MIN_EDGE_DISTANCE || Boolean(pin.isInverted && hasRoomBelow);
+    const head = { x: tip.x, y: tip.y + (isInverted ? 1 : -1) * TIP_TO_HEAD_DISTANCE };
+    return { ...pin, isInverted, head };
+  });
+}
+
+/** Groups laid-out `pins` whose heads would overlap. */
+export function clusterPins(pins) {
   const spacing = pins.length > CROWDED_PIN_COUNT ? CROWDED_PIN_SPACING : PIN_SPACING;
-  const areOverlapping = (a, b) =>
-    Math.abs(a.x - b.x) * planRect.width * scale < spacing.x &&
-    Math.abs(a.y - b.y) * planRect.height * scale < spacing.y &&
-    a.isInverted === b.isInverted &&
-    !a.isHighlighted &&
-    !b.isHighlighted;
+  function shouldMerge(a, b) {
+    if (!a.isHighlighted && !b.isHighlighted) return areWithin(a, b, spacing);
+    return a.onPress && b.onPress && areWithin(a, b, HIGHLIGHTED_PIN_SPACING);
+  }
 
   const clusters = [];
   for (const pin of pins) {
-    const cluster = clusters.find(([firstPin]) => areOverlapping(firstPin, pin));
+    const cluster = clusters.find(([firstPin]) => shouldMerge(firstPin, pin));
     if (cluster) cluster.push(pin);
     else clusters.push([pin]);
   }
   return clusters;
 }
 
+/** Whether none of the other laid-out `pins` is close enough to `pin` to overlap its title. */
+export const hasRoomForTitle = (pin, pins) =>
+  !pins.some((other) => other !== pin && areWithin(pin, other, TITLED_PIN_SPACING));
+
 export const getCentroid = (pins) => ({
   x: getMean(pins.map((pin) => pin.x)),
   y: getMean(pins.map((pin) => pin.y)),
 });
 
-/** One pin that stands for `pins`. It takes the first one's position, so clusters cannot overlap. */
+/** One pin that stands for `pins`, with their most severe tone and the last one's icon. */
 export function buildClusterPin(pins) {
-  const [{ id, x, y, isInverted }] = pins;
+  const [{ id, isInverted }] = pins;
   return {
     id,
-    x,
-    y,
+    ...getCentroid(pins.filter((pin) => pin.isInverted === isInverted)),
     isInverted,
     isCluster: true,
+    isHighlighted: pins.some((pin) => pin.isHighlighted),
     label: `${pins.length} pins together`,
     text: String(pins.length),
-    icon: isInverted ? pins[0].icon : 'layers',
+    icon: pins.findLast((pin) => pin.icon)?.icon ?? 'layers',
     tone: TONES_BY_SEVERITY.find((tone) => pins.some((pin) => pin.tone === tone)),
   };
 }

@@ -22,8 +22,8 @@ function TableRow({ portrait, name, booking, statusChip, times, source, chips })
       <Column align="flex-start" style={styles.statusCell}>
         {statusChip}
       </Column>
-      <Row flex={1.5} gap="xs" justify="space-between" wraps>
-        <Column gap={null}>
+      <Row flex={1.5} gap="xs" wraps>
+        <Column gap={null} style={styles.timesCell}>
           {times !== '' && <StyledText isNumeric>{times}</StyledText>}
           {source !== '' && (
             <StyledText variant="support" color="second">
@@ -93,5 +93,6 @@ export function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
 const styles = StyleSheet.create({
   tableRow: { minHeight: MIN_HEIGHT.row, paddingVertical: GAP.sm, paddingHorizontal: GAP.lg },
   statusCell: { width: 104 },
+  timesCell: { minWidth: 170 },
   chips: { maxWidth: '100%' },
 });

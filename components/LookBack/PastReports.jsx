@@ -1,13 +1,19 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { compareText } from '../../rules/collections';
-import { CONCERN_STATUS_LABELS } from '../../rules/concerns';
 import { computeOccupancy } from '../../rules/headcounts';
 import { formatNumber } from '../../rules/schemas/fields';
 import { formatTimeRelativeTo } from '../../rules/time';
+import {
+  formatConcernPlace,
+  getCategoryIcon,
+  getConcernChip,
+  getConcernTone,
+} from '../../utils/concerns';
 import { wasReceivedAfter } from '../../utils/lookBack';
 import { joinParts } from '../../utils/text';
 import { Chip, ListItem, Panel, StyledText } from '../common';
+import { OccupancyChip } from '../Headcount/OccupancyChip';
 
 const formatRecordTime = (record, at) =>
   joinParts(
@@ -20,11 +26,11 @@ export function PastReports({ pastBoard: { at, concerns, headcounts }, onPressCo
   const renderConcern = (concern) => (
     <ListItem
       key={concern.id}
-      icon="warning-outline"
-      tone={concern.urgent ? 'danger' : 'info'}
+      icon={getCategoryIcon(concern.category)}
+      tone={getConcernTone(concern)}
       title={joinParts(concern.urgent && 'Urgent', concern.category)}
-      subtitle={joinParts(concern.postName ?? concern.floorLabel, formatRecordTime(concern, at))}
-      trailing={<Chip label={CONCERN_STATUS_LABELS[concern.status]} />}
+      subtitle={joinParts(formatConcernPlace(concern), formatRecordTime(concern, at))}
+      trailing={<Chip {...getConcernChip(concern)} />}
       onPress={() => onPressConcern(concern)}
     >
       <StyledText numberOfLines={3}>{concern.description}</StyledText>
@@ -41,9 +47,7 @@ export function PastReports({ pastBoard: { at, concerns, headcounts }, onPressCo
           <StyledText isNumeric>
             {formatNumber(headcount.count)} of {formatNumber(headcount.capacity)}
           </StyledText>
-          {computeOccupancy(headcount).level === 'over' && (
-            <Chip label="Over capacity" tone="danger" />
-          )}
+          <OccupancyChip occupancy={computeOccupancy(headcount)} />
         </>
       }
     />

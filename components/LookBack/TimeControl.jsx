@@ -1,20 +1,66 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePastTimeFields } from '../../hooks/control/usePastTimeFields';
-import { getLondonDate } from '../../rules/time';
-import { DateField, Row, TimeField } from '../common';
+import { formatDateTime, formatTimeRelativeTo, getLondonDate } from '../../rules/time';
+import { Button, DateField, Row, Sheet, TimeField } from '../common';
 import { TimelineSlider } from './TimelineSlider';
 
-export function TimeControl({ timeline, now, valueMs, onChange }) {
+function PastTimeFields({ now, valueMs, onChange, fieldStyle }) {
   const getFieldProps = usePastTimeFields({ valueMs, now, onChange });
   return (
-    <Row align="flex-start" wraps>
+    <>
       <DateField
         label="Date"
         maxDate={getLondonDate(now)}
-        style={styles.date}
+        style={fieldStyle}
         {...getFieldProps('date')}
       />
-      <TimeField label="Time" style={styles.time} {...getFieldProps('time')} />
+      <TimeField label="Time" style={fieldStyle} {...getFieldProps('time')} />
+    </>
+  );
+}
+
+/** Puts the fields in a sheet, to leave a phone's height for the board and map. */
+function PastTimeButton({ label, ...fieldProps }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+  return (
+    <>
+      <Button
+        label={label}
+        aria-label={`Time: ${label}`}
+        icon="time-outline"
+        tone="brand"
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title="Look back to"
+          footer={<Button label="Show" size="large" onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
+          <PastTimeFields {...fieldProps} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function TimeControl({ timeline, ...fieldProps }) {
+  const { valueMs, onChange } = fieldProps;
+  const isWide = useIsWide();
+  const label = timeline
+    ? formatTimeRelativeTo(valueMs, timeline.startMs)
+    : formatDateTime(valueMs);
+  return (
+    <Row align="flex-start">
+      {isWide ? (
+        <PastTimeFields {...fieldProps} fieldStyle={styles.field} />
+      ) : (
+        <PastTimeButton {...fieldProps} label={label} />
+      )}
       {timeline && (
         <TimelineSlider
           timeline={timeline}
@@ -28,7 +74,8 @@ export function TimeControl({ timeline, now, valueMs, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 180 },
-  time: { flexGrow: 1, flexBasis: 130 },
-  slider: { flexGrow: 100, flexBasis: 300, alignSelf: 'center' },
+  field: { width: 170 },
+  // Fixed, so that the slider does not resize while it is dragged.
+  button: { width: 116 },
+  slider: { flex: 1, alignSelf: 'center' },
 });

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { CORNER, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
-import { formatDateTime, formatTimeRelativeTo, MINUTE_MS } from '../../rules/time';
+import { formatDateTime, formatTimeRelativeTo, getLondonTime, MINUTE_MS } from '../../rules/time';
 import { floorToMinute } from '../../utils/lookBack';
 import { Column, Row, StyledText } from '../common';
 
@@ -79,15 +79,13 @@ export function TimelineSlider({ timeline, valueMs, onChange, style }) {
         </View>
       </GestureDetector>
       <Row justify="space-between">
-        {[
-          formatTimeRelativeTo(startMs, thumbMs),
-          'People on post',
-          formatTimeRelativeTo(endMs, thumbMs),
-        ].map((label) => (
-          <StyledText key={label} variant="label" color="faint" isNumeric>
-            {label}
-          </StyledText>
-        ))}
+        {[getLondonTime(startMs), 'People on post', formatTimeRelativeTo(endMs, startMs)].map(
+          (label) => (
+            <StyledText key={label} variant="label" color="faint" isNumeric>
+              {label}
+            </StyledText>
+          ),
+        )}
       </Row>
     </Column>
   );

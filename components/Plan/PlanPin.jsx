@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { BRAND, PALETTES } from '../../constants/palettes';
 import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
 import { toViewPoint } from '../../rules/plans';
+import { PIN_TITLE_WIDTH } from '../../utils/pinClusters';
 import { Icon, StyledText, Tappable } from '../common';
 
 const PIN_WIDTH = 56;
@@ -15,11 +16,11 @@ const AMBER_COLOURS = { fill: '#FFB020', ink: PALETTES.light.text.strong };
 export const getPinColours = (tone) =>
   tone === 'caution' ? AMBER_COLOURS : { fill: PALETTES.light.tones[tone].ink, ink: BRAND.white };
 
-function PinContent({ pin: { text, icon = 'ellipse', isCluster }, colour }) {
-  if (!text) return <Icon name={icon} size={icon === 'ellipse' ? 10 : 15} color={colour} />;
+function PinContent({ pin: { text, icon }, colour }) {
+  if (!text) return <Icon name={icon ?? 'ellipse'} size={icon ? 15 : 10} color={colour} />;
   return (
     <>
-      {isCluster && <Icon name={icon} size={12} color={colour} />}
+      {icon && <Icon name={icon} size={12} color={colour} />}
       <StyledText variant="label" color={colour} numberOfLines={1} allowFontScaling={false}>
         {text}
       </StyledText>
@@ -27,8 +28,22 @@ function PinContent({ pin: { text, icon = 'ellipse', isCluster }, colour }) {
   );
 }
 
+const PinTitle = ({ title }) => (
+  <View aria-hidden style={styles.titleFrame}>
+    <StyledText
+      variant="label"
+      color={BRAND.navy}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={styles.title}
+    >
+      {title}
+    </StyledText>
+  </View>
+);
+
 /** The tip of the pin is at (`pin.x`, `pin.y`). Its size does not change with `zoom`. */
-export function PlanPin({ pin, planRect, zoom, isFocusable }) {
+export function PlanPin({ pin, planRect, zoom, isFocusable, showsTitle }) {
   const { x, y, label, tone = 'brand', isHighlighted, isInverted, isCluster, onPress } = pin;
   const { fill, ink } = getPinColours(tone);
 
@@ -75,6 +90,7 @@ export function PlanPin({ pin, planRect, zoom, isFocusable }) {
         </View>
         <View style={[styles.tip, { borderTopColor: fill }, isInverted && styles.invertedTip]} />
       </Container>
+      {showsTitle && <PinTitle title={pin.title} />}
     </Animated.View>
   );
 }
@@ -97,6 +113,15 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: BRAND.white,
   },
+  titleFrame: {
+    position: 'absolute',
+    top: PIN_HEIGHT,
+    left: (PIN_WIDTH - PIN_TITLE_WIDTH) / 2,
+    width: PIN_TITLE_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  title: { paddingHorizontal: GAP.xs, borderRadius: GAP.xs, backgroundColor: `${BRAND.white}E6` },
   clusterHead: { borderRadius: GAP.sm },
   highlightedHead: {
     minWidth: 34,

@@ -8,7 +8,7 @@ import { usePlanCursor } from '../../hooks/common/usePlanCursor';
 import { MAX_PLAN_SCALE, usePlanZoom } from '../../hooks/common/usePlanZoom';
 import { useStoredFile } from '../../hooks/data/useStoredFile';
 import { fitPlan, toPlanPoint, toViewPoint } from '../../rules/plans';
-import { clusterPins, getCentroid, isInView } from '../../utils/pinClusters';
+import { clusterPins, getCentroid, isInView, layOutPins } from '../../utils/pinClusters';
 import { ClusterSheet } from './ClusterSheet';
 import { PinLayer } from './PinLayer';
 import { PlanCursor } from './PlanCursor';
@@ -19,9 +19,9 @@ const CLUSTER_ZOOM_STEP = 3;
 const CURSOR_CAPTION = 'Move with the arrow keys, faster with Shift. Enter places the pin.';
 
 /**
- * A zoomable floor plan. Each of `pins` is `{ id, x, y, label, text, icon, tone, isHighlighted,
- * isInverted, onPress }`. `onPressPlan` receives plan fractions `{ x, y }` from a tap or the
- * keyboard. `style` must set a height or flex.
+ * A zoomable floor plan. Each of `pins` is `{ id, x, y, label, title, text, icon, tone,
+ * isHighlighted, isInverted, onPress }`. `onPressPlan` receives plan fractions `{ x, y }` from a
+ * tap or the keyboard. `style` must set a height or flex.
  */
 export function PlanView({ floor, pins, caption, onPressPlan, style }) {
   const { page, edge } = usePalette();
@@ -53,7 +53,7 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
   });
 
   function openCluster(cluster) {
-    const isSeparable = clusterPins(cluster, planRect, MAX_PLAN_SCALE).length > 1;
+    const isSeparable = clusterPins(layOutPins(cluster, planRect, MAX_PLAN_SCALE)).length > 1;
     if (isSeparable && settledZoom.scale < MAX_PLAN_SCALE) {
       zoomBy(CLUSTER_ZOOM_STEP, getViewPoint(getCentroid(cluster)));
     } else {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { groupOutstandingItems } from '../../utils/readiness';
 import {
   Column,
@@ -36,6 +37,7 @@ export function OutstandingList({ eventId, items, header }) {
     isSelected: type === selectedType,
     onPress: () => setSelectedType(type === selectedType ? null : type),
   }));
+  const figureRows = useIsWide() ? [figures] : [figures.slice(0, 2), figures.slice(2)];
   const listItems = sections
     .filter(
       (section) => section.items.length > 0 && (!selectedType || section.type === selectedType),
@@ -71,7 +73,9 @@ export function OutstandingList({ eventId, items, header }) {
       header={
         <Column>
           {header}
-          <Figures figures={figures} />
+          {figureRows.map((rowFigures) => (
+            <Figures key={rowFigures[0].label} figures={rowFigures} />
+          ))}
         </Column>
       }
       empty={

@@ -7,19 +7,14 @@ import { StaffingMap } from './StaffingMap';
 export function LiveMap({ event, shiftId, ...mapProps }) {
   const navigation = useNavigation();
   const { id: eventId, venueId } = event;
-  const { query, mapData, isStaffingUnavailable } = useVenueMap({ eventId, venueId, shiftId });
+  const { query, mapData, warning } = useVenueMap({ eventId, venueId, shiftId });
   const openConcern = ({ id }) => navigation.navigate('ConcernDetail', { eventId, concernId: id });
 
   return (
     <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={320} rowCount={2} />}>
       {() => (
         <>
-          {isStaffingUnavailable && (
-            <Notice
-              tone="caution"
-              message="Staffing couldn’t be loaded, so posts aren’t coloured."
-            />
-          )}
+          <Notice tone="caution" message={warning} />
           <StaffingMap mapData={mapData} onPressConcern={openConcern} {...mapProps} />
         </>
       )}

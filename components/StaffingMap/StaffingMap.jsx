@@ -14,7 +14,8 @@ import { PostStaffingSheet } from './PostStaffingSheet';
  * slotGroups, rows, concerns, ownPostId, now }`, where `rows` are the board rows that the user may see.
  */
 export function StaffingMap({ mapData, hasPostList, onPressConcern, onPressRow }) {
-  const { floor, posts, selectedPost, selectFloor, selectPost } = useStaffingMap(mapData);
+  const { floor, posts, highlightedPostId, openedPost, selectFloor, openPost, closePost } =
+    useStaffingMap(mapData);
   const isWide = useIsWide();
   if (!floor) {
     return (
@@ -28,7 +29,11 @@ export function StaffingMap({ mapData, hasPostList, onPressConcern, onPressRow }
 
   const concerns = mapData.concerns.filter((concern) => concern.floorId === floor.id);
   const pins = [
-    ...posts.map((post) => ({ ...buildPostPin(post), onPress: () => selectPost(post.id) })),
+    ...posts.map((post) => ({
+      ...buildPostPin(post),
+      isHighlighted: post.isOwn || post.id === highlightedPostId,
+      onPress: () => openPost(post.id),
+    })),
     ...concerns.map((concern) => ({
       ...buildConcernPin(concern),
       onPress: () => onPressConcern(concern),
@@ -51,16 +56,16 @@ export function StaffingMap({ mapData, hasPostList, onPressConcern, onPressRow }
       </Column>
       {hasPostList && (
         <Column flex={1} style={isWide && styles.sideList}>
-          <PostCoverageList key={floor.id} posts={posts} onPressPost={selectPost} />
+          <PostCoverageList key={floor.id} posts={posts} onPressPost={openPost} />
         </Column>
       )}
-      {selectedPost && (
+      {openedPost && (
         <PostStaffingSheet
-          post={selectedPost}
+          post={openedPost}
           rows={mapData.rows}
           now={mapData.now}
           onPressRow={onPressRow}
-          onClose={() => selectPost(null)}
+          onClose={closePost}
         />
       )}
     </Container>

@@ -6,6 +6,7 @@ import { createCoverageLookup } from '../../rules/coverage';
 export function useStaffingMap({ floors, slotGroups, ownPostId, now }) {
   const [floorId, setFloorId] = useState(null);
   const [postId, setPostId] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const floor =
     floors.find(({ id }) => id === floorId) ??
     floors.find(({ posts }) => posts.some(({ id }) => id === ownPostId)) ??
@@ -18,11 +19,19 @@ export function useStaffingMap({ floors, slotGroups, ownPostId, now }) {
       .sort((a, b) => b.isOwn - a.isOwn || compareByName(a, b));
   }, [floor, slotGroups, ownPostId, now]);
 
+  function openPost(id) {
+    setPostId(id);
+    setIsSheetOpen(true);
+  }
+
   return {
     floor,
     posts,
-    selectedPost: posts.find(({ id }) => id === postId),
+    // Outlives the sheet, so that a post chosen from the list can be found on the plan.
+    highlightedPostId: postId,
+    openedPost: isSheetOpen && posts.find(({ id }) => id === postId),
     selectFloor: setFloorId,
-    selectPost: setPostId,
+    openPost,
+    closePost: () => setIsSheetOpen(false),
   };
 }

@@ -12,6 +12,7 @@ import { excludeArchived, listFloorPosts } from '../../utils/venues';
 import { useNow } from '../common/useNow';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useServerQuery } from '../data/useServerQuery';
+import { useIsOnline } from '../data/useSyncStatus';
 
 function useVenueFloors(venueId) {
   const query = useServerQuery(venuesQuery);
@@ -34,10 +35,16 @@ function useUnresolvedConcerns(eventId, isLeader) {
   return concerns.filter((concern) => concern.eventId === eventId && isUnresolved(concern));
 }
 
+function getStaffingWarning({ slotGroups, error, isOnline }) {
+  if (!slotGroups) return error && 'Staffing couldn’t be loaded, so posts aren’t coloured.';
+  return isOnline ? null : 'Offline, so recent arrivals may be missing.';
+}
+
 /** The live StaffingMap data of an event, limited to what the user's role may see. */
 export function useVenueMap({ eventId, venueId, shiftId }) {
   const now = useNow();
   const user = useCurrentUser();
+  const isOnline = useIsOnline();
   const isLeader = LEADER_ROLES.includes(user.role);
   const { query, floors } = useVenueFloors(venueId);
   const ownShifts = useServerQuery(myShiftsQuery).data?.items;
@@ -57,7 +64,7 @@ export function useVenueMap({ eventId, venueId, shiftId }) {
   const concerns = useUnresolvedConcerns(eventId, isLeader);
   return {
     query,
-    isStaffingUnavailable: !slotGroups && Boolean(coverage.error),
+    warning: getStaffingWarning({ slotGroups, error: coverage.error, isOnline }),
     mapData: { floors, slotGroups, rows: rows ?? [], concerns, ownPostId: ownShift?.postId, now },
   };
 }
