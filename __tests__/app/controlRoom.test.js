@@ -1,0 +1,94 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
+import { launchControlScreen, storeStaffedEvent } from '../../test-utils/app/boardFixtures';
+import { EVENT_DATE } from '../../test-utils/app/fixtures';
+
+async function addArrivalTime(time) {
+  await pressButton(/Asha Patel/);
+  await pressButton('Add a time');
+  await pressButton('Time: Choose');
+  fireEvent(
+    screen.UNSAFE_getByType(DateTimePicker),
+    'valueChange',
+    {},
+    new Date(`${EVENT_DATE}T${time}`),
+  );
+  await pressButton('Done');
+  await fillField('Reason', 'Phone died');
+  await pressButton('Save');
+}
+
+test('a correction made offline shows at once and is sent on reconnecting', async () => {
+  storeStaffedEvent();
+  await launchControlScreen('Live Board');
+  await setConnected(false);
+  await addArrivalTime('17:30');
+  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+
+  await setConnected(true);
+  expect(server.getWrites('POST /corrections')).toMatchObject([
+    { action: 'arrived', occurredAt: '2027-07-10T16:30:00.000Z', reason: 'Phone died' },
+  ]);
+});
+
+test('a correction with a future time is refused in the form', async () => {
+  storeStaffedEvent();
+  await launchControlScreen('Live Board');
+  await addArrivalTime('19:00');
+
+  expect(screen.getByText('That time hasn’t happened yet.')).toBeOnTheScreen();
+  expect(server.getWrites('POST /corrections')).toEqual([]);
+});
+
+test('searching for a post does not match the digits of a tabard number', async () => {
+  const { rows } = storeStaffedEvent();
+  Object.assign(rows[1], { postId: 'gate-1', postName: 'Gate 1', tabardNumber: '114' });
+  await launchControlScreen('Live Board');
+  await fillField('Search name, post or tabard', 'gate 4');
+
+  expect(screen.getByText('Asha Patel')).toBeOnTheScreen();
+  expect(screen.queryByText('Ben Hughes')).toBeNull();
+});
+
+test('a sign-off sends the list as it was when the form opened', async () => {
+  const { rows } = storeStaffedEvent();
+  await launchControlScreen('Ready to open?');
+  await pressButton('Sign off to open');
+  rows[0].status = 'arrived';
+  await advanceTime(5000);
+  await fillField('Reason for opening', 'Gate 4 stays shut');
+  await pressButton('Sign off');
+
+  expect(server.getWrites('POST /events/:id/sign-offs')).toMatchObject([
+    { outstanding: [{ text: 'Gate 4: 0 of 2 present. Not on post: Asha Patel, Ben Hughes.' }] },
+  ]);
+});
+
+test('a screen reader can move the look-back timeline', async () => {
+  storeStaffedEvent();
+  await launchControlScreen('Look back');
+  const timeline = await screen.findByLabelText('Timeline');
+  fireEvent(timeline, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(await screen.findByRole('button', { name: 'Time: 17:40' })).toBeOnTheScreen();
+});
+
+test('an earlier look-back answer is not shown for a time that fails to load', async () => {
+  storeStaffedEvent();
+  await launchControlScreen('Look back');
+  await screen.findByText('Asha Patel');
+  await setConnected(false);
+  fireEvent(screen.getByLabelText('Timeline'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
+  expect(screen.queryByText('Asha Patel')).toBeNull();
+});
