@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  fillField,
   launchSignedIn,
   openTab,
   pressButton,
@@ -87,4 +88,18 @@ test('a post cannot be saved until it is placed on the plan', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('Tap the plan to place the pin.')).toBeOnTheScreen();
+});
+
+test('a zone can be added offline to a floor that has not been sent yet', async () => {
+  await setConnected(false);
+  await pressButton('Add floor');
+  await fillField('Floor name', 'Upper tier');
+  await pressButton('Save');
+  await pressButton('Add zone');
+  await fillField('Zone name', 'Boxes');
+  await fillField('Capacity', '350');
+  await pressButton('Save');
+
+  expect(screen.getByRole('radio', { name: 'Upper tier' })).toBeChecked();
+  expect(screen.getByText('Capacity 350 · 0 posts')).toBeOnTheScreen();
 });

@@ -2,16 +2,14 @@ import { useState } from 'react';
 import { useRecordUpdate } from '../../hooks/control/useRecordUpdate';
 import { Button, Column, FieldFrame, ListItem, Notice, Panel } from '../common';
 
-/** Shows `hint` or the server's refusal below the button. Renders nothing for an unsaved `record`. */
+/** Renders nothing for a `record` that is unsaved or already archived. */
 export function ArchiveButton({ entityType, record, hint, onArchived }) {
   const update = useRecordUpdate(entityType, record, () => onArchived());
   const { entityLabel } = entityType;
   if (!record.id || record.archived) return null;
   return (
-    <FieldFrame
-      hint={hint ?? 'Past records keep it, and you can restore it at any time.'}
-      error={update.error?.message}
-    >
+    <FieldFrame hint={hint ?? 'Past records keep it, and you can restore it at any time.'}>
+      <Notice tone="danger" message={update.error?.message} />
       <Button
         label={`Archive ${entityLabel.toLowerCase()}`}
         icon="archive-outline"

@@ -55,7 +55,13 @@ export function DocumentPanel({ fileKind, record, onOpen, ...panelProps }) {
   const hasFile = Boolean(record[DOCUMENT_TYPES[fileKind].fieldName]);
 
   const renderButton = (verb, props) => (
-    <Button label={`${verb} ${fileKind}`} tone="brand" size="small" {...props} />
+    <Button
+      label={hasFile ? verb : `${verb} ${fileKind}`}
+      aria-label={`${verb} ${fileKind}`}
+      tone="brand"
+      size="small"
+      {...props}
+    />
   );
 
   return (
