@@ -1,13 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordUpdate } from '../../hooks/control/useRecordUpdate';
 import { describeStaffing } from '../../utils/eventPlanning';
-import { Meter, Notice, Panel, SwitchField } from '../common';
+import { Button, Meter, Notice, Panel, SwitchField } from '../common';
 
 export function StaffingPanel({ event }) {
+  const navigation = useNavigation();
   const update = useRecordUpdate(ENTITY_TYPES.event, event);
   const { shiftCount, filledCount } = event;
+  const openRota = () => navigation.navigate('Rota', { eventId: event.id });
   return (
-    <Panel title="Staffing" subtitle={describeStaffing(event)}>
+    <Panel
+      title="Staffing"
+      subtitle={describeStaffing(event)}
+      action={<Button label="Open rota" size="small" onPress={openRota} />}
+    >
       {shiftCount > 0 && (
         <Meter
           label="Shifts filled"

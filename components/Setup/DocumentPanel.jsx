@@ -53,10 +53,12 @@ export function DocumentPanel({ fileKind, record, onOpen, ...panelProps }) {
     useDocumentUpload(fileKind, record);
   const [isRemoving, setIsRemoving] = useState(false);
   const hasFile = Boolean(record[DOCUMENT_TYPES[fileKind].fieldName]);
+  const hasOpenButton = hasFile && Boolean(onOpen);
 
+  // Three buttons fit on one line of a phone only with short labels.
   const renderButton = (verb, props) => (
     <Button
-      label={hasFile ? verb : `${verb} ${fileKind}`}
+      label={hasOpenButton ? verb : `${verb} ${fileKind}`}
       aria-label={`${verb} ${fileKind}`}
       tone="brand"
       size="small"
@@ -82,7 +84,7 @@ export function DocumentPanel({ fileKind, record, onOpen, ...panelProps }) {
         <UploadProgress fileName={pendingUpload.summary.title} fraction={fraction} />
       ) : (
         <Row gap="sm" wraps>
-          {hasFile && onOpen && renderButton('Open', { onPress: onOpen })}
+          {hasOpenButton && renderButton('Open', { onPress: onOpen })}
           {renderButton(hasFile ? 'Replace' : 'Upload', {
             icon: 'cloud-upload-outline',
             onPress: selectFile,

@@ -20,14 +20,14 @@ export function EventDetail({ route }) {
       <Layout gap="lg" align="stretch">
         <Column gap="lg" flex={columnFlex}>
           {!event.cancelled && <StaffingPanel event={event} />}
-          <MenuList menuName="event" params={{ eventId }} />
-        </Column>
-        <Column gap="lg" flex={columnFlex}>
           <QueryBoundary query={detailQuery}>
             {() => <TeamsPanel event={event} users={users} />}
           </QueryBoundary>
           <BriefingPanel event={event} />
+        </Column>
+        <Column gap="lg" flex={columnFlex}>
           <EventActions event={event} />
+          <MenuList menuName="event" params={{ eventId }} />
         </Column>
       </Layout>
     </>
