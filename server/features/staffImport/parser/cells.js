@@ -22,6 +22,7 @@ const ROLE_BY_TITLE = new Map([
 
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/;
 const EXCEL_PRECISION_DIGITS = 15;
 const EXCEL_EPOCH_DATE = '1899-12-30';
 const DATE_FORMATS = [
@@ -41,7 +42,7 @@ export function getCellText(cell) {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? String(cell);
   const text = String(cell ?? '')
     .replace(INVISIBLE_PATTERN, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
   // ="0123" and '0123 are the two ways of making Excel keep digits as text.
   return text.replace(/^=?"([^"]*)"$/, '$1').replace(/^'(?=[\d+])/, '');
@@ -52,7 +53,7 @@ export const parseEmail = (text) =>
   text.replace(/^[^<>]*<([^<>]*)>$/, '$1').replace(/^mailto:/i, '');
 
 export function parseRole(text) {
-  const role = ROLE_BY_TITLE.get(text.toLowerCase());
+  const role = ROLE_BY_TITLE.get(text.toLowerCase().replace(/\.$/, ''));
   if (!role) throw new CellError('Use Steward, Captain, Supervisor or Control room.');
   return role;
 }
@@ -64,9 +65,13 @@ export const ROUNDED_MESSAGE =
 export const hasRoundedDigits = (text) =>
   /^\d+$/.test(text) && /^0+$/.test(text.slice(EXCEL_PRECISION_DIGITS));
 
+/** Removes what a number format adds to an identifier: "1,201" and "1201.0" become "1201". */
+export const stripNumberFormat = (text) =>
+  FORMATTED_INTEGER_PATTERN.exec(text)?.[1].replaceAll(',', '') ?? text;
+
 export function parsePhone(text) {
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) throw new CellError(ROUNDED_MESSAGE);
-  return normalisePhone(text);
+  return normalisePhone(stripNumberFormat(text));
 }
 
 export function parseCertificateNumber(text, cell) {
@@ -75,11 +80,10 @@ export function parseCertificateNumber(text, cell) {
   if (isRoundedNumber || SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     throw new CellError(ROUNDED_MESSAGE);
   }
-  return text;
+  return stripNumberFormat(text);
 }
 
-/** Returns YYYY-MM-DD. Numeric dates are read day first, and five digits as an Excel serial date. */
-export function parseDate(text) {
+function convertToDate(text) {
   if (/^[3-6]\d{4}$/.test(text)) return addDaysToDate(EXCEL_EPOCH_DATE, Number(text));
   const spacedText = text
     .replace(/[T ]\d\d?:\d\d.*$/, '')
@@ -90,5 +94,16 @@ export function parseDate(text) {
     const date = isValid(parsedDate) && format(parsedDate, 'yyyy-MM-dd');
     if (date && isValidDate(date)) return date;
   }
-  throw new CellError('Enter a real date with the day first, like 31/01/2029.');
+  return null;
+}
+
+// Memoised because date-fns is slow to parse, and a long list repeats its dates.
+const dateByText = new Map();
+
+/** Returns YYYY-MM-DD. Numeric dates are read day first, and five digits as an Excel serial date. */
+export function parseDate(text) {
+  if (!dateByText.has(text)) dateByText.set(text, convertToDate(text));
+  const date = dateByText.get(text);
+  if (!date) throw new CellError('Enter a real date with the day first, like 31/01/2029.');
+  return date;
 }

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { ApiError } from '../../../http/errors.js';
 import { assertDistinctHeadings, getIgnoredHeadings } from './columns.js';
@@ -8,9 +9,15 @@ import { readStaffTable } from './tables.js';
 
 const CORRUPT_FILE_MESSAGE = 'That file can’t be read. Save it again as .xlsx or “CSV UTF-8”.';
 
+/** On a truncated archive the unzip stream neither ends nor fails, and the event loop empties. */
+async function rejectWhenIdle() {
+  await once(process, 'beforeExit');
+  throw new Error('The event loop emptied before the file was read');
+}
+
 async function buildOutput(bytes) {
   try {
-    const table = await readStaffTable(bytes);
+    const table = await Promise.race([readStaffTable(bytes), rejectWhenIdle()]);
     assertDistinctHeadings(table.header);
     return {
       records: parseRecords(table),

@@ -6,19 +6,17 @@ import { ApiError } from '../../../http/errors.js';
 import {
   CellError,
   getCellText,
-  hasRoundedDigits,
   parseCertificateNumber,
   parseDate,
   parseEmail,
   parsePhone,
   parseRole,
-  ROUNDED_MESSAGE,
+  stripNumberFormat,
 } from './cells.js';
+import { findSuspectValues } from './suspectValues.js';
 
-const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/?a|none|null|tbc)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/?a|#[a-z]+[!?]|none|null|tbc)$/i;
 const MAX_QUOTED_LENGTH = 60;
-// One real number in ten ends in zero, so fewer than this many are not evidence of rounding.
-const MIN_ROUNDED_COLUMN_COUNT = 4;
 
 const userFields = userSchema.fields;
 const FIELDS = {
@@ -26,7 +24,11 @@ const FIELDS = {
   email: { label: 'E-mail', parseText: parseEmail, schema: userFields.email },
   role: { label: 'Role', parseText: parseRole },
   phone: { label: 'Phone', parseText: parsePhone, schema: userFields.phone },
-  tabardNumber: { label: 'Tabard number', schema: userFields.tabardNumber },
+  tabardNumber: {
+    label: 'Tabard number',
+    parseText: stripNumberFormat,
+    schema: userFields.tabardNumber,
+  },
   certificateNumber: {
     label: 'Licence number',
     parseText: parseCertificateNumber,
@@ -57,7 +59,7 @@ function hasPartialName(cells, { name, firstName, surname }) {
 }
 
 /** Returns the row's non-empty values by field, or `{ problem }` naming each invalid cell. */
-function parseRow(cells, indexByField) {
+function parseRow(cells, indexByField, suspectValues) {
   const record = { isNamePartial: hasPartialName(cells, indexByField) };
   const messages = [];
   for (const [field, { parseText = String, schema }] of Object.entries(FIELDS)) {
@@ -68,6 +70,8 @@ function parseRow(cells, indexByField) {
       continue;
     }
     try {
+      const suspectCause = suspectValues[field]?.get(text);
+      if (suspectCause) throw new CellError(suspectCause);
       const value = parseText(text, cell);
       record[field] = schema ? schema.validateSync(value, { disableStackTrace: true }) : value;
     } catch (error) {
@@ -76,22 +80,6 @@ function parseRow(cells, indexByField) {
     }
   }
   return messages.length > 0 ? { problem: messages.join(' ') } : record;
-}
-
-/** CSV has no cell types, so rounding shows only as a column in which every number ends in zero. */
-function flagRoundedColumn(records) {
-  const numberedRecords = records.filter((record) => record.certificateNumber);
-  const isColumnRounded =
-    numberedRecords.length >= MIN_ROUNDED_COLUMN_COUNT &&
-    numberedRecords.every((record) => hasRoundedDigits(record.certificateNumber));
-  if (!isColumnRounded) return;
-  for (const record of numberedRecords) {
-    record.problem = describeProblem(
-      'certificateNumber',
-      record.certificateNumber,
-      ROUNDED_MESSAGE,
-    );
-  }
 }
 
 /** Returns one record per data row. `row` is the 1-based number that a spreadsheet displays. */
@@ -110,7 +98,11 @@ export function parseRecords({ rows, header }) {
     throw new ApiError('too_large', message);
   }
 
-  const records = dataRows.map(({ row, cells }) => ({ row, ...parseRow(cells, indexByField) }));
-  flagRoundedColumn(records);
-  return records;
+  const suspectValues = findSuspectValues((field) =>
+    dataRows.map(({ cells }) => getCellText(cells[indexByField[field]])).filter(Boolean),
+  );
+  return dataRows.map(({ row, cells }) => ({
+    row,
+    ...parseRow(cells, indexByField, suspectValues),
+  }));
 }

@@ -10,6 +10,8 @@ import { findHeader } from './columns.js';
 
 const MAX_UNZIPPED_MEGABYTES = 60;
 const DELIMITERS = [',', ';', '\t', '|'];
+// What a UK spreadsheet writes. Among all encodings, a list of names often ranks as ISO-8859-2.
+const EXCEL_ENCODINGS = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
 const ZIP_SIGNATURE = '504b0304';
 // The container format of both .xls files and password-protected .xlsx files.
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -46,7 +48,8 @@ async function readWorkbookTable(bytes) {
 }
 
 function readDelimitedTable(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r\n?/g, '\n');
+  const encoding = chardet.analyse(bytes).find(({ name }) => EXCEL_ENCODINGS.includes(name));
+  const text = iconv.decode(bytes, encoding.name).replace(/\r\n?/g, '\n');
   // A title row defeats Papa's delimiter detection, so the header row selects the delimiter.
   for (const delimiter of DELIMITERS) {
     const { data: rows, errors } = Papa.parse(text, { delimiter });
