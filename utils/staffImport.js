@@ -20,13 +20,14 @@ function describeCertificate({ number, expiresOn }) {
 
 /** `change` is an item of a dry run's `changes`. */
 export function describeImportChange(change) {
-  const parts = change.isNew
-    ? [describeUserRole(change), change.email, change.phone]
+  const lines = change.isNew
+    ? [joinParts(describeUserRole(change), change.email, change.phone)]
     : Object.entries(change.previous).map(
         ([field, value]) =>
           `${FIELD_LABELS[field]}: ${formatValue(field, value)} → ${formatValue(field, change[field])}`,
       );
-  return joinParts(...parts, change.certificate && describeCertificate(change.certificate));
+  if (change.certificate) lines.push(describeCertificate(change.certificate));
+  return lines.join('\n');
 }
 
 /** Lists problems, then changes, then new accounts. A null `outcomeFilter` keeps them all. */

@@ -1,5 +1,6 @@
 import { useAccountActions } from '../../hooks/control/useAccountActions';
 import { formatDateWithYear, getLondonDate } from '../../rules/time';
+import { dialPhoneNumber } from '../../utils/phone';
 import { describeUserRole } from '../../utils/users';
 import { Button, Column, ListItem, Panel, Portrait, Row, StyledText } from '../common';
 import { AccountStatusChip } from './AccountStatusChip';
@@ -69,7 +70,7 @@ function AccessActions({ user, onSelect }) {
 
 /** One account's details and the admin's actions on it. */
 export function AccountPanels({ user }) {
-  const { sheetName, setSheetName, confirmAction, callUser } = useAccountActions(user);
+  const { sheetName, setSheetName, confirmAction } = useAccountActions(user);
   const closeSheet = () => setSheetName(null);
   return (
     <Column gap="lg">
@@ -106,7 +107,12 @@ export function AccountPanels({ user }) {
       <Panel isList>
         <ListItem icon="mail-outline" overline="E-mail" title={user.email} />
         {Boolean(user.phone) && (
-          <ListItem icon="call-outline" overline="Phone" title={user.phone} onPress={callUser} />
+          <ListItem
+            icon="call-outline"
+            overline="Phone"
+            title={user.phone}
+            onPress={() => dialPhoneNumber(user.phone)}
+          />
         )}
       </Panel>
       <AccessActions user={user} onSelect={setSheetName} />

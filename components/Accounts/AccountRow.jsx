@@ -24,10 +24,10 @@ const COLUMNS = [
       </Row>
     ),
   },
-  { heading: 'Role', flex: 3, renderCell: (user) => <TextCell text={ROLE_LABELS[user.role]} /> },
+  { heading: 'Role', flex: 3.8, renderCell: (user) => <TextCell text={ROLE_LABELS[user.role]} /> },
   { heading: 'Tabard', flex: 2, renderCell: (user) => <TextCell text={user.tabardNumber} /> },
-  { heading: 'Phone', flex: 4, renderCell: (user) => <TextCell text={user.phone} /> },
-  { heading: 'Status', flex: 3.5, renderCell: (user) => <AccountStatusChip user={user} /> },
+  { heading: 'Phone', flex: 4.8, renderCell: (user) => <TextCell text={user.phone} /> },
+  { heading: 'Status', flex: 3.7, renderCell: (user) => <AccountStatusChip user={user} /> },
 ];
 
 function TextCell({ text }) {

@@ -22,7 +22,7 @@ export function ImportInstructions({ staffImport }) {
           </StyledText>
           <StyledText color="second" isCentred>
             Excel (.xlsx) or CSV, up to {formatCount(LIMITS.staffListRows, 'row')} and{' '}
-            {LIMITS.staffListBytes / MEGABYTE} MB. You see a preview before anything is saved.
+            {LIMITS.staffListBytes / MEGABYTE}&nbsp;MB. You see a preview before anything is saved.
           </StyledText>
         </Column>
         <Notice tone="danger" message={error?.message} />

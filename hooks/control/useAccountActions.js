@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import { showToast } from '../../utils/toast';
 import { useSubmitAction } from '../data/useSubmitAction';
 
 export function useAccountActions(user) {
@@ -22,10 +20,5 @@ export function useAccountActions(user) {
     reactivate: () => submitUserAction('saveUser', 'Account reactivated', { active: true }),
   };
 
-  const callUser = () =>
-    Linking.openURL(`tel:${user.phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      showToast('This device can’t make calls.', { tone: 'caution' }),
-    );
-
-  return { sheetName, setSheetName, confirmAction: confirmableActions[sheetName], callUser };
+  return { sheetName, setSheetName, confirmAction: confirmableActions[sheetName] };
 }

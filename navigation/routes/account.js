@@ -22,7 +22,7 @@ export const accountRoutes = [
     title: 'Passkeys',
     component: Passkeys,
     icon: 'key',
-    menus: { profile: { order: 50, description: 'Sign in with your face or fingerprint' } },
+    menus: { profile: { order: 50, description: 'Sign in without a code' } },
   },
   {
     name: 'CalendarFeed',
@@ -30,7 +30,7 @@ export const accountRoutes = [
     title: 'Calendar',
     component: CalendarFeed,
     icon: 'calendar',
-    menus: { profile: { order: 60, description: 'See your shifts in your own calendar' } },
+    menus: { profile: { order: 60, description: 'Shifts in your own calendar' } },
   },
   {
     name: 'UnsentItems',
