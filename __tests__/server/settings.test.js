@@ -22,6 +22,8 @@ test.each([
   ['PUBLIC_URL', 'http://tabard.example.org'],
   ['PORT', '99999'],
   ['TRUST_PROXY', 'anyone'],
+  ['IOS_APP_ID', 'uk.tabard.app'],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
 ])('the error for %s=%s is one line that omits the value', (variable, value) => {
   expect(() => readSettings({ ...env, [variable]: value })).toThrow(
     new RegExp(`^${variable} is invalid\\.(?!.*secret).*$`),

@@ -37,3 +37,46 @@ test.each([{ active: false }, { role: 'steward' }])(
     expect((await admin.patch(`/users/${admin.id}`, change)).body.error.code).toBe('last_admin');
   },
 );
+
+test('an invitation can be sent again', async () => {
+  const admin = await server.createAdmin();
+  const user = await admin.ok.post('/users', { name: 'Ben Hughes', email: 'ben@example.org' });
+  await admin.ok.post(`/users/${user.id}/invite`);
+  await server.runJobs();
+  expect(server.sentMail).toMatchObject([{ to: user.email }, { to: user.email }]);
+});
+
+test('a first sign-in refreshes the polled list of accounts', async () => {
+  const admin = await server.createAdmin();
+  const user = await admin.ok.post('/users', { name: 'Ben Hughes', email: 'ben@example.org' });
+  const { headers } = await admin.get('/users');
+  await server.signIn(user);
+
+  const { body } = await admin.get('/users').set('If-None-Match', headers.etag);
+  expect(body.items[0]).toMatchObject({ id: user.id, firstSignInAt: expect.any(String) });
+});
+
+test('signing out everywhere revokes every session of that user only', async () => {
+  const { admin, captain, steward } = await createEventFixture(server);
+  const agents = [steward, await server.signIn(steward), captain];
+  await admin.ok.post(`/users/${steward.id}/sign-out`);
+
+  const responses = await Promise.all(agents.map((agent) => agent.get('/me')));
+  expect(responses.map(({ status }) => status)).toEqual([401, 401, 200]);
+});
+
+test('reactivation does not restore an earlier session', async () => {
+  const { admin, steward } = await createEventFixture(server);
+  await admin.ok.patch(`/users/${steward.id}`, { active: false });
+  await admin.ok.patch(`/users/${steward.id}`, { active: true });
+  expect((await steward.get('/me')).body.error.code).toBe('signed_out');
+});
+
+test.each(['invite', 'sign-out', 'portrait'])(
+  'POST /users/:id/%s does not find another organisation’s user',
+  async (operation) => {
+    const [admin, otherAdmin] = [await server.createAdmin(), await server.createAdmin()];
+    const path = `/users/${otherAdmin.id}/${operation}`;
+    expect((await admin.post(path, { photoFileId: null })).status).toBe(404);
+  },
+);

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import {
+  fillField,
+  launchSignedIn,
+  openTab,
+  pressButton,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
+import { buildUser } from '../../test-utils/app/fixtures';
+import { MemoryApiError } from '../../test-utils/memoryServer/createMemoryServer';
+
+beforeEach(async () => {
+  server.state.users.push(buildUser(), buildUser({ name: 'Siân Price', tabardNumber: '7' }));
+  await launchSignedIn(buildUser({ name: 'Sam Okafor', role: 'admin' }));
+  await openTab('Control');
+  await pressButton(/^Accounts/);
+});
+
+async function deactivateAccount(name) {
+  await pressButton(name);
+  await pressButton(/^Deactivate/);
+  await pressButton('Yes, deactivate');
+}
+
+test('search ignores case and accents', async () => {
+  await fillField('Search name, e-mail or tabard', 'SIAN');
+  expect(screen.getByText('Siân Price')).toBeOnTheScreen();
+  expect(screen.queryByText('Asha Patel')).toBeNull();
+});
+
+test('a deactivation sends only the active field', async () => {
+  await deactivateAccount(/Asha Patel/);
+  expect(server.getWrites('PATCH /users/:id')).toEqual([
+    { active: false, clientId: expect.any(String) },
+  ]);
+});
+
+test('a refused deactivation shows the reason', async () => {
+  const message = 'This is the last active admin.';
+  server.injectFaults('PATCH /users/:id', [new MemoryApiError(409, 'last_admin', message)]);
+  await deactivateAccount(/Sam Okafor/);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+describe('import', () => {
+  beforeEach(async () => {
+    const file = new File(Paths.cache, 'staff.csv');
+    file.write(new TextEncoder().encode('Name,Email\nBen Hughes,ben@example.org'));
+    const assets = [{ uri: file.uri, name: file.name, size: 40 }];
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+    server.state.importReport = {
+      created: 1,
+      updated: 0,
+      unchanged: 0,
+      problems: [],
+      ignoredColumns: [],
+      ignoredSheets: [],
+    };
+    await pressButton('Import');
+  });
+
+  const listImportQueries = () =>
+    server.writes
+      .filter(({ endpoint }) => endpoint === 'POST /users/import')
+      .map(({ query }) => query);
+
+  test('choosing a file requests only a dry run', async () => {
+    await pressButton('Choose a file');
+    expect(listImportQueries()).toMatchObject([{ dryRun: true }]);
+  });
+
+  test('a retry after a lost response reuses the clientId', async () => {
+    await pressButton('Choose a file');
+    server.injectFaults('POST /users/import', ['drop_response']);
+    await pressButton('Import 1 person');
+    await pressButton('Import 1 person');
+
+    const [, firstAttempt, secondAttempt] = listImportQueries();
+    expect(secondAttempt.clientId).toBe(firstAttempt.clientId);
+  });
+
+  test('offline, it says that the server cannot be reached', async () => {
+    await setConnected(false);
+    await pressButton('Choose a file');
+    expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+  });
+});
