@@ -1,4 +1,4 @@
-import { createStorageError } from '../api/RequestError';
+import { createStorageError, createUnreachableError } from '../api/RequestError';
 import { createDelay, createReplayer } from './replayer';
 
 // Allows the action that names a photo to be queued, and so sent, before the photo.
@@ -7,10 +7,13 @@ const PHOTO_DELAY_MS = 500;
 /** One account's local files. Uploads use their own `queue`, so they never delay an action. */
 export function createFileManager({ fileStorage, queue, sendRequest, outbox, onProgress }) {
   const activeDownloads = new Map();
+  let isStopped = false;
 
   async function sendUpload({ clientId: fileId, payload }) {
     // On a weak signal, an upload in flight would take the bandwidth that the actions need.
     if (payload.fileKind === 'photo') await outbox.drainQueue();
+    // The session may have closed during that wait. This error leaves the upload queued.
+    if (isStopped) throw createUnreachableError();
     try {
       await sendRequest({
         method: 'PUT',
@@ -25,7 +28,13 @@ export function createFileManager({ fileStorage, queue, sendRequest, outbox, onP
     }
   }
 
-  const { drainQueue, stopReplay } = createReplayer({ queue, sendItem: sendUpload });
+  const replayer = createReplayer({ queue, sendItem: sendUpload });
+  const { drainQueue } = replayer;
+
+  function stopReplay() {
+    isStopped = true;
+    replayer.stopReplay();
+  }
 
   function throwStorageError() {
     throw createStorageError();

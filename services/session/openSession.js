@@ -1,6 +1,6 @@
 import { subscribeToSyncTriggers } from '../offline/syncTriggers';
+import { activateSession } from './activeSession';
 import { deleteCredentials, readCredentials, writeCredentials } from './credentials';
-import { claimQueues } from './queueOwner';
 import { loadSessionServices } from './sessionServices';
 
 async function enqueueBadgeKey(account, credentials, outbox) {
@@ -35,7 +35,7 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
     onSyncChange: handleSyncChange,
     onUnauthorised: (error) => !isClosed && onUnauthorised(error),
   });
-  const { queries, outbox, files, getQueuedItems, drainQueues, stopReplay } = services;
+  const { queries, outbox, files, getQueuedItems, drainQueues } = services;
 
   function syncNow() {
     const refetch = queries.queryClient.refetchQueries(
@@ -48,7 +48,7 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
   const cachedData = queries.queryClient.getQueriesData({});
   await files.deleteUnreferencedFiles([cachedData, getQueuedItems(), getDrafts()]);
   await enqueueBadgeKey(account, credentials, outbox);
-  const releaseQueues = claimQueues({ drainQueues });
+  const deactivateSession = activateSession({ ...account, ...services });
   const unsubscribe = subscribeToSyncTriggers({
     serverUrl: account.serverUrl,
     onSyncNeeded: syncNow,
@@ -59,8 +59,7 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
   function closeSession() {
     isClosed = true;
     unsubscribe();
-    stopReplay();
-    releaseQueues();
+    deactivateSession();
   }
 
   /** Deletes the token, cache and downloads. Queued items, drafts and their files are retained. */
