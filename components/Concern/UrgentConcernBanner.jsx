@@ -27,7 +27,7 @@ export function UrgentConcernBanner() {
             {joinParts(
               'Not acknowledged',
               formatAge(concern.createdAt, now),
-              others.length > 0 && `${others.length} more urgent`,
+              others.length > 0 && `${others.length} more`,
             )}
           </StyledText>
         </Column>

@@ -18,6 +18,7 @@ import { PhotoField } from '../Photo';
 import { CategoryChoices } from './CategoryChoices';
 import { ClearFormButton } from './ClearFormButton';
 import { LocationFields } from './LocationFields';
+import { PinSummary } from './PinSummary';
 
 function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
   const isOnline = useIsOnline();
@@ -48,7 +49,7 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
 
   return (
     <Page {...pageProps} subtitle={location.event?.name} footer={footer} scrollRef={scrollRef}>
-      <Column ref={contentRef} collapsable={false} gap="lg">
+      <Column ref={contentRef} collapsable={false}>
         {!isOnline && !isFromRadio && (
           <Notice
             tone="caution"
@@ -56,6 +57,7 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
             message="No signal. Control won’t get this until you reconnect. If it is urgent, use your radio."
           />
         )}
+        <PinSummary location={location} onPress={() => scrollToSection('location')} />
         <View ref={registerSection('details')} collapsable={false}>
           <Panel title="What is it?">
             <CategoryChoices {...form.getFieldProps('category')} />
@@ -79,7 +81,7 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
               {...form.getFieldProps('urgent')}
             />
             {!isFromRadio && (
-              <PhotoField label="Photo (optional)" {...form.getFieldProps('photoFileId')} />
+              <PhotoField label="Photo" isOptional {...form.getFieldProps('photoFileId')} />
             )}
           </Panel>
         </View>

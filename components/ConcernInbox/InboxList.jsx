@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatAge, getCategoryIcon, getConcernTone } from '../../utils/concerns';
 import { joinParts } from '../../utils/text';
-import { EmptyMessage, ListItem, PanelSegment, StyledText, VirtualList } from '../common';
+import { EmptyMessage, ListItem, PanelSegment, Row, StyledText, VirtualList } from '../common';
 import { ConcernChips } from '../Concern';
 
 function InboxRow({ concern, now, isSelected, onPress }) {
@@ -22,16 +23,18 @@ function InboxRow({ concern, now, isSelected, onPress }) {
         icon={getCategoryIcon(category)}
         tone={getConcernTone(concern)}
         title={title}
-        trailing={<ConcernChips concern={concern} />}
         hasChevron={false}
         onPress={onPress}
       >
         <StyledText variant="support" color={isWithdrawn ? 'faint' : 'strong'} numberOfLines={2}>
           {concern.description}
         </StyledText>
-        <StyledText variant="support" color="faint" isNumeric>
-          {joinParts(formatAge(createdAt, now), reporterName, photoFileId && 'Photo')}
-        </StyledText>
+        <Row gap="xs" wraps style={styles.statusLine}>
+          <ConcernChips concern={concern} />
+          <StyledText variant="support" color="faint" isNumeric>
+            {joinParts(formatAge(createdAt, now), reporterName, photoFileId && 'Photo')}
+          </StyledText>
+        </Row>
       </ListItem>
       {isSelected && <View style={[styles.selectionBar, { backgroundColor: tones.brand.ink }]} />}
     </>
@@ -62,5 +65,6 @@ export function InboxList({ inbox, header }) {
 }
 
 const styles = StyleSheet.create({
+  statusLine: { marginTop: GAP.xs },
   selectionBar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
 });

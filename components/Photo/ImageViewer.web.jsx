@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { MAX_PLAN_SCALE, usePlanZoom } from '../../hooks/common/usePlanZoom';
 import { GAP } from '../../constants/tokens';
+import { MAX_PLAN_SCALE, usePlanZoom } from '../../hooks/common/usePlanZoom';
 import { IconButton, Row } from '../common';
 import { DarkModal } from './DarkModal';
 
@@ -29,7 +29,12 @@ function ZoomableImage({ uri, label }) {
         <GestureDetector gesture={gesture}>
           <View style={styles.fill}>
             <Animated.View style={[styles.zoomLayer, zoomStyle]}>
-              <Image alt={label} source={{ uri }} contentFit="contain" style={styles.fill} />
+              <Image
+                accessibilityLabel={label}
+                source={{ uri }}
+                contentFit="contain"
+                style={styles.fill}
+              />
             </Animated.View>
           </View>
         </GestureDetector>

@@ -9,6 +9,7 @@ import { StoredPhoto } from './StoredPhoto';
  */
 export function PhotoField({
   label,
+  isOptional,
   value,
   onChange,
   onCameraUnavailable,
@@ -23,7 +24,7 @@ export function PhotoField({
   }
 
   return (
-    <FieldFrame label={label} {...frameProps}>
+    <FieldFrame label={isOptional ? `${label} (optional)` : label} {...frameProps}>
       {status === 'unavailable' && (
         <Notice
           tone="caution"

@@ -38,7 +38,12 @@ export function StoredPhoto({ fileId, label, style }) {
         onPress={() => setIsViewerOpen(true)}
         style={frameStyle}
       >
-        <Image alt="" source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={{ uri }}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       </Tappable>
       {isViewerOpen && (
         <ImageViewer uri={uri} label={label} onClose={() => setIsViewerOpen(false)} />

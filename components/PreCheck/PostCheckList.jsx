@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { formatTimeRelativeTo } from '../../rules/time';
 import { POST_CHECK_STATES } from '../../utils/preChecks';
 import { formatCount, joinParts } from '../../utils/text';
@@ -9,16 +10,25 @@ import {
   EmptyMessage,
   Figures,
   ListItem,
-  PanelSegment,
+  Panel,
   SearchField,
   StyledText,
   VirtualList,
 } from '../common';
 
+function describeChecks({ checks, state }, now) {
+  if (checks.length === 0) return 'Nobody has checked it yet';
+  const { userName, at, issueCount } = checks.at(-1);
+  return joinParts(
+    `${userName}, ${formatTimeRelativeTo(at, now)}`,
+    checks.length > 1 && formatCount(checks.length, 'check'),
+    state === 'done' && issueCount > 0 && 'Issues closed',
+  );
+}
+
 function PostCheckRow({ post, now, onPress }) {
   const { label, tone, icon } = POST_CHECK_STATES[post.state];
   const { checks } = post;
-  const latestCheck = checks.at(-1);
   const unresolvedCount = checks.reduce((sum, check) => sum + check.unresolvedCount, 0);
   const chipLabel = unresolvedCount > 0 ? formatCount(unresolvedCount, 'issue') : label;
   return (
@@ -28,17 +38,11 @@ function PostCheckRow({ post, now, onPress }) {
       title={post.postName}
       subtitle={joinParts(post.zoneName, post.critical && 'Critical post')}
       trailing={<Chip label={chipLabel} tone={tone} />}
-      onPress={latestCheck && onPress}
+      onPress={checks.length > 0 ? onPress : undefined}
     >
-      {latestCheck && (
-        <StyledText variant="support" color="second">
-          {joinParts(
-            `${latestCheck.userName}, ${formatTimeRelativeTo(latestCheck.at, now)}`,
-            checks.length > 1 && formatCount(checks.length, 'check'),
-            unresolvedCount === 0 && latestCheck.issueCount > 0 && 'Issues closed',
-          )}
-        </StyledText>
-      )}
+      <StyledText variant="support" color="second">
+        {describeChecks(post, now)}
+      </StyledText>
     </ListItem>
   );
 }
@@ -46,6 +50,7 @@ function PostCheckRow({ post, now, onPress }) {
 /** `status` is the result of usePreCheckStatus. */
 export function PostCheckList({ status }) {
   const { allPosts, posts, now, stateFilter, setStateFilter, searchText, setSearchText } = status;
+  const columnCount = useIsWide() ? 2 : 1;
   const figures = ['issues', 'not_done', 'done'].map((state) => ({
     ...POST_CHECK_STATES[state],
     value: allPosts.filter((post) => post.state === state).length,
@@ -54,22 +59,29 @@ export function PostCheckList({ status }) {
   }));
 
   return (
-    <VirtualList
-      data={posts}
-      header={
-        <Column style={styles.header}>
-          <Figures figures={figures} />
-          <SearchField label="Search post or zone" value={searchText} onChange={setSearchText} />
-        </Column>
-      }
-      empty={<EmptyMessage icon="search" title="No posts match" message="Try another filter." />}
-      renderItem={({ item, index }) => (
-        <PanelSegment isFirst={index === 0} isLast={index === posts.length - 1}>
-          <PostCheckRow post={item} now={now} onPress={() => status.setSelectedPostId(item.id)} />
-        </PanelSegment>
-      )}
-    />
+    <View style={styles.grid}>
+      <VirtualList
+        data={posts}
+        numColumns={columnCount}
+        header={
+          <Column style={styles.header}>
+            <Figures figures={figures} />
+            <SearchField label="Search post or zone" value={searchText} onChange={setSearchText} />
+          </Column>
+        }
+        empty={<EmptyMessage icon="search" title="No posts match" message="Try another filter." />}
+        renderItem={({ item }) => (
+          <Panel isList style={styles.post}>
+            <PostCheckRow post={item} now={now} onPress={() => status.setSelectedPostId(item.id)} />
+          </Panel>
+        )}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: GAP.md } });
+const styles = StyleSheet.create({
+  grid: { flex: 1, marginHorizontal: -GAP.xs },
+  header: { paddingHorizontal: GAP.xs, paddingBottom: GAP.sm },
+  post: { flexGrow: 1, margin: GAP.xs },
+});

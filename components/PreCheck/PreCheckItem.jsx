@@ -32,7 +32,7 @@ export function PreCheckItem({ form, index }) {
             onFocus={() => setIsExpanded(true)}
             {...getFieldProps('note')}
           />
-          <PhotoField label="Photo (optional)" {...getFieldProps('photoFileId')} />
+          <PhotoField label="Photo" isOptional {...getFieldProps('photoFileId')} />
         </>
       )}
       {result === 'OK' && !showsDetails && (

@@ -1,6 +1,7 @@
 import { preCheckSchema } from '../../rules/schemas/preChecks';
 import { validateSchema } from '../../rules/schemas/validate';
 import { playSuccessHaptic } from '../../services/device/haptics';
+import { usePositionPermission } from '../common/usePositionPermission';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useEnqueueUpload } from '../data/useEnqueueUpload';
 import { useSubmitAction } from '../data/useSubmitAction';
@@ -29,6 +30,7 @@ function describeIssues(results) {
 export function usePreCheckForm({ shift, template, draftKey, onInvalidItem, onSubmitted }) {
   const submitAction = useSubmitAction();
   const enqueueUpload = useEnqueueUpload();
+  usePositionPermission();
 
   async function submitPreCheck(values) {
     const title = `Pre-check: ${shift.postName}`;

@@ -9,7 +9,12 @@ import {
   Row,
 } from '../../components/common';
 import { ConcernDetails } from '../../components/Concern';
-import { InboxFilters, InboxList, OtherEventsButton } from '../../components/ConcernInbox';
+import {
+  InboxFigures,
+  InboxFilters,
+  InboxList,
+  OtherEventsButton,
+} from '../../components/ConcernInbox';
 import { EventSelector, NoEventMessage } from '../../components/EventSelector';
 import { GAP } from '../../constants/tokens';
 import { useConcernInbox } from '../../hooks/concerns/useConcernInbox';
@@ -26,12 +31,20 @@ function InboxContent({ inbox }) {
       />
     );
   }
-  if (!inbox.isWide) return <InboxList inbox={inbox} header={<InboxFilters inbox={inbox} />} />;
+  if (!inbox.isWide) {
+    const header = (
+      <Column style={styles.listHeader}>
+        <InboxFigures inbox={inbox} />
+        <InboxFilters inbox={inbox} />
+      </Column>
+    );
+    return <InboxList inbox={inbox} header={header} />;
+  }
 
   return (
     <Row flex={1} gap="lg" align="stretch">
       <Column flex={5}>
-        <InboxFilters inbox={inbox} />
+        <InboxFigures inbox={inbox} />
         <InboxList inbox={inbox} />
       </Column>
       <Column flex={6}>
@@ -65,6 +78,9 @@ export function ConcernInbox({ navigation }) {
       <Row gap="sm" wraps>
         <EventSelector selection={selection} style={styles.eventSelector} />
         <OtherEventsButton events={inbox.otherEvents} onSelect={selection.selectEvent} />
+        {inbox.isWide && inbox.allConcerns.length > 0 && (
+          <InboxFilters inbox={inbox} style={styles.wideFilters} />
+        )}
       </Row>
       <QueryBoundary query={inbox.query} placeholder={<LoadingRows headerHeight={76} />}>
         {() => <InboxContent inbox={inbox} />}
@@ -75,5 +91,7 @@ export function ConcernInbox({ navigation }) {
 
 const styles = StyleSheet.create({
   eventSelector: { flexGrow: 1, flexBasis: 280 },
+  wideFilters: { flexGrow: 1, flexBasis: 620 },
+  listHeader: { paddingBottom: GAP.md },
   details: { paddingBottom: GAP.section },
 });
