@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatTimeRelativeTo } from '../../rules/time';
 import { joinParts } from '../../utils/text';
 import { formatTabardNumber } from '../../utils/users';
@@ -10,6 +11,26 @@ function describeMemberStatus({ briefedAt, hasArrived }, now) {
   return hasArrived ? 'Arrived' : 'Not here';
 }
 
+const AttendeeRow = memo(function AttendeeRow({
+  member,
+  now,
+  isChecked,
+  onToggle,
+  ...segmentProps
+}) {
+  return (
+    <PanelSegment {...segmentProps}>
+      <CheckboxItem
+        leading={<Portrait name={member.name} photoUrl={member.photoUrl} />}
+        title={member.name}
+        subtitle={joinParts(formatTabardNumber(member), describeMemberStatus(member, now))}
+        isChecked={isChecked}
+        onPress={() => onToggle(member.id)}
+      />
+    </PanelSegment>
+  );
+});
+
 /** `briefing` is the result of useBriefing. */
 export function AttendeeList({ briefing }) {
   const members = [
@@ -18,21 +39,14 @@ export function AttendeeList({ briefing }) {
   ];
 
   const renderMember = ({ item: member, index }) => (
-    <PanelSegment isFirst={index === 0} isLast={index === members.length - 1}>
-      <CheckboxItem
-        leading={
-          <Portrait
-            name={member.name}
-            photoUrl={member.photoUrl}
-            tone={member.briefedAt ? 'good' : 'brand'}
-          />
-        }
-        title={member.name}
-        subtitle={joinParts(formatTabardNumber(member), describeMemberStatus(member, briefing.now))}
-        isChecked={briefing.attendeeIds.includes(member.id)}
-        onPress={() => briefing.toggleAttendee(member.id)}
-      />
-    </PanelSegment>
+    <AttendeeRow
+      member={member}
+      now={briefing.now}
+      isChecked={briefing.attendeeIds.includes(member.id)}
+      isFirst={index === 0}
+      isLast={index === members.length - 1}
+      onToggle={briefing.toggleAttendee}
+    />
   );
 
   return (

@@ -1,10 +1,11 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Suspense, useLayoutEffect, useRef, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BRAND } from '../../constants/palettes';
 import { CORNER, GAP } from '../../constants/tokens';
 import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
+import { useStableCallback } from '../../hooks/common/useStableCallback';
 import { IconButton, Notice } from '../common';
 import { QrCamera } from './QrCamera';
 
@@ -19,10 +20,7 @@ export function QrScanner({ height = 320, deniedMessage, onScan }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   // On the web, expo-camera keeps calling the first onBarcodeScanned that it was given.
-  const onScanRef = useRef(onScan);
-  useLayoutEffect(() => {
-    onScanRef.current = onScan;
-  });
+  const handleBarcode = useStableCallback(({ data }) => onScan(data));
 
   if (permission?.status === 'denied' || hasMountError) {
     return <Notice tone="caution" title="Tabard can’t use the camera" message={deniedMessage} />;
@@ -35,7 +33,7 @@ export function QrScanner({ height = 320, deniedMessage, onScan }) {
             style={StyleSheet.absoluteFill}
             enableTorch={isTorchOn}
             barcodeScannerSettings={SCANNER_SETTINGS}
-            onBarcodeScanned={({ data }) => onScanRef.current(data)}
+            onBarcodeScanned={handleBarcode}
             onMountError={() => setHasMountError(true)}
           />
         </Suspense>

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
@@ -44,8 +45,7 @@ function IntervalToggle({ interval, isSelected, onPress }) {
   );
 }
 
-/** `filters` is the result of useTeamFilters. */
-export function TeamFilters({ filters }) {
+const CountFilters = memo(function CountFilters({ filters }) {
   const figures = STATUS_FIGURES.map(({ filterName, ...figure }) => ({
     ...figure,
     value: filters.counts[filterName],
@@ -54,7 +54,7 @@ export function TeamFilters({ filters }) {
   }));
 
   return (
-    <Column gap="sm">
+    <>
       <ScrollView
         horizontal
         role="group"
@@ -71,6 +71,17 @@ export function TeamFilters({ filters }) {
         ))}
       </ScrollView>
       <Figures figures={figures} />
+    </>
+  );
+});
+
+/** `filters` is the result of useTeamFilters. */
+export function TeamFilters({ filters }) {
+  // The counts render after the frame that shows a mark.
+  const deferredFilters = useDeferredValue(filters);
+  return (
+    <Column gap="sm">
+      <CountFilters filters={deferredFilters} />
       <Row gap="sm">
         <SearchField
           label="Name or tabard"

@@ -105,10 +105,9 @@ function OpenSlotRow({ row }) {
   );
 }
 
-// Each new mark rebuilds every row that has a queued action, so `row` is compared by value.
-const arePropsEqual = (previous, next) =>
-  previous.onMarkArrived === next.onMarkArrived &&
-  JSON.stringify(previous) === JSON.stringify(next);
+// Each new mark rebuilds every row that has a queued action, so props are compared by value.
+// This ignores callbacks, which must keep their identity.
+const arePropsEqual = (previous, next) => JSON.stringify(previous) === JSON.stringify(next);
 
 export const TeamRow = memo(function TeamRow({ isFirst, isLast, ...props }) {
   return (

@@ -1,3 +1,1 @@
-export { MemberSheet } from './MemberSheet';
-export { ReleaseSheet } from './ReleaseSheet';
-export { TeamList } from './TeamList';
+export { TeamRoster } from './TeamRoster';

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { ACTION_LABELS } from '../../rules/attendance';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import { getRowKey } from '../../utils/teams';
@@ -42,7 +42,8 @@ function createAttendanceMarks(submitAction) {
     playSuccessHaptic();
     if (toast) {
       const action = { label: 'Undo', onPress: () => undoMarks(marks).catch(showErrorToast) };
-      showToast(toast.message, { tone: toast.tone, action });
+      // As a transition, the toast does not delay the frame that shows the mark.
+      startTransition(() => showToast(toast.message, { tone: toast.tone, action }));
     }
     return marks;
   }

@@ -6,17 +6,20 @@ import { isAwaitingBriefing, listBriefingMembers, listTeams } from '../../utils/
 import { formatCount } from '../../utils/text';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';
+import { useStableCallback } from '../common/useStableCallback';
 import { useDraft } from '../data/useDraft';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 import { useSubmitAction } from '../data/useSubmitAction';
 import { useLedEvent } from './useLedEvent';
 import { useTeamRows } from './useTeamRows';
 
+export const ALL_TEAMS = 'all';
+
 const getIds = (records) => records.map((record) => record.id);
 const toggleId = (ids, id) =>
   ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
 
-/** `teamIds` is a comma-separated list of the teams to select initially. */
+/** `teamIds` names the teams to select initially: ALL_TEAMS, or comma-separated ids. */
 export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   const navigation = useNavigation();
   const submitAction = useSubmitAction();
@@ -31,7 +34,8 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   const teams = useMemo(() => listTeams(rows).filter((team) => team.memberCount > 0), [rows]);
   const teamIds = useMemo(() => {
     const requestedIds = draft.teamIds ?? initialTeamIds.split(',');
-    return getIds(teams).filter((id) => teams.length === 1 || requestedIds.includes(id));
+    const selectsAll = teams.length === 1 || requestedIds.includes(ALL_TEAMS);
+    return getIds(teams).filter((id) => selectsAll || requestedIds.includes(id));
   }, [teams, draft.teamIds, initialTeamIds]);
   const members = useMemo(() => {
     const teamRows = rows.filter((row) => teamIds.includes(row.teamId));
@@ -76,7 +80,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
     attendeeIds,
     sittings,
     toggleTeam: (teamId) => updateDraft({ teamIds: toggleId(teamIds, teamId) }),
-    toggleAttendee: (userId) => setAttendeeIds(toggleId(attendeeIds, userId)),
+    toggleAttendee: useStableCallback((userId) => setAttendeeIds(toggleId(attendeeIds, userId))),
     tickArrivals: () => setAttendeeIds([...attendeeIds, ...untickedArrivalIds]),
     openCurrentDocument,
     showDocument,

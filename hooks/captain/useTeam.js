@@ -7,6 +7,7 @@ import { eventPreChecksQuery } from '../../services/api/preChecks';
 import { getRowKey } from '../../utils/teams';
 import { showErrorToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
+import { useStableCallback } from '../common/useStableCallback';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useServerQuery } from '../data/useServerQuery';
 import { useAttendanceMarks } from './useAttendanceMarks';
@@ -35,10 +36,8 @@ export function useTeam({ eventId, teamId }) {
   const rowsByPost = useMemo(() => groupBy(scopedRows, (row) => row.postId), [scopedRows]);
   const latestPreCheckByPost = new Map(preChecks.map((preCheck) => [preCheck.postId, preCheck]));
 
-  const markArrived = useCallback(
-    (row) =>
-      markRows([row], { action: 'arrived' }, buildArrivalToast(row, now)).catch(showErrorToast),
-    [markRows, now],
+  const markArrived = useStableCallback((row) =>
+    markRows([row], { action: 'arrived' }, buildArrivalToast(row, now)).catch(showErrorToast),
   );
 
   return {
@@ -54,7 +53,7 @@ export function useTeam({ eventId, teamId }) {
     openRow: rows.find((row) => getRowKey(row) === openRowKey),
     showRow: useCallback((row) => setOpenRowKey(getRowKey(row)), []),
     closeRow: () => setOpenRowKey(null),
-    // An admin's unfiltered list is the whole event, which is never released or briefed as one.
+    // An admin's unfiltered list is the whole event, which is never released as one team.
     isWholeEvent: isAdmin(user) && !filters.team && filters.teams.length > 1,
     isReleasing,
     setIsReleasing,

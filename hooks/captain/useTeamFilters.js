@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { buildPostListItems } from '../../utils/board';
 import {
@@ -12,22 +13,23 @@ import {
 import { createSearchMatcher } from '../../utils/text';
 
 /** Narrows `rows` by team and shift to `scopedRows`, then by status and search to `listItems`. */
-export function useTeamFilters(rows, now, initialTeamId = null) {
-  const [scope, setScope] = useState({ teamId: initialTeamId, intervalKey: null });
+export function useTeamFilters(rows, now, teamId) {
+  const navigation = useNavigation();
+  const [intervalKey, setIntervalKey] = useState(null);
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState({ filterName: 'all', retainedKeys: new Set() });
 
   const scoped = useMemo(() => {
     const teams = listTeams(rows);
-    const team = teams.find(({ id }) => id === scope.teamId);
+    const team = teams.find(({ id }) => id === teamId);
     const teamRows = team ? rows.filter((row) => row.teamId === team.id) : rows;
     const intervals = listShiftIntervals(teamRows, now);
-    const interval = intervals.find(({ key }) => key === scope.intervalKey);
+    const interval = intervals.find(({ key }) => key === intervalKey);
     const scopedRows = interval
       ? teamRows.filter((row) => getIntervalKey(row) === interval.key)
       : teamRows;
     return { teams, team, intervals, interval, scopedRows, counts: countRows(scopedRows, now) };
-  }, [rows, scope, now]);
+  }, [rows, teamId, intervalKey, now]);
   const { scopedRows } = scoped;
 
   const listItems = useMemo(() => {
@@ -58,9 +60,8 @@ export function useTeamFilters(rows, now, initialTeamId = null) {
     statusFilterName: status.filterName,
     setSearchText,
     selectStatusFilter,
-    selectTeam: (teamId) => setScope({ teamId, intervalKey: null }),
-    toggleInterval: (key) =>
-      setScope({ ...scope, intervalKey: key === scope.intervalKey ? null : key }),
+    selectTeam: (id) => navigation.setParams({ teamId: id ?? undefined }),
+    toggleInterval: (key) => setIntervalKey(key === intervalKey ? null : key),
     clearFilters,
   };
 }

@@ -1,20 +1,19 @@
-import { NoStewardsMessage } from '../../components/CaptainHome';
-import { Button, Column, LoadingRows, Page, QueryBoundary, Row } from '../../components/common';
-import { MemberSheet, ReleaseSheet, TeamList } from '../../components/Team';
-import { useTeam } from '../../hooks/captain/useTeam';
+import { Button, Column, Page, Row } from '../../components/common';
+import { TeamRoster } from '../../components/Team';
+import { ALL_TEAMS } from '../../hooks/captain/useBriefing';
+import { useLedEvent } from '../../hooks/captain/useLedEvent';
 
+// The rows' state is in TeamRoster, so that a mark does not re-render the page frame.
 export function Team({ navigation, route }) {
-  const { eventId } = route.params;
-  const team = useTeam(route.params);
-  const { filters, openRow } = team;
+  const { eventId, teamId } = route.params;
+  const { eventLabel, leadsEveryTeam } = useLedEvent(eventId);
 
   function openBriefing() {
-    const listedTeams = filters.team ? [filters.team] : filters.teams;
-    const teamIds = team.isWholeEvent ? '' : listedTeams.map(({ id }) => id).join();
-    navigation.navigate('Briefing', { eventId, teamIds });
+    const defaultTeamIds = leadsEveryTeam ? '' : ALL_TEAMS;
+    navigation.navigate('Briefing', { eventId, teamIds: teamId ?? defaultTeamIds });
   }
 
-  const footer = team.hasRows && (
+  const footer = (
     <Row gap="sm">
       <Column flex={1}>
         <Button
@@ -30,22 +29,8 @@ export function Team({ navigation, route }) {
   );
 
   return (
-    <Page title="Team" subtitle={team.eventLabel} scrolls={false} footer={footer}>
-      <QueryBoundary query={team.query} placeholder={<LoadingRows headerHeight={76} />}>
-        {() => (team.hasRows ? <TeamList team={team} /> : <NoStewardsMessage />)}
-      </QueryBoundary>
-      {openRow && (
-        <MemberSheet
-          row={openRow}
-          now={team.now}
-          absence={team.findAbsence(openRow)}
-          onMarkArrived={team.markArrived}
-          onClose={team.closeRow}
-        />
-      )}
-      {team.isReleasing && (
-        <ReleaseSheet rows={filters.scopedRows} onClose={() => team.setIsReleasing(false)} />
-      )}
+    <Page title="Team" subtitle={eventLabel} scrolls={false} footer={footer}>
+      <TeamRoster eventId={eventId} teamId={teamId} />
     </Page>
   );
 }

@@ -1,6 +1,5 @@
 import { getDistinctValues, groupBy, indexById } from '../../../rules/collections.js';
 import { getFileUrl } from '../../../rules/files.js';
-import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { canLeadTeam, listLedTeamIds } from '../captains/service.js';
@@ -87,16 +86,10 @@ export async function recordBriefing(context) {
 
 /** A captain gets only the attendees from their own teams, and the briefings that those attended. */
 export async function listBriefings(context) {
-  const { db, actor, params } = context;
-  const eventId = params.id;
+  const eventId = context.params.id;
   const teamIds = await listLedTeamIds(context, eventId);
-  const entries = await selectBriefingEntries(db, { eventId });
-
-  let attendeeEntries = entries.filter((entry) => entry.kind === 'briefed');
-  if (!isAdmin(actor)) {
-    const membersById = indexById(await selectPastAndPresentMembers(db, { eventId, teamIds }));
-    attendeeEntries = attendeeEntries.filter((entry) => membersById.has(entry.userId));
-  }
+  const entries = await selectBriefingEntries(context.db, { eventId, teamIds });
+  const attendeeEntries = entries.filter((entry) => entry.kind === 'briefed');
   const attendeesByBriefing = groupBy(attendeeEntries, (entry) => entry.subjectId);
   const items = entries
     .filter((entry) => entry.kind === 'briefing' && attendeesByBriefing.has(entry.subjectId))
