@@ -1,7 +1,10 @@
 import { getEffectiveEntries, isBadgeAction } from '../rules/attendance';
 import { compareByName, compareText, getDistinctValues, groupBy } from '../rules/collections';
-import { toMillis } from '../rules/time';
+import { formatInterval, toMillis } from '../rules/time';
 import { getRowStatus } from './board';
+import { formatAttendanceTimes } from './shifts';
+import { joinParts } from './text';
+import { formatTabardNumber } from './users';
 
 // A `row` is an item of the board query.
 
@@ -10,6 +13,10 @@ export const getIntervalKey = (row) => `${row.start} ${row.end}`;
 
 export const isBookedRow = (row) => Boolean(row.userId) && !row.removed;
 export const canMarkArrived = (row) => isBookedRow(row) && row.status !== 'arrived';
+
+/** The tabard number, then the recorded times or, before any, the booked ones. */
+export const describeRowTimes = (row) =>
+  joinParts(formatTabardNumber(row), formatAttendanceTimes(row) || formatInterval(row));
 
 /** Orders by start, then by name, with open slots last. */
 export const compareRows = (a, b) =>

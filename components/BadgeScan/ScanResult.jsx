@@ -1,12 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
+import { usePalette } from '../../hooks/common/usePalette';
 import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
-import { formatInterval } from '../../rules/time';
-import { formatAttendanceTimes } from '../../utils/shifts';
-import { joinParts } from '../../utils/text';
-import { formatTabardNumber } from '../../utils/users';
+import { describeRowTimes } from '../../utils/teams';
 import { Chip, Column, Notice, Panel, Portrait, Row, StyledText } from '../common';
 import { LicenceChip } from '../Status';
 
-const PORTRAIT_SIZE = 140;
+const PORTRAIT_SIZE = 132;
 
 const OUTCOME_NOTICES = {
   valid: { tone: 'good', title: 'Badge checked. Marked arrived.' },
@@ -20,7 +20,7 @@ const OUTCOME_NOTICES = {
   unknown_key: {
     tone: 'caution',
     title: 'This badge can’t be checked offline',
-    message: 'It may be on a new phone. If the face matches, mark them arrived yourself.',
+    message: 'It may be a new phone. Check the face, then mark them.',
   },
   expired: {
     tone: 'danger',
@@ -46,19 +46,18 @@ const OUTCOME_NOTICES = {
 };
 
 function BadgeHolder({ row }) {
-  const hasLapsed = isLapsed(row.licenceState);
+  const { tones } = usePalette();
   return (
-    <Panel>
-      {hasLapsed && <Notice tone="danger" title={LICENCE_LABELS[row.licenceState]} />}
-      <Row gap="lg">
+    <Panel style={[styles.holder, isLapsed(row.licenceState) && { borderColor: tones.danger.ink }]}>
+      <StyledText variant="name">{row.name}</StyledText>
+      <Row>
         <Portrait name={row.name} photoUrl={row.photoUrl} size={PORTRAIT_SIZE} />
         <Column flex={1} gap="xs" align="flex-start">
-          <StyledText variant="name">{row.name}</StyledText>
+          <LicenceChip state={row.licenceState} />
           <StyledText variant="section">{row.postName}</StyledText>
           <StyledText variant="support" color="second" isNumeric>
-            {joinParts(formatTabardNumber(row), formatAttendanceTimes(row) || formatInterval(row))}
+            {describeRowTimes(row)}
           </StyledText>
-          {!hasLapsed && <LicenceChip state={row.licenceState} />}
           {!row.photoUrl && <Chip label="No photo" />}
         </Column>
       </Row>
@@ -66,11 +65,20 @@ function BadgeHolder({ row }) {
   );
 }
 
+/** A lapsed licence does not block the mark, but the result must not look like an all-clear. */
+function getOutcomeNotice(outcome, row) {
+  const notice = OUTCOME_NOTICES[outcome];
+  if (notice.tone !== 'good' || !isLapsed(row?.licenceState)) return notice;
+  return { tone: 'danger', title: `Marked arrived. ${LICENCE_LABELS[row.licenceState]}.` };
+}
+
 export function ScanResult({ outcome, row }) {
   return (
     <Column>
-      <Notice {...OUTCOME_NOTICES[outcome]} />
+      <Notice {...getOutcomeNotice(outcome, row)} />
       {row && <BadgeHolder row={row} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ holder: { gap: GAP.sm, padding: GAP.md } });

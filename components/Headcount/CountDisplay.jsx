@@ -6,6 +6,7 @@ import { Column, FieldFrame, Icon, Meter, Row, StyledText, Tappable } from '../c
 import { OccupancyChip } from './OccupancyChip';
 
 const STEPPER_SIZE = 64;
+const MAX_FULL_SIZE_DIGITS = 4;
 
 function StepButton({ label, icon, onPress }) {
   const { fill } = usePalette().tones.brand;
@@ -60,6 +61,7 @@ export function CountDisplay({ headcount }) {
           onSubmitEditing={() => headcount.canSave && headcount.form.submitForm()}
           style={[
             styles.input,
+            headcount.countText.length > MAX_FULL_SIZE_DIGITS && styles.compactInput,
             { color: occupancy?.level === 'over' ? tones.danger.ink : text.strong },
           ]}
         />
@@ -73,7 +75,13 @@ export function CountDisplay({ headcount }) {
 const styles = StyleSheet.create({
   // Reserves the meter's height, so the keypad does not move when the meter is hidden.
   container: { minHeight: 110 },
-  stepper: { width: STEPPER_SIZE, height: STEPPER_SIZE, borderRadius: CORNER.field },
+  stepper: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: STEPPER_SIZE,
+    height: STEPPER_SIZE,
+    borderRadius: CORNER.field,
+  },
   input: {
     flex: 1,
     minWidth: 0,
@@ -84,4 +92,5 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
+  compactInput: { fontSize: TEXT_STYLES.hero.fontSize },
 });

@@ -6,19 +6,24 @@ import { canMarkArrived } from '../../utils/teams';
 import { joinParts } from '../../utils/text';
 import { formatTabardNumber } from '../../utils/users';
 import { Button, Column, FormSheet, Notice, Portrait, Row } from '../common';
+import { EntryHistory } from '../LiveBoard';
 import { AttendanceChip, LicenceChip } from '../Status';
 import { DepartureFields } from './DepartureFields';
-import { MemberHistory } from './MemberHistory';
 
 const SUBMIT_LABELS = { stood_down: 'Mark stood down', left: 'Mark left' };
 
 export function MemberSheet({ row, now, absence, onMarkArrived, onClose }) {
-  const { form, history, errorMessage, undoLatestMark } = useTeamMember(row, onClose);
+  const { form, undoableEntry, errorMessage, undoLatestMark } = useTeamMember(row, onClose);
 
   function markArrived() {
     onClose();
     onMarkArrived(row);
   }
+
+  const renderUndoButton = (entry) =>
+    entry === undoableEntry && (
+      <Button label="Undo" size="small" tone="brand" onPress={undoLatestMark} />
+    );
 
   return (
     <FormSheet
@@ -49,7 +54,7 @@ export function MemberSheet({ row, now, absence, onMarkArrived, onClose }) {
       {canMarkArrived(row) && (
         <Button label="Mark arrived" icon="checkmark" tone="good" onPress={markArrived} />
       )}
-      {history.length > 0 && <MemberHistory entries={history} now={now} onUndo={undoLatestMark} />}
+      <EntryHistory row={row} renderAction={renderUndoButton} />
       <DepartureFields form={form} />
     </FormSheet>
   );

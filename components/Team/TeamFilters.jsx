@@ -82,7 +82,7 @@ export function TeamFilters({ filters }) {
   return (
     <Column gap="sm">
       <CountFilters filters={deferredFilters} />
-      <Row gap="sm">
+      <Row gap="sm" wraps>
         <SearchField
           label="Name or tabard"
           value={filters.searchText}
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.field,
     borderWidth: 1,
   },
-  search: { flex: 1 },
+  search: { flexGrow: 1, flexBasis: 180 },
 });

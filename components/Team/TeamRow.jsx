@@ -5,11 +5,8 @@ import { usePalette } from '../../hooks/common/usePalette';
 import { FLAG_LABELS, STATUS_LABELS } from '../../rules/attendance';
 import { isLapsed } from '../../rules/licences';
 import { formatInterval } from '../../rules/time';
-import { formatAttendanceTimes } from '../../utils/shifts';
-import { canMarkArrived } from '../../utils/teams';
-import { joinParts } from '../../utils/text';
+import { canMarkArrived, describeRowTimes } from '../../utils/teams';
 import { STATUS_TONES } from '../../utils/tones';
-import { formatTabardNumber } from '../../utils/users';
 import {
   Chip,
   Column,
@@ -38,7 +35,9 @@ function NameButton({ name, onPress }) {
   return (
     <Tappable onPress={onPress} style={styles.nameTarget}>
       <View style={[styles.nameOutline, { borderColor: fieldEdge }]}>
-        <StyledText variant="bodyStrong">{name}</StyledText>
+        <StyledText variant="bodyStrong" style={styles.name}>
+          {name}
+        </StyledText>
         <Icon name="chevron-forward" size={16} />
       </View>
     </Tappable>
@@ -69,7 +68,7 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
       <Column flex={1} gap={null} align="flex-start" style={styles.details}>
         <NameButton name={row.name} onPress={() => onOpen(row)} />
         <StyledText variant="support" color="second" isNumeric>
-          {joinParts(formatTabardNumber(row), formatAttendanceTimes(row) || formatInterval(row))}
+          {describeRowTimes(row)}
         </StyledText>
         {hasFlags && (
           <Row gap="xs" wraps style={styles.flags}>
@@ -132,6 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.well,
     borderWidth: 1,
   },
+  name: { minWidth: 0 },
   flags: { maxWidth: '100%', paddingTop: GAP.xs },
   status: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 88 },
 });

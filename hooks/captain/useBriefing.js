@@ -14,6 +14,7 @@ import { useLedEvent } from './useLedEvent';
 import { useTeamRows } from './useTeamRows';
 
 export const ALL_TEAMS = 'all';
+const NO_SITTINGS = [];
 
 const getIds = (records) => records.map((record) => record.id);
 const toggleId = (ids, id) =>
@@ -25,8 +26,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   const submitAction = useSubmitAction();
   const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
   const { query: rowsQuery, rows } = useTeamRows(eventId);
-  const sittingsQuery = useServerQuery(briefingsQuery, { eventId });
-  const sittings = sittingsQuery.data?.items;
+  const sittings = useServerQuery(briefingsQuery, { eventId }).data?.items ?? NO_SITTINGS;
   // { teamIds, attendeeIds, shownFileId }, each absent until the user sets it.
   const [draft = {}, setDraft] = useDraft(`briefing.${eventId}`);
   const updateDraft = (changes) => setDraft({ ...draft, ...changes });
@@ -39,7 +39,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   }, [teams, draft.teamIds, initialTeamIds]);
   const members = useMemo(() => {
     const teamRows = rows.filter((row) => teamIds.includes(row.teamId));
-    return listBriefingMembers(teamRows, sittings ?? []);
+    return listBriefingMembers(teamRows, sittings);
   }, [rows, teamIds, sittings]);
 
   const tickedIds = new Set(draft.attendeeIds);
@@ -70,7 +70,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   });
 
   return {
-    query: combineQueries(eventQuery, rowsQuery, sittingsQuery),
+    query: combineQueries(eventQuery, rowsQuery),
     now: useNow(60_000),
     event,
     eventLabel,

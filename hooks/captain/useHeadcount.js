@@ -22,7 +22,7 @@ export function useHeadcount({ eventId, zoneId: initialZoneId }) {
   const submitAction = useSubmitAction();
   const isOnline = useIsOnline();
   const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
-  const { query: zonesQuery, zones } = useZoneHeadcounts(event);
+  const { zonesQuery, zones } = useZoneHeadcounts(event);
   const [lastZoneId, setLastZoneId] = useDraft('lastHeadcountZoneId');
   const [zoneId, selectZone] = useState(initialZoneId ?? lastZoneId);
   const zone = zones.length === 1 ? zones[0] : zones.find(({ id }) => id === zoneId);

@@ -1,4 +1,4 @@
-import { sortEntries, STATUS_LABELS } from '../../rules/attendance';
+import { STATUS_LABELS } from '../../rules/attendance';
 import { attendanceSchema } from '../../rules/schemas/attendance';
 import { findUndoableEntry } from '../../utils/teams';
 import { useAsyncTask } from '../common/useAsyncTask';
@@ -21,15 +21,10 @@ export function useTeamMember(row, onRecorded) {
     onSubmit: recordDeparture,
   });
   const undoing = useAsyncTask(() => undoMarks([{ row, entryId: undoableEntry.id }]));
-  const voidedIds = row.entries.map((entry) => entry.voidedEntryId);
 
   return {
     form,
-    history: sortEntries(row.entries).map((entry) => ({
-      ...entry,
-      isVoided: voidedIds.includes(entry.id),
-      isUndoable: entry === undoableEntry,
-    })),
+    undoableEntry,
     undoLatestMark: undoing.runTask,
     errorMessage: undoing.error?.message,
   };

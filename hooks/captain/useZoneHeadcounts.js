@@ -18,5 +18,5 @@ export function useZoneHeadcounts(event, { pollMs } = {}) {
     () => attachHeadcounts(listCountableZones(venue), headcounts.data?.items ?? []),
     [venue, headcounts.data],
   );
-  return { query: combineQueries(venues, headcounts), zones };
+  return { query: combineQueries(venues, headcounts), zonesQuery: venues, zones };
 }

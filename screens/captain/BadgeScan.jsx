@@ -1,15 +1,21 @@
+import { useWindowDimensions } from 'react-native';
 import { ScanResult } from '../../components/BadgeScan';
 import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
 import { QrScanner } from '../../components/QrScanner';
 import { useBadgeScan } from '../../hooks/captain/useBadgeScan';
 import { joinParts } from '../../utils/text';
 
-// Leaves room below the camera for the result on a small phone.
-const VIEWFINDER_HEIGHT = 240;
+// The viewfinder takes the window height that the header, result and footer leave.
+const RESERVED_HEIGHT = 610;
+const MIN_VIEWFINDER_HEIGHT = 150;
 
 export function BadgeScan({ route }) {
   const scan = useBadgeScan(route.params.eventId);
   const { counts } = scan;
+  const viewfinderHeight = Math.max(
+    MIN_VIEWFINDER_HEIGHT,
+    useWindowDimensions().height - RESERVED_HEIGHT,
+  );
 
   function renderFooter() {
     if (scan.canMarkArrived)
@@ -30,12 +36,12 @@ export function BadgeScan({ route }) {
     >
       <QueryBoundary
         query={scan.query}
-        placeholder={<LoadingRows headerHeight={VIEWFINDER_HEIGHT} rowCount={1} />}
+        placeholder={<LoadingRows headerHeight={viewfinderHeight} rowCount={1} />}
       >
         {() => (
           <>
             <QrScanner
-              height={VIEWFINDER_HEIGHT}
+              height={viewfinderHeight}
               deniedMessage="Allow it in Settings, or mark arrivals on the Team screen instead."
               onScan={scan.handleScan}
             />

@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { Button, Column, Page, Row } from '../../components/common';
 import { TeamRoster } from '../../components/Team';
+import { GAP } from '../../constants/tokens';
 import { ALL_TEAMS } from '../../hooks/captain/useBriefing';
 import { useLedEvent } from '../../hooks/captain/useLedEvent';
 
@@ -19,11 +21,18 @@ export function Team({ navigation, route }) {
         <Button
           label="Scan badges"
           icon="scan"
+          style={styles.footerButton}
           onPress={() => navigation.navigate('BadgeScan', { eventId })}
         />
       </Column>
       <Column flex={1}>
-        <Button label="Brief team" icon="reader-outline" tone="brand" onPress={openBriefing} />
+        <Button
+          label="Brief team"
+          icon="reader-outline"
+          tone="brand"
+          style={styles.footerButton}
+          onPress={openBriefing}
+        />
       </Column>
     </Row>
   );
@@ -34,3 +43,5 @@ export function Team({ navigation, route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ footerButton: { paddingHorizontal: GAP.xs } });
