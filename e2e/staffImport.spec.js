@@ -1,7 +1,19 @@
 import { readFile } from 'node:fs/promises';
-import { buildCsv, buildStaffRows, buildWorkbook } from '../test-utils/server/staffFiles.js';
+import {
+  buildCsv,
+  buildStaffRows,
+  buildWorkbook,
+  postStaffFile,
+} from '../test-utils/server/staffFiles.js';
 import { importStaff, previewStaffFile } from './support/accountSteps.js';
-import { getButton, getText, pressButton, selectOption, submitSheet } from './support/actions.js';
+import {
+  fillFields,
+  getButton,
+  getText,
+  pressButton,
+  selectOption,
+  submitSheet,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a workbook of 400 people becomes 400 accounts', async ({ openApp, server }) => {
@@ -51,4 +63,15 @@ test('the template downloads', async ({ openApp, server }) => {
   const download = page.waitForEvent('download');
   await pressButton(page, 'Download a template');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Name,Email,Role');
+});
+
+test('clearing a search restores a long list of accounts', async ({ openApp, server }) => {
+  const admin = await server.createAdmin();
+  await postStaffFile(admin, buildCsv(buildStaffRows(2000)));
+  const page = await openApp(admin, { path: '/control/accounts' });
+  await fillFields(page, { 'Search name, e-mail or tabard': 'steward1999' });
+  await getText(page, '1 of 2,001 people').waitFor();
+  await pressButton(page, 'Clear search');
+
+  await expect(getButton(page, /^Asha Barker/).nth(5)).toBeVisible();
 });

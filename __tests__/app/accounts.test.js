@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import {
+  advanceTime,
   fillField,
   launchSignedIn,
   openTab,
@@ -27,6 +28,7 @@ async function deactivateAccount(name) {
 
 test('search ignores case and accents', async () => {
   await fillField('Search name, e-mail or tabard', 'SIAN');
+  await advanceTime(200);
   expect(screen.getByText('Siân Price')).toBeOnTheScreen();
   expect(screen.queryByText('Asha Patel')).toBeNull();
 });

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { usersQuery } from '../../services/api/users';
 import { countByAccountStatus, filterAccounts } from '../../utils/accounts';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useServerQuery } from '../data/useServerQuery';
 import { useSession } from '../data/useSession';
 import { useSubmitAction } from '../data/useSubmitAction';
@@ -17,8 +18,8 @@ export function useAccounts() {
   // "invite", "inviteAll", "serverCode" or null.
   const [sheetName, setSheetName] = useState(null);
 
-  // Deferred so that typing stays responsive while a long list is filtered.
-  const appliedFilters = useDeferredValue(filters);
+  // Debounced so that typing stays responsive while a long list is filtered.
+  const appliedFilters = useDebouncedValue(filters);
   const allUsers = query.data?.items ?? NO_USERS;
   const users = useMemo(() => filterAccounts(allUsers, appliedFilters), [allUsers, appliedFilters]);
   const countByStatus = useMemo(() => countByAccountStatus(allUsers), [allUsers]);
