@@ -33,9 +33,20 @@ ${logins.join('\n')}
 `);
 }
 
+async function startMetro(apiUrl) {
+  await copyVendorAssets();
+  await cp('public', 'dev/public', { recursive: true });
+  const expo = spawnExpo(['start', 'dev', lanHost ? '--lan' : '--localhost', '--port', appPort], {
+    EXPO_NO_METRO_LAZY: '1',
+    EXPO_PUBLIC_DEV_API_URL: apiUrl,
+  });
+  expo.on('exit', (exitCode) => exitCode && process.exit(exitCode));
+  process.on('exit', () => expo.kill());
+}
+
 await runCommand(async () => {
   const port = readSetting('port', process.env);
-  const mailboxPort = port + 1;
+  const mailboxPort = Number(process.env.DEV_MAILBOX_PORT ?? port + 1);
   const apiUrl = `http://${lanHost ?? 'localhost'}:${port}`;
   const databaseUrl = await ensureDevDatabase();
   const log = createLogger('warn');
@@ -50,19 +61,11 @@ await runCommand(async () => {
     getTime: Date.now,
   };
 
+  await startMetro(apiUrl);
   console.log('Seeding the dev database…');
   await seedDatabase(services);
   const gateway = createDevGateway([services.pushChannel.router, createApp(services)], appUrl);
   const server = await startServer(gateway, services);
-
-  await copyVendorAssets();
-  await cp('public', 'dev/public', { recursive: true });
-  const expo = spawnExpo(['start', 'dev', lanHost ? '--lan' : '--localhost', '--port', appPort], {
-    EXPO_NO_METRO_LAZY: '1',
-    EXPO_PUBLIC_DEV_API_URL: apiUrl,
-  });
-  expo.on('exit', (exitCode) => exitCode && process.exit(exitCode));
-  process.on('exit', () => expo.kill());
   stopOnSignal(server.stop);
 
   await waitOn({ resources: [`tcp:localhost:${appPort}`] });
