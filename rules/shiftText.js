@@ -1,8 +1,14 @@
 import { formatDate, formatInterval, getLondonDate } from './time.js';
 
+// Memoised because one rota save describes thousands of shifts on the same date.
+const labelByDate = new Map();
+
 /** "Sat 10 Jul, 18:00–22:00". */
-export const formatShiftTimes = (shift) =>
-  `${formatDate(getLondonDate(shift.start))}, ${formatInterval(shift)}`;
+export function formatShiftTimes(shift) {
+  const date = getLondonDate(shift.start);
+  if (!labelByDate.has(date)) labelByDate.set(date, formatDate(date));
+  return `${labelByDate.get(date)}, ${formatInterval(shift)}`;
+}
 
 /** One sentence per field that differs from `shift.previous`. */
 export function describeShiftChanges(shift) {

@@ -76,6 +76,22 @@ test('a cancelled shift alerts its holder', async () => {
   ]);
 });
 
+test('a postponed event alerts its staff with both dates', async () => {
+  const { admin, event } = await createBookedFixture();
+  await admin.ok.patch(`/events/${event.id}`, { date: '2027-07-17' });
+  expect((await deliverQueued()).mail).toMatchObject([
+    { text: expect.stringContaining('was Sat 10 Jul, 18:00–22:00, now Sat 17 Jul, 18:00–22:00') },
+  ]);
+});
+
+test('a cancelled event alerts its staff', async () => {
+  const { admin, event } = await createBookedFixture();
+  await admin.ok.patch(`/events/${event.id}`, { cancelled: true });
+  expect((await deliverQueued()).mail).toMatchObject([
+    { subject: 'Event cancelled: Town v Rovers' },
+  ]);
+});
+
 test('two changes for one user in one save form one alert', async () => {
   const { shift, otherPost, buildShift, postRota } = await createBookedFixture();
   await postRota([{ ...shift, postId: otherPost.id }, buildShift(MORNING)]);

@@ -17,6 +17,10 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
     auth: url.username
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,
+    // Pooling avoids a TLS handshake and login per message. There are more connections than job
+    // workers, so a sign-in code does not queue behind bulk mail.
+    pool: true,
+    maxConnections: 20,
     connectionTimeout: 5 * SECOND_MS,
     greetingTimeout: 5 * SECOND_MS,
     socketTimeout: 10 * SECOND_MS,

@@ -1,9 +1,8 @@
+import { EDITABLE_SHIFT_FIELDS } from '../../../rules/schemas/rota.js';
 import { deriveUuid } from '../../hashing.js';
 
-const EDITABLE_FIELDS = ['postId', 'teamId', 'userId', 'start', 'end', 'cancelled'];
-
 export const hasShiftChanged = (stored, requested) =>
-  !stored || EDITABLE_FIELDS.some((field) => stored[field] !== requested[field]);
+  !stored || EDITABLE_SHIFT_FIELDS.some((field) => stored[field] !== requested[field]);
 
 /** The values that the assignee last saw, which survive consecutive unseen changes. */
 function getLastSeenValues(stored, { locations, teams }) {
@@ -22,7 +21,7 @@ function buildChange(stored, requested, lookups, now) {
     id: requested.id,
     orgId: lookups.event.orgId,
     eventId: lookups.event.id,
-    ...Object.fromEntries(EDITABLE_FIELDS.map((field) => [field, requested[field]])),
+    ...Object.fromEntries(EDITABLE_SHIFT_FIELDS.map((field) => [field, requested[field]])),
     version: (stored?.version ?? 0) + 1,
     updatedAt: now,
     seenByUser: false,
