@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { formatDateTime } from '../../rules/time';
 import { ANSWER_CHIPS, formatAnswerTimes } from '../../utils/availability';
 import { dialPhoneNumber } from '../../utils/phone';
@@ -62,33 +63,36 @@ function AnswerListHeader({ availability }) {
 }
 
 function AnswerRow({ row }) {
-  const { label, tone } = ANSWER_CHIPS[row.state];
-  const detail = joinParts(
-    formatAnswerTimes(row),
-    row.note,
-    row.state === 'unanswered' && row.phone,
-  );
+  const { name, phone, state } = row;
+  const isWide = useIsWide();
+  const hasCallButton = state === 'unanswered' && Boolean(phone);
+  const detail = hasCallButton ? phone : joinParts(formatAnswerTimes(row), row.note);
+  const chip = <Chip {...ANSWER_CHIPS[state]} />;
   return (
     <ListItem
       role="group"
-      aria-label={row.name}
-      leading={<Portrait name={row.name} photoUrl={row.photoUrl} />}
-      title={row.name}
+      aria-label={name}
+      leading={<Portrait name={name} photoUrl={row.photoUrl} />}
+      title={name}
       subtitle={describeUserRole(row)}
       trailing={
-        <Row gap="xs">
-          {row.state === 'unanswered' && Boolean(row.phone) && (
+        <Row gap="sm">
+          {hasCallButton && (
             <IconButton
-              label={`Call ${row.name}`}
+              label={`Call ${name}`}
               icon="call-outline"
-              onPress={() => dialPhoneNumber(row.phone)}
+              tone="brand"
+              onPress={() => dialPhoneNumber(phone)}
             />
           )}
-          <Chip label={label} tone={tone} />
+          {isWide && chip}
         </Row>
       }
     >
-      {detail !== '' && <StyledText variant="support">{detail}</StyledText>}
+      <Row gap="sm" wraps>
+        {!isWide && chip}
+        {detail !== '' && <StyledText variant="support">{detail}</StyledText>}
+      </Row>
     </ListItem>
   );
 }

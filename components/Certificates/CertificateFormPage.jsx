@@ -23,7 +23,7 @@ const toTypeOption = ({ id, name, validityMonths }) => ({
 function DateFields({ form }) {
   const { type, expiresOn, today, values } = form;
   return (
-    <Panel title="Dates">
+    <>
       <DateField label="Issue date" maxDate={today} {...form.getFieldProps('issuedOn')} />
       {expiresOn !== undefined && (
         <Notice
@@ -41,7 +41,7 @@ function DateFields({ form }) {
       {values.isExpiryOverridden && (
         <DateField label="Expiry date" {...form.getFieldProps('expiresOn')} />
       )}
-    </Panel>
+    </>
   );
 }
 
@@ -66,7 +66,7 @@ export function CertificateFormPage({ form, children }) {
       <QueryBoundary query={form.query}>
         {() => (
           <>
-            <Panel title="Document">
+            <Panel title="Details">
               {children}
               <SelectField
                 label="Type"
@@ -75,19 +75,21 @@ export function CertificateFormPage({ form, children }) {
                 {...form.getFieldProps('typeId')}
                 onChange={form.selectType}
               />
-              <PhotoField
-                label={`Photo of the document${form.isPhotoRequired ? '' : ' (optional)'}`}
-                onCameraUnavailable={form.markCameraUnavailable}
-                {...form.getFieldProps('imageFileId')}
-              />
               <TextField
                 label="Number (if it has one)"
                 autoCapitalize="characters"
                 autoCorrect={false}
                 {...form.getFieldProps('number')}
               />
+              <DateFields form={form} />
             </Panel>
-            <DateFields form={form} />
+            <Panel title="Document">
+              <PhotoField
+                label={`Photo of the document${form.isPhotoRequired ? '' : ' (optional)'}`}
+                onCameraUnavailable={form.markCameraUnavailable}
+                {...form.getFieldProps('imageFileId')}
+              />
+            </Panel>
           </>
         )}
       </QueryBoundary>

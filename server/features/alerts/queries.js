@@ -18,7 +18,7 @@ export const selectOwnAlerts = prepareStatement(`
       where s."userId" = a."userId" and not s."seenByUser")) as "isRead"
   from alerts a
   where a."userId" = :userId
-  order by a.number desc
+  order by a."createdAt" desc, a.number desc
   limit ${MAX_LISTED_ALERTS}`);
 
 export const selectDeliverableAlert = prepareStatement(`

@@ -27,7 +27,7 @@ export function serialiseAlert({ id, userId, type, items, isRead, createdAt }) {
     userId,
     type,
     title: onlyItem?.title ?? `${items.length} ${pluralTitle}`,
-    body: lines.join('\n'),
+    body: lines.join('\n\n'),
     shiftId,
     path: shiftId ? `/shifts/${shiftId}` : path,
     isRead,
