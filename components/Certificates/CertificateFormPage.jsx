@@ -14,6 +14,15 @@ import {
 } from '../common';
 import { PhotoField } from '../Photo';
 
+const FIELD_LABELS = {
+  userId: 'person',
+  typeId: 'type',
+  number: 'number',
+  issuedOn: 'issue date',
+  expiresOn: 'expiry date',
+  imageFileId: 'photo',
+};
+
 const toTypeOption = ({ id, name, validityMonths }) => ({
   value: id,
   label: name,
@@ -47,8 +56,9 @@ function DateFields({ form }) {
 
 /** `form` is the result of useCertificateForm. `children` are extra fields, shown first. */
 export function CertificateFormPage({ form, children }) {
-  const errorCount = Object.keys(form.errors).length;
-  const errorSummary = errorCount > 0 ? `${formatCount(errorCount, 'thing')} to fix above.` : null;
+  const invalidFields = Object.keys(form.errors).map((path) => FIELD_LABELS[path]);
+  // Repeated in the footer because the field itself may be scrolled out of view.
+  const errorSummary = invalidFields.length > 0 ? `Check the ${invalidFields.join(', ')}.` : null;
   const footer = (
     <>
       <Notice tone="danger" message={form.formError ?? errorSummary} />
