@@ -1,5 +1,9 @@
 import fc from 'fast-check';
 import { areIntervalsOverlapping, buildInterval } from '../../rules/time.js';
+import {
+  fillRotaInWorker,
+  MAX_CONCURRENT_FILLS,
+} from '../../server/features/rotaPlanning/fill/fillInWorker.js';
 import { fillRota } from '../../server/features/rotaPlanning/fill/fillRota.js';
 import {
   buildCertificate,
@@ -146,4 +150,12 @@ test('back-to-back slots go to different people when there are enough', () => {
 test('a shortage is shared between equivalent posts', () => {
   const slots = ['north', 'north', 'south', 'south'].map((postId) => ({ postId }));
   expect(Object.keys(getAssignees(buildProblem(slots, [{}, {}])))).toEqual(['slot0', 'slot2']);
+});
+
+test('a fill beyond the concurrency limit is rejected until another finishes', async () => {
+  const problem = buildProblem([{}], [{}]);
+  const fills = Array.from({ length: MAX_CONCURRENT_FILLS }, () => fillRotaInWorker(problem));
+  await expect(fillRotaInWorker(problem)).rejects.toMatchObject({ status: 429 });
+  await Promise.all(fills);
+  expect((await fillRotaInWorker(problem)).items).toHaveLength(1);
 });

@@ -1,12 +1,10 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { indexById } from '../../../rules/collections.js';
 import { getOrgRow, getOrgRowsById, queryOrgRows } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { loadPostLocations } from '../venues/locations.js';
+import { fillRotaInWorker } from './fill/fillInWorker.js';
 import { loadPeople, loadWorkHistory } from './people.js';
 
-const WORKER_URL = new URL('./fill/worker.js', import.meta.url);
 const NO_HISTORY = { shiftCount: 0, eventShiftCount: 0, usualPostId: null };
 
 const queryShifts = ({ db }, event) => db('shifts').where({ eventId: event.id, cancelled: false });
@@ -29,12 +27,6 @@ export async function listUnseenRemovals(context) {
     .where({ eventId: event.id, seenByUser: false })
     .select('shiftId', 'userId', 'postId', 'start', 'end', 'updatedAt');
   return { items };
-}
-
-/** Runs `fillRota(problem)` on a worker thread, so that it cannot block other requests. */
-async function fillRotaInWorker(problem) {
-  const [suggestion] = await once(new Worker(WORKER_URL, { workerData: problem }), 'message');
-  return suggestion;
 }
 
 /** `input.shifts`, if given, are unsaved edits that override the stored shifts. */

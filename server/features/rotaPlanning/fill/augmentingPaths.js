@@ -1,4 +1,4 @@
-import { listConflicts, setAssignee } from './model.js';
+import { hasConflict, listConflicts, setAssignee } from './model.js';
 
 // A path node means: `candidate` takes `parent.slot` and gives up `slot`.
 
@@ -13,12 +13,24 @@ function applyPath(lastNode) {
   }
 }
 
+/** Ends the path at `parent` with someone who is free. Records a failure in `busyGroups`. */
+function findLastNode(parent, busyGroups) {
+  const { slot } = parent;
+  if (busyGroups.has(slot.group)) return null;
+  const candidate = slot.group.candidates.find(
+    (other) => !hasConflict(other, slot) && !isOnPath(parent, other),
+  );
+  if (candidate) return { candidate, parent };
+  busyGroups.add(slot.group);
+  return null;
+}
+
 /**
  * Searches breadth-first for a chain of reassignments that fills `openSlot` and opens no other.
  * Slots of one group are interchangeable, so each group is expanded once. A failed search adds the
  * groups that it visited to `exhaustedGroups`, which later searches skip.
  */
-function findAugmentingPath(openSlot, exhaustedGroups) {
+function findAugmentingPath(openSlot, { exhaustedGroups, busyGroups }) {
   const visitedGroups = new Set([openSlot.group]);
   const isVisited = ({ group }) => visitedGroups.has(group) || exhaustedGroups.has(group);
   const queue = [{ slot: openSlot, candidate: null, parent: null }];
@@ -27,10 +39,12 @@ function findAugmentingPath(openSlot, exhaustedGroups) {
     for (const candidate of parent.slot.group.candidates) {
       const conflicts = listConflicts(candidate, parent.slot);
       const slot = conflicts[0];
-      if (conflicts.length > 1 || (slot && isVisited(slot)) || isOnPath(parent, candidate))
-        continue;
+      if (conflicts.length > 1 || (slot && isVisited(slot))) continue;
+      if (isOnPath(parent, candidate)) continue;
       const node = { slot, candidate, parent };
-      if (!slot) return node;
+      // Looking one step ahead avoids expanding the rest of this level.
+      const lastNode = slot ? findLastNode(node, busyGroups) : node;
+      if (lastNode) return lastNode;
       visitedGroups.add(slot.group);
       queue.push(node);
     }
@@ -46,10 +60,11 @@ export function fillByAugmentingPaths(slots, deadlineMs) {
   while (hasProgressed) {
     hasProgressed = false;
     const exhaustedGroups = new Set();
+    const busyGroups = new Set();
     for (const slot of slots) {
       if (slot.assignee || exhaustedGroups.has(slot.group)) continue;
       if (performance.now() > deadlineMs) return;
-      const path = findAugmentingPath(slot, exhaustedGroups);
+      const path = findAugmentingPath(slot, { exhaustedGroups, busyGroups });
       if (!path) continue;
       applyPath(path);
       hasProgressed = true;
