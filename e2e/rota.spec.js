@@ -176,10 +176,7 @@ for (const colorScheme of ['light', 'dark']) {
     await getSlot(page, 'Asha Patel').click();
     await expect(getText(page, '1 slot selected')).toBeVisible();
     await expect(getSlot(page, 'Asha Patel')).toHaveCSS('opacity', '1');
-    const { violations } = await new AxeBuilder({ page })
-      .include('main')
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
     expect(violations).toEqual([]);
   });
 }

@@ -1,5 +1,4 @@
 import { getDistinctValues, groupBy } from '../rules/collections';
-import { toMillis } from '../rules/time';
 import { createSearchMatcher } from './text';
 
 const STATE_PREDICATES = {
@@ -19,7 +18,7 @@ export const countRowsByState = (rows) =>
   );
 
 // Independent of the assignee, so that a slot keeps its position when it is filled.
-const compareRows = (a, b) => toMillis(a.start) - toMillis(b.start) || (a.id < b.id ? -1 : 1);
+const compareRows = (a, b) => ((a.start === b.start ? a.id < b.id : a.start < b.start) ? -1 : 1);
 
 /** Returns `{ post, postRows, rows }` per matching post. `postRows` ignores the row filters. */
 function filterPosts({ rows, postsById }, { searchText, state, teamId, zoneId, postId }) {

@@ -61,7 +61,7 @@ export function GroupedListSheet({ sections, children, ...sheetProps }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: GAP.sm },
+  heading: { paddingTop: GAP.xs, paddingBottom: GAP.sm },
   lastRecord: { paddingBottom: GAP.lg },
   shortList: { marginBottom: -GAP.lg },
 });

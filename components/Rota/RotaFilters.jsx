@@ -59,4 +59,4 @@ export function RotaFilters({ rota, list }) {
   );
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 130 } });

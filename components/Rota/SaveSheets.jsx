@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
 import { useRotaSave } from '../../hooks/control/useRotaSave';
 import { useIsOnline } from '../../hooks/data/useSyncStatus';
 import { describeSlot, getAssigneeName } from '../../utils/rotaRows';
@@ -21,7 +23,7 @@ function VersionChoice({ rows, review, labelSuffix = '' }) {
     [`Use theirs${labelSuffix}`, review.discardOwnEdits],
   ];
   return (
-    <Row gap="sm" wraps>
+    <Row gap="sm" wraps style={styles.choices}>
       {choices.map(([label, resolveRows]) => (
         <Button
           key={label}
@@ -124,3 +126,5 @@ export function DiscardSheet({ rotaState, rows, onClose }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ choices: { paddingTop: GAP.xs } });

@@ -8,7 +8,6 @@ export const createState = () => ({
 });
 
 export const handlers = {
-  'GET /events/:id': ({ state, params }) => state.events.find(({ id }) => id === params.id),
   'GET /events/:id/rota': ({ state }) => ({ items: state.rotaShifts }),
   'POST /events/:id/rota'({ state, body }) {
     const items = body.shifts.map((shift) => ({ ...shift, version: (shift.version ?? 0) + 1 }));
