@@ -1,9 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { compareText, getDistinctValues, groupBy } from '../../rules/collections';
 import { isAdmin } from '../../rules/roles';
 import { eventConcernsQuery } from '../../services/api/concerns';
 import { compareByPriority, filterConcerns, isUrgentAndUnresolved } from '../../utils/concerns';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useIsWide } from '../common/useIsWide';
 import { useNow } from '../common/useNow';
 import { useSelectedEvent } from '../control/useSelectedEvent';
@@ -50,10 +51,10 @@ export function useConcernInbox() {
 
   const [filtersByEvent, setFiltersByEvent] = useState({});
   const filters = filtersByEvent[eventId] ?? NO_FILTERS;
-  const deferredFilters = useDeferredValue(filters);
+  const searchText = useDebouncedValue(filters.searchText);
   const concerns = useMemo(
-    () => filterConcerns(summary.allConcerns, deferredFilters),
-    [summary, deferredFilters],
+    () => filterConcerns(summary.allConcerns, { ...filters, searchText }),
+    [summary, filters, searchText],
   );
 
   // Pins the first concern in the URL, so that a new arrival cannot replace the one being answered.
