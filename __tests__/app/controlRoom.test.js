@@ -52,6 +52,7 @@ test('searching for a post does not match the digits of a tabard number', async 
   Object.assign(rows[1], { postId: 'gate-1', postName: 'Gate 1', tabardNumber: '114' });
   await launchControlScreen('Live Board');
   await fillField('Search name, post or tabard', 'gate 4');
+  await advanceTime(200);
 
   expect(screen.getByText('Asha Patel')).toBeOnTheScreen();
   expect(screen.queryByText('Ben Hughes')).toBeNull();

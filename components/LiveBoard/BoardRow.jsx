@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { isLapsed } from '../../rules/licences';
@@ -46,8 +47,8 @@ function CompactRow({ portrait, name, booking, statusChip, times, source, chips 
   );
 }
 
-/** `getExtraChips(row)` returns Chip props. `onPressRow(row)` is not called for an open slot. */
-export function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
+/** `getExtraChips(row, now)` returns Chip props. `onPressRow(row)` is not called for an open slot. */
+export const BoardRow = memo(function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
   const { source, warnings } = describeAttendance(row);
   const name = row.name ?? 'Open slot';
   const portrait = row.userId ? (
@@ -58,7 +59,7 @@ export function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
   const chips = (
     <Row gap="xs" wraps style={styles.chips}>
       {isLapsed(row.licenceState) && <LicenceChip state={row.licenceState} />}
-      {getExtraChips?.(row).map((chip) => (
+      {getExtraChips?.(row, now).map((chip) => (
         <Chip key={chip.label} {...chip} />
       ))}
       {warnings.map((warning) => (
@@ -88,11 +89,11 @@ export function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tableRow: { minHeight: MIN_HEIGHT.row, paddingVertical: GAP.sm, paddingHorizontal: GAP.lg },
   statusCell: { width: 104 },
-  timesCell: { minWidth: 170 },
+  timesCell: { minWidth: 120 },
   chips: { maxWidth: '100%' },
 });

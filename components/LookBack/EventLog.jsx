@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEventLog } from '../../hooks/control/useEventLog';
 import { wasSentLate } from '../../rules/clockSkew';
@@ -49,7 +50,7 @@ function LogEntry({ entry, at, onPress }) {
 }
 
 /** Pressing an entry calls `onSelectTime` with its minute. */
-export function EventLog({ eventId, at, onSelectTime }) {
+export const EventLog = memo(function EventLog({ eventId, at, onSelectTime }) {
   const { query, searchText, setSearchText, pageKey, showEarlier, showLater } = useEventLog({
     eventId,
     at,
@@ -93,7 +94,7 @@ export function EventLog({ eventId, at, onSelectTime }) {
       <QueryBoundary query={query}>{renderEntries}</QueryBoundary>
     </Column>
   );
-}
+});
 
 // Matches the height of the Segments beside it.
 const styles = StyleSheet.create({ search: { marginVertical: 2 } });

@@ -33,7 +33,7 @@ export function PastBoard({ eventId, currentRows }) {
 
   const openConcern = ({ id }) => navigation.navigate('ConcernDetail', { eventId, concernId: id });
   const renderLog = () => (
-    <EventLog eventId={eventId} at={pastBoard.at} onSelectTime={timeControl.onChange} />
+    <EventLog eventId={eventId} at={pastBoard.at} onSelectTime={timeControl.onSelectTime} />
   );
 
   function renderView() {
@@ -58,7 +58,7 @@ export function PastBoard({ eventId, currentRows }) {
         board={board}
         now={mapData.now}
         isTable={isTable}
-        getExtraChips={(row) => listPastRowChips(row, pastBoard.at)}
+        getExtraChips={listPastRowChips}
         onPressRow={board.selectRow}
       />
     );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useBufferedState } from '../../hooks/common/useBufferedState';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePastTimeFields } from '../../hooks/control/usePastTimeFields';
 import { formatDateTime, formatTimeRelativeTo, getLondonDate } from '../../rules/time';
@@ -48,8 +49,9 @@ function PastTimeButton({ label, ...fieldProps }) {
   );
 }
 
-export function TimeControl({ timeline, ...fieldProps }) {
-  const { valueMs, onChange } = fieldProps;
+export function TimeControl({ timeline, now, minuteMs, onSelectTime }) {
+  const [valueMs, onChange] = useBufferedState(minuteMs, onSelectTime);
+  const fieldProps = { now, valueMs, onChange };
   const isWide = useIsWide();
   const label = timeline
     ? formatTimeRelativeTo(valueMs, timeline.startMs)

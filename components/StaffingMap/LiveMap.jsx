@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useVenueMap } from '../../hooks/steward/useVenueMap';
 import { LoadingRows, Notice, QueryBoundary } from '../common';
 import { StaffingMap } from './StaffingMap';
 
 /** The StaffingMap of `event` as it is now. `shiftId` selects which own post is highlighted. */
-export function LiveMap({ event, shiftId, ...mapProps }) {
+export const LiveMap = memo(function LiveMap({ event, shiftId, ...mapProps }) {
   const navigation = useNavigation();
   const { id: eventId, venueId } = event;
   const { query, mapData, warning } = useVenueMap({ eventId, venueId, shiftId });
@@ -20,4 +21,4 @@ export function LiveMap({ event, shiftId, ...mapProps }) {
       )}
     </QueryBoundary>
   );
-}
+});

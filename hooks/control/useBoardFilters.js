@@ -1,8 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { compareText } from '../../rules/collections';
 import { buildPostListItems, getRowKey, getRowStatus } from '../../utils/board';
 import { createSearchMatcher } from '../../utils/text';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 
+const FILTER_DEBOUNCE_MS = 100;
 const NO_FILTERS = { searchText: '', status: null, teamId: null, zoneId: null };
 
 /** The booked post, and any other at which the user checked in while offline. */
@@ -51,11 +53,13 @@ export function useBoardFilters(eventId, rows, now) {
   const [filtersByEvent, setFiltersByEvent] = useState({});
   const [selectedKey, setSelectedKey] = useState(null);
   const filters = filtersByEvent[eventId] ?? NO_FILTERS;
-  const deferredFilters = useDeferredValue(filters);
+  // Not useDeferredValue: FlashList mutates its layout while rendering, so an interruption breaks it.
+  const debouncedFilters = useDebouncedValue(filters, FILTER_DEBOUNCE_MS);
+  const selectRow = useCallback((row) => setSelectedKey(getRowKey(row)), []);
   const summary = useMemo(() => summariseRows(rows ?? [], now), [rows, now]);
   const listItems = useMemo(
-    () => buildPostListItems(filterRows(rows ?? [], deferredFilters, now)),
-    [rows, deferredFilters, now],
+    () => buildPostListItems(filterRows(rows ?? [], debouncedFilters, now)),
+    [rows, debouncedFilters, now],
   );
 
   return {
@@ -65,7 +69,7 @@ export function useBoardFilters(eventId, rows, now) {
     updateFilters: (changes) => setFiltersByEvent({ [eventId]: { ...filters, ...changes } }),
     clearFilters: () => setFiltersByEvent({}),
     selectedRow: selectedKey && rows?.find((row) => getRowKey(row) === selectedKey),
-    selectRow: (row) => setSelectedKey(getRowKey(row)),
+    selectRow,
     deselectRow: () => setSelectedKey(null),
   };
 }

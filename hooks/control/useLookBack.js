@@ -57,7 +57,7 @@ export function usePastBoard(eventId, currentRows) {
   const minuteMs = chosenMs ?? timeline?.defaultMs ?? now;
   // The end of the minute, so that "15:10" includes every entry whose time is shown as 15:10.
   const at = toIso(minuteMs + MINUTE_MS - 1);
-  const query = useServerQuery(pastBoardQuery, { eventId, at: useDebouncedValue(at) });
+  const query = useServerQuery(pastBoardQuery, { eventId, at });
 
   const [pastBoard, setPastBoard] = useState(query.data);
   if (query.data && query.data !== pastBoard) setPastBoard(query.data);
@@ -71,7 +71,7 @@ export function usePastBoard(eventId, currentRows) {
   return {
     query: { ...query, data: query.error ? null : pastBoard },
     isStale: pastBoard?.at !== at,
-    timeControl: { timeline, now, valueMs: minuteMs, onChange: setChosenMs },
+    timeControl: { timeline, now, minuteMs, onSelectTime: setChosenMs },
     board: useBoardFilters(eventId, rows, shownMs),
     mapData: { ...pastBoard, rows, slotGroups, now: shownMs },
     pastBoard,
