@@ -51,7 +51,7 @@ export function deriveShiftOutcome(shift, entries, now) {
   const attendance = deriveAttendance(entries);
   const outcome = getOutcome(shift, attendance, now);
   const isSettled = ['worked', 'stood_down', 'never_arrived'].includes(outcome);
-  return { ...attendance, outcome, workedMs: isSettled ? sumPresenceMs(entries) : null };
+  return { outcome, workedMs: isSettled ? sumPresenceMs(entries) : null, ...attendance };
 }
 
 const roundHours = (hours) => Math.round(hours * 100) / 100;

@@ -31,10 +31,12 @@ export function describeFileCheck(check) {
   }
   const { kind, issuedToName, issuedAt } = check.export;
   const message = `${EXPORT_KINDS[kind].label}, issued to ${issuedToName} on ${formatIssueTime(issuedAt)}. It has not been changed.`;
-  return [
-    { tone: 'good', title: 'This server issued this file', message },
-    ...listRecordFindings(check),
-  ];
+  const fileFinding = { tone: 'good', title: 'This server issued this file', message };
+  const recordFindings = listRecordFindings(check);
+  // On a phone, only the first finding may be in view.
+  return check.record?.isIntact
+    ? [fileFinding, ...recordFindings]
+    : [...recordFindings, fileFinding];
 }
 
 /** Converts the result of GET /exports/check for a seal to a list of Notice props. */

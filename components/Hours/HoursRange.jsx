@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { DateField, Grid, Row, Segments } from '../common';
+import { DateField, Row, Segments } from '../common';
 
 export function HoursRange({ hours: { periodProps, getDateProps } }) {
   return (
-    <Grid minColumnWidth={480}>
+    <>
       <Segments label="Shifts starting" {...periodProps} />
       <Row align="flex-start">
         <DateField label="First day" style={styles.field} {...getDateProps('from')} />
         <DateField label="Last day" style={styles.field} {...getDateProps('to')} />
       </Row>
-    </Grid>
+    </>
   );
 }
 

@@ -9,7 +9,7 @@ export function Hours() {
     <ExportButton label="Export hours CSV" download={hours.download} />
   );
   return (
-    <Page title="Hours" isFullWidth scrolls={false} footer={footer}>
+    <Page title="Hours" scrolls={false} footer={footer}>
       <HoursList hours={hours} />
     </Page>
   );

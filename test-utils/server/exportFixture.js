@@ -29,8 +29,8 @@ export const appendEntryCopies = (db, eventId, copyCount) =>
   );
 
 /** Extends createEventFixture with helpers that record attendance, export and check exports. */
-export async function createExportFixture(server) {
-  const fixture = await createEventFixture(server);
+export async function createExportFixture(server, options) {
+  const fixture = await createEventFixture(server, options);
   const { admin, steward, event } = fixture;
 
   async function downloadFile(path) {

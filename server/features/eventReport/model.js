@@ -53,6 +53,7 @@ export function buildReportModel(event, entries, now) {
     assignments,
     arrivals: assignments.filter((assignment) => assignment.arrival),
     briefedUserIds: new Set(getEntries('briefed').map((entry) => entry.userId)),
+    rejectedCertificateIds: new Set(getEntries('licence_note').map((entry) => entry.subjectId)),
     /** The entries of `kinds`, in time order. */
     listEntries: (...kinds) =>
       kinds.flatMap(getEntries).sort((a, b) => toMillis(a.occurredAt) - toMillis(b.occurredAt)),

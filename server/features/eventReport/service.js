@@ -6,7 +6,7 @@ import { issueExport } from '../exports/issue.js';
 import { getRecordBoundary } from '../record/boundary.js';
 import { sealForExport } from '../record/seals.js';
 import { buildReportModel } from './model.js';
-import { createDocument, drawFooters } from './pdf/document.js';
+import { createDocument, endDocument } from './pdf/document.js';
 import { createImageLoader } from './pdf/images.js';
 import { countEntries, loadEntries } from './queries.js';
 import { drawBriefings, drawHeadcounts, drawPreChecks } from './sections/checks.js';
@@ -30,8 +30,7 @@ const SECTIONS = [
 
 async function drawReport(doc, report) {
   for (const drawSection of SECTIONS) await drawSection(doc, report);
-  drawFooters(doc);
-  doc.end();
+  endDocument(doc);
 }
 
 export async function exportEventReport(context) {

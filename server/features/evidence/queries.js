@@ -23,20 +23,23 @@ export const selectRowOrder = prepareStatement(`
   csv_rows as (
     select number, row_number() over (order by number) as ordinal, "occurredAt" from record
     union all (
-      select distinct on ("shiftId", "userId") number, null, "shiftEnd" from assignment_entries
+      select distinct on ("shiftId", "userId", "shiftEnd") number, null, "shiftEnd"
+      from assignment_entries
       where "shiftEnd" <= :now and "shiftEnd" <= coalesce("supersededAt", 'infinity')
         and "userId" is not null and action <> 'cancelled' and not "wasPresent"
-      order by "shiftId", "userId", number)
+      order by "shiftId", "userId", "shiftEnd", number)
   )
   select coalesce(json_agg(number), '[]') as numbers, coalesce(json_agg(ordinal), '[]') as ordinals
   from (select * from csv_rows order by "occurredAt", ordinal, number) sorted_rows`);
 
+// One JSON value per batch is parsed in less time and memory than a result row per entry.
 export const selectEntriesByNumber = prepareStatement(`
-  select number, kind, action, "subjectId", "shiftId", "actorName", "occurredAt", "deviceAt",
-    "receivedAt", "clockFlag", lat, lng, "voidedEntryId", "licenceState", flags, detail,
-    case when "voidedEntryId" is not null then
-      (select number from entries voided where voided.id = e."voidedEntryId") end as "voidedNumber"
-  from entries e where number = any(:numbers)`);
+  select json_agg(entry) as entries from (
+    select number, kind, action, "subjectId", "shiftId", "actorName", "occurredAt", "deviceAt",
+      "receivedAt", "clockFlag", lat, lng, "voidedEntryId", "licenceState", flags, detail,
+      case when "voidedEntryId" is not null then
+        (select number from entries where id = e."voidedEntryId") end as "voidedNumber"
+    from entries e where number = any(:numbers)) entry`);
 
 export const selectEntryCounts = prepareStatement(`
   select count(*) as "entryCount",

@@ -4,7 +4,7 @@ import { OUTCOME_LABELS } from '../../../rules/hours.js';
 import { LICENCE_LABELS } from '../../../rules/licences.js';
 import { ROLE_LABELS } from '../../../rules/roles.js';
 import { formatDateWithYear } from '../../../rules/time.js';
-import { formatTimestamp, protectText } from '../exports/csv.js';
+import { formatCsvTime } from '../exports/csv.js';
 import {
   describeLateness,
   describeMethod,
@@ -68,17 +68,17 @@ function buildSnapshotCells({ detail, licenceState, subjectId, shiftId }) {
   const { user, location, team, licence, concern } = detail;
   const referenceId = subjectId ?? shiftId;
   return {
-    person: protectText(user?.name ?? concern?.reporterName ?? detail.before?.user?.name),
+    person: user?.name ?? concern?.reporterName ?? detail.before?.user?.name,
     role: ROLE_LABELS[user?.role],
-    tabardNumber: protectText(user?.tabardNumber),
-    post: protectText(location?.postName ?? concern?.postName),
-    zone: protectText(location?.zoneName ?? detail.zoneName),
-    floor: protectText(location?.floorLabel ?? concern?.floorLabel ?? detail.floorLabel),
-    team: protectText(team?.name),
-    shiftStart: formatTimestamp(detail.start),
-    shiftEnd: formatTimestamp(detail.end),
+    tabardNumber: user?.tabardNumber,
+    post: location?.postName ?? concern?.postName,
+    zone: location?.zoneName ?? detail.zoneName,
+    floor: location?.floorLabel ?? concern?.floorLabel ?? detail.floorLabel,
+    team: team?.name,
+    shiftStart: formatCsvTime(detail.start),
+    shiftEnd: formatCsvTime(detail.end),
     licenceState: LICENCE_LABELS[licenceState],
-    licenceType: protectText(licence?.items.map((item) => item.typeName).join('; ')),
+    licenceType: licence?.items.map((item) => item.typeName).join('; '),
     licenceNumber: joinCertificates(licence, (item) => formatLicenceNumber(item.number)),
     licenceExpiry: joinCertificates(licence, (item) => item.expiresOn ?? 'Never expires'),
     licenceChecked: joinCertificates(licence, (item) => (item.checked ? 'Yes' : 'No')),
@@ -95,19 +95,19 @@ export function buildEntryRow(entry, ordinal, voidedOrdinal) {
     ...listEntryNotes(entry),
   ];
   return Object.assign(buildSnapshotCells(entry), {
-    time: formatTimestamp(entry.occurredAt),
+    time: formatCsvTime(entry.occurredAt),
     category,
     action,
-    detail: protectText(detail),
-    recordedBy: protectText(entry.actorName),
+    detail: detail,
+    recordedBy: entry.actorName,
     method: ['attendance', 'refused'].includes(entry.kind) ? describeMethod(entry) : null,
     notes: notes.filter(Boolean).join('; '),
     pin: entry.detail.concern && formatPin(entry.detail.concern),
     lat: entry.lat,
     lng: entry.lng,
     files: listFiles(entry.detail).join('; '),
-    deviceTime: formatTimestamp(entry.deviceAt),
-    receivedTime: formatTimestamp(entry.receivedAt),
+    deviceTime: formatCsvTime(entry.deviceAt),
+    receivedTime: formatCsvTime(entry.receivedAt),
     ordinal,
   });
 }
@@ -115,17 +115,17 @@ export function buildEntryRow(entry, ordinal, voidedOrdinal) {
 /** `booking` is the shift entry that was in force when the shift ended. */
 export const buildNeverArrivedRow = (booking) => ({
   ...buildSnapshotCells(booking),
-  time: formatTimestamp(booking.detail.end),
+  time: formatCsvTime(booking.detail.end),
   category: 'Attendance',
   action: OUTCOME_LABELS.never_arrived,
   detail: 'The shift ended with no arrival on record.',
 });
 
 export const buildEndRow = ({ actor, now }, event, seal) => ({
-  time: formatTimestamp(now),
+  time: formatCsvTime(now),
   category: 'Export',
   action: END_OF_EXPORT,
   detail: `${event.name}, ${formatDateWithYear(event.date)}. Entries: ${seal.entryCount}. Seal: ${seal.sha256}`,
-  recordedBy: protectText(actor.name),
+  recordedBy: actor.name,
   notes: seal.matchesEarlierSeals ? null : ALTERED_RECORD_WARNING,
 });

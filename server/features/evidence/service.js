@@ -10,7 +10,7 @@ import { selectEntriesByNumber, selectEntryCounts, selectRowOrder } from './quer
 import { buildEndRow, buildEntryRow, buildNeverArrivedRow, EVIDENCE_HEADINGS } from './rows.js';
 
 // Small enough that formatting one batch delays other requests by only a few milliseconds.
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 200;
 const RECENT_EXPORT_COUNT = 10;
 
 const csv = createCsvFormatter(EVIDENCE_HEADINGS);
@@ -22,7 +22,7 @@ async function* generateEntryChunks({ db, now }, boundary) {
 
   async function formatBatch(startIndex) {
     const batchNumbers = numbers.slice(startIndex, startIndex + BATCH_SIZE);
-    const entries = await selectEntriesByNumber(db, { numbers: batchNumbers });
+    const [{ entries }] = await selectEntriesByNumber(db, { numbers: batchNumbers });
     const entriesByNumber = new Map(entries.map((entry) => [entry.number, entry]));
     const rows = batchNumbers.map((number, index) => {
       const entry = entriesByNumber.get(number);

@@ -1,37 +1,45 @@
-import { stringify } from 'csv-stringify/sync';
-import { getLondonOffsetMs, HOUR_MS, toIso, toMillis } from '../../../rules/time.js';
+import Papa from 'papaparse';
+import { getLondonDate, getLondonOffsetMs, getLondonTime, HOUR_MS } from '../../../rules/time.js';
 
-// With a custom record_delimiter, a lone line feed is quoted only if quote_record_delimiter is set.
+// Excel runs text with these first characters as a formula. Some apps also accept full-width forms.
+const FORMULA_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
+// Excel converts text such as "007", "3/4" or "1E5". Short integers and ISO dates lose nothing.
+const CONVERTIBLE_PATTERN = /^(?![1-9]\d{0,9}$|\d{4}-\d\d-\d\d)[\d(.][\d .,:/eE%()+-]*$/;
+
+// Papa Parse prefixes an apostrophe to each string that matches.
 const OPTIONS = {
-  record_delimiter: 'windows',
-  quote_record_delimiter: true,
-  escape_formulas: true,
+  escapeFormulae: new RegExp(`${FORMULA_PATTERN.source}|${CONVERTIBLE_PATTERN.source}`),
 };
 
-// Excel converts text such as "007", "1-2", "3/4" or "1E5" to a number or a date.
-const CONVERTIBLE_PATTERN = /^[\d(.][\d .,:/e%()+-]*$/i;
-const SHORT_INTEGER_PATTERN = /^[1-9]\d{0,9}$/;
+const formatLines = (rows) => `${Papa.unparse(rows, OPTIONS)}\r\n`;
 
 /** `headings` maps each key of a row object to its column heading, in column order. */
 export function createCsvFormatter(headings) {
   const keys = Object.keys(headings);
-  const toCells = (row) => keys.map((key) => row[key]);
   return {
     // Without the byte order mark, Excel reads UTF-8 as Windows-1252.
-    header: stringify([Object.values(headings)], { ...OPTIONS, bom: true }),
-    formatRows: (rows) => stringify(rows.map(toCells), OPTIONS),
+    header: Papa.BYTE_ORDER_MARK + formatLines([Object.values(headings)]),
+    formatRows: (rows) => formatLines(rows.map((row) => keys.map((key) => row[key]))),
   };
 }
 
-/** Prefixes an apostrophe to user `text` that Excel would otherwise convert. */
-export const protectText = (text) =>
-  text && CONVERTIBLE_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text) ? `'${text}` : text;
+// Memoised by UTC hour, because a large export formats a million timestamps.
+const londonHours = new Map();
 
-/** "2027-07-10 18:20:00+01:00", or null if `instant` is absent. */
-export function formatTimestamp(instant) {
-  if (!instant) return null;
-  const instantMs = toMillis(instant);
-  const offsetMs = getLondonOffsetMs(instantMs);
-  const localIso = toIso(instantMs + offsetMs);
-  return `${localIso.slice(0, 10)} ${localIso.slice(11, 19)}+0${offsetMs / HOUR_MS}:00`;
+function getLondonHour(utcHour) {
+  if (!londonHours.has(utcHour)) {
+    const instant = `${utcHour}:00Z`;
+    londonHours.set(utcHour, {
+      prefix: `${getLondonDate(instant)} ${getLondonTime(instant).slice(0, 2)}`,
+      offset: `+0${getLondonOffsetMs(instant) / HOUR_MS}:00`,
+    });
+  }
+  return londonHours.get(utcHour);
+}
+
+/** Formats `utcIso`, an ISO 8601 string in UTC, as "2027-07-10 18:20:00+01:00". It may be absent. */
+export function formatCsvTime(utcIso) {
+  if (!utcIso) return null;
+  const { prefix, offset } = getLondonHour(utcIso.slice(0, 13));
+  return prefix + utcIso.slice(13, 19) + offset;
 }

@@ -11,7 +11,7 @@ export const selectBookedUsers = prepareStatement(`
 /** Selects the assignments of `:userIds` that start in the range, with their attendance entries. */
 export const selectAssignmentsWithEntries = prepareStatement(`
   select a."shiftId", a."userId", a."eventId", a.start, a."end",
-    a.cancelled or a.former or e.cancelled as removed, e.name as "eventName", p.name as "postName",
+    a.cancelled or a.former as removed, e.name as "eventName", p.name as "postName",
     (select coalesce(json_agg(entry order by number), '[]') from (
       select number, id, action, "occurredAt", "receivedAt", "clockFlag", "deviceId",
         "sequenceNumber", "voidedEntryId", flags

@@ -2,7 +2,7 @@ import { FLAG_LABELS } from '../../../rules/attendance.js';
 import { END_OF_EXPORT } from '../../../rules/exports.js';
 import { OUTCOME_LABELS } from '../../../rules/hours.js';
 import { formatDateWithYear, getLondonDate } from '../../../rules/time.js';
-import { formatTimestamp, protectText } from '../exports/csv.js';
+import { formatCsvTime } from '../exports/csv.js';
 import { describeLateness, describeMethod, listEntryNotes } from '../record/labels.js';
 
 // Totals have their own columns, so that summing a column never counts an hour twice.
@@ -27,50 +27,51 @@ export const HOURS_HEADINGS = {
   notes: 'Notes',
 };
 
-function listShiftNotes(shift) {
-  const { arrival, departure, removed } = shift;
+function listShiftNotes({ assignment, arrival, departure }) {
   const notes = [
-    removed && FLAG_LABELS.not_booked,
-    arrival && describeLateness(arrival, shift),
+    assignment.removed && FLAG_LABELS.not_booked,
+    arrival && describeLateness(arrival, assignment),
     ...[arrival, departure].filter(Boolean).flatMap(listEntryNotes),
   ];
   return [...new Set(notes.filter(Boolean))];
 }
 
-const buildShiftCells = (shift) => ({
-  status: OUTCOME_LABELS[shift.outcome],
-  date: getLondonDate(shift.start),
-  event: protectText(shift.eventName),
-  post: protectText(shift.postName),
-  start: formatTimestamp(shift.start),
-  end: formatTimestamp(shift.end),
-  checkIn: formatTimestamp(shift.arrival?.occurredAt),
-  checkOut: formatTimestamp(shift.departure?.occurredAt),
-  bookedHours: shift.bookedHours,
-  workedHours: shift.workedHours,
-  checkInMethod: shift.arrival && describeMethod(shift.arrival),
-  checkOutMethod: shift.departure && describeMethod(shift.departure),
-  notes: listShiftNotes(shift).join('; '),
-});
+const buildUserCells = ({ name, email, tabardNumber }) => ({ person: name, email, tabardNumber });
 
-/** One row per shift of `timesheet`, then the person's total. */
+function buildShiftRow(user, shift) {
+  const { assignment, outcome, arrival, departure, bookedHours, workedHours } = shift;
+  return {
+    status: OUTCOME_LABELS[outcome],
+    date: getLondonDate(assignment.start),
+    event: assignment.eventName,
+    post: assignment.postName,
+    start: formatCsvTime(assignment.start),
+    end: formatCsvTime(assignment.end),
+    checkIn: formatCsvTime(arrival?.occurredAt),
+    checkOut: formatCsvTime(departure?.occurredAt),
+    bookedHours,
+    workedHours,
+    checkInMethod: arrival && describeMethod(arrival),
+    checkOutMethod: departure && describeMethod(departure),
+    notes: listShiftNotes(shift).join('; '),
+    ...buildUserCells(user),
+  };
+}
+
+/** One row per shift of the timesheet, then the person's total. */
 export function buildTimesheetRows({ user, shifts, bookedHours, workedHours }) {
   const uncountedCount = shifts.filter((shift) => shift.workedHours === null).length;
-  const totalCells = {
+  const totalRow = {
     status: 'Total',
     totalBookedHours: bookedHours,
     totalWorkedHours: workedHours,
     notes: uncountedCount > 0 ? `Shifts left out of worked hours: ${uncountedCount}` : null,
+    ...buildUserCells(user),
   };
-  const userCells = {
-    person: protectText(user.name),
-    email: user.email,
-    tabardNumber: protectText(user.tabardNumber),
-  };
-  return [...shifts.map(buildShiftCells), totalCells].map((cells) => ({ ...cells, ...userCells }));
+  return [...shifts.map((shift) => buildShiftRow(user, shift)), totalRow];
 }
 
 export const buildEndRow = ({ actor, now, input }) => ({
   status: END_OF_EXPORT,
-  notes: `Shifts starting ${formatDateWithYear(input.from)} to ${formatDateWithYear(input.to)}. Issued to ${actor.name} at ${formatTimestamp(now)}`,
+  notes: `Shifts starting ${formatDateWithYear(input.from)} to ${formatDateWithYear(input.to)}. Issued to ${actor.name} at ${formatCsvTime(now)}`,
 });

@@ -12,14 +12,18 @@ import { issueExport } from '../exports/issue.js';
 import { selectAssignmentsWithEntries, selectBookedUsers } from './queries.js';
 import { buildEndRow, buildTimesheetRows, HOURS_HEADINGS } from './rows.js';
 
-const USERS_PER_BATCH = 25;
+const USERS_PER_BATCH = 10;
 
 const csv = createCsvFormatter(HOURS_HEADINGS);
 
-function deriveShiftHours({ entries, ...assignment }, now) {
-  const { outcome, arrival, departure, workedMs } = deriveShiftOutcome(assignment, entries, now);
+function deriveShiftHours(assignment, now) {
+  const { outcome, arrival, departure, workedMs } = deriveShiftOutcome(
+    assignment,
+    assignment.entries,
+    now,
+  );
   return {
-    ...assignment,
+    assignment,
     outcome,
     arrival,
     departure,
@@ -31,7 +35,7 @@ function deriveShiftHours({ entries, ...assignment }, now) {
 function buildTimesheet(user, assignments, now) {
   const shifts = assignments
     .map((assignment) => deriveShiftHours(assignment, now))
-    .filter((shift) => !shift.removed || shift.arrival);
+    .filter(({ assignment, arrival }) => !assignment.removed || arrival);
   return {
     user,
     shifts,
@@ -60,7 +64,8 @@ async function* generateTimesheets({ db, actor, now, input }) {
   }
 }
 
-function serialiseIncompleteShift({ shiftId, eventId, eventName, postName, start, end, outcome }) {
+function serialiseIncompleteShift({ assignment, outcome }) {
+  const { shiftId, eventId, eventName, postName, start, end } = assignment;
   return { shiftId, eventId, eventName, postName, start, end, outcome };
 }
 

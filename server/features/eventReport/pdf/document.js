@@ -37,7 +37,7 @@ export function createDocument({ event, organisation, now }) {
   const doc = new PDFDocument({
     size: 'A4',
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + FOOTER_HEIGHT },
-    // Pages stay editable until the end, when the footers need the page count.
+    // A paragraph can add pages by itself. They stay editable until they have a footer.
     bufferPages: true,
     lang: 'en-GB',
     displayTitle: true,
@@ -57,11 +57,27 @@ export function applyTextStyle(doc, { variant = 'body', colour = 'strong' }) {
   return doc.font(font).fontSize(size).fillColor(COLOURS[colour]);
 }
 
+/** Adds footers and streams the pages drawn so far. `pageCount` is known only for the last page. */
+function sendBufferedPages(doc, pageCount) {
+  const { start, count } = doc.bufferedPageRange();
+  for (let pageNumber = start + 1; pageNumber <= start + count; pageNumber += 1) {
+    const y = doc.switchToPage(pageNumber - 1).height - MARGIN;
+    const label = `Page ${pageNumber} · ${pageNumber === pageCount ? 'End of report' : 'Continues'}`;
+    // An explicit height stops text in the bottom margin from starting a new page.
+    const options = { width: CONTENT_WIDTH, height: FOOTER_HEIGHT };
+    applyTextStyle(doc, { variant: 'cell', colour: 'second' })
+      .text(doc.info.Title, MARGIN, y, { ...options, width: CONTENT_WIDTH * 0.75, ellipsis: true })
+      .text(label, MARGIN, y, { ...options, align: 'right' });
+  }
+  doc.flushPages();
+}
+
 /** Starts a new page unless `height` points remain on this one. Returns whether it did. */
 export function ensureSpace(doc, height) {
-  const needsPage = doc.y + height > doc.page.maxY();
-  if (needsPage) doc.addPage();
-  return needsPage;
+  if (doc.y + height <= doc.page.maxY()) return false;
+  sendBufferedPages(doc);
+  doc.addPage();
+  return true;
 }
 
 /** Draws `text` across the page, continuing on further pages if necessary. */
@@ -88,14 +104,8 @@ export function drawHeading(doc, title, description, minHeight = MIN_SECTION_HEI
   if (description) drawParagraph(doc, description, { colour: 'second', spaceAfter: 6 });
 }
 
-export function drawFooters(doc) {
-  const pageCount = doc.bufferedPageRange().count;
-  for (let index = 0; index < pageCount; index += 1) {
-    const y = doc.switchToPage(index).height - MARGIN;
-    // An explicit height stops text in the bottom margin from starting a new page.
-    const options = { width: CONTENT_WIDTH, height: FOOTER_HEIGHT };
-    applyTextStyle(doc, { variant: 'cell', colour: 'second' })
-      .text(doc.info.Title, MARGIN, y, { ...options, width: CONTENT_WIDTH - 90, ellipsis: true })
-      .text(`Page ${index + 1} of ${pageCount}`, MARGIN, y, { ...options, align: 'right' });
-  }
+export function endDocument(doc) {
+  const { start, count } = doc.bufferedPageRange();
+  sendBufferedPages(doc, start + count);
+  doc.end();
 }

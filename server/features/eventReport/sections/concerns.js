@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { groupBy } from '../../../../rules/collections.js';
+import { UNRESOLVED_STATUSES } from '../../../../rules/concerns.js';
 import { CONCERN_SOURCE_LABELS, describeEntry } from '../../../../rules/entryText.js';
 import { formatReference, listEntryNotes } from '../../record/labels.js';
 import {
@@ -13,9 +14,11 @@ import {
 import { drawImage, drawImagePlaceholder, drawPinnedPlan } from '../pdf/images.js';
 
 const SPACING = 10;
-const IMAGE_SIZE = { width: (CONTENT_WIDTH - SPACING) / 2, height: 150 };
+const IMAGE_HEIGHT = 205;
+const PLAN_WIDTH = 280;
+const PHOTO_WIDTH = CONTENT_WIDTH - PLAN_WIDTH - SPACING;
 // Keeps the text of a typical concern on the same page as its images.
-const MIN_CONCERN_HEIGHT = IMAGE_SIZE.height + 130;
+const MIN_CONCERN_HEIGHT = IMAGE_HEIGHT + 120;
 const HEADING_HEIGHT = 45;
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
@@ -26,7 +29,7 @@ export function listConcerns({ listEntries }) {
   return [...entriesByConcern.values()].map((history) => ({
     history,
     report: history.find(({ action }) => action === 'reported'),
-    isClosed: history.some(({ action }) => ['resolved', 'withdrawn'].includes(action)),
+    isClosed: history.some(({ action }) => !UNRESOLVED_STATUSES.includes(action)),
   }));
 }
 
@@ -70,14 +73,14 @@ function drawConcernText(doc, { report, history, isClosed }, position, formatTim
 async function drawConcernImages(doc, concern, loadImage) {
   const plan = await loadImage(concern.planFileId);
   const photo = await loadImage(concern.photoFileId);
-  ensureSpace(doc, IMAGE_SIZE.height);
-  const planBox = { ...IMAGE_SIZE, x: MARGIN, y: doc.y };
-  const photoBox = { ...planBox, x: MARGIN + IMAGE_SIZE.width + SPACING };
+  ensureSpace(doc, IMAGE_HEIGHT);
+  const planBox = { x: MARGIN, y: doc.y, width: PLAN_WIDTH, height: IMAGE_HEIGHT };
+  const photoBox = { ...planBox, x: MARGIN + PLAN_WIDTH + SPACING, width: PHOTO_WIDTH };
 
   drawPinnedPlan(doc, plan, concern, planBox);
   if (photo) drawImage(doc, photo, photoBox);
   else if (concern.photoFileId) drawImagePlaceholder(doc, 'The photo had not arrived.', photoBox);
-  doc.y = planBox.y + IMAGE_SIZE.height + SPACING;
+  doc.y = planBox.y + IMAGE_HEIGHT + SPACING;
 }
 
 export async function drawConcerns(doc, report) {

@@ -11,28 +11,35 @@ import {
 import { drawHeading } from '../pdf/document.js';
 import { drawTable } from '../pdf/table.js';
 
-const COLUMNS = { Person: 19, Shift: 12, Arrived: 17, Left: 15, Briefed: 8, Licence: 33 };
+const COLUMNS = { Person: 18, Shift: 12, Arrived: 17, Left: 14, Briefed: 8, Licence: 36 };
 
 const toLine = (text, colour = 'second') => text && { text, colour };
 
-/** One line about `item`, an element of a licence snapshot's `items`. */
+/** The type, number and expiry of `item`, an element of a licence snapshot's `items`. */
 export function describeLicenceItem({ typeName, state, number, expiresOn }) {
   if (state === 'missing') return `${typeName}: none held`;
-  const expiry = expiresOn
-    ? `${state === 'expired' ? 'expired' : 'expires'} ${formatDateWithYear(expiresOn)}`
-    : 'never expires';
-  return `${typeName}: ${formatLicenceNumber(number)}, ${state === 'rejected' ? 'rejected' : expiry}`;
+  const certificate = `${typeName}\n${formatLicenceNumber(number)}`;
+  if (state === 'rejected') return `${certificate}, rejected`;
+  if (!expiresOn) return `${certificate}, never expires`;
+  return `${certificate}, ${state === 'expired' ? 'expired' : 'to'} ${formatDateWithYear(expiresOn)}`;
 }
 
-const buildLicenceCell = ({ state, items }) => [
-  toLine(LICENCE_LABELS[state], isLapsed(state) ? 'danger' : 'strong'),
-  ...items.map((item) => toLine(describeLicenceItem(item))),
-];
+function buildLicenceCell({ state, items }, rejectedCertificateIds) {
+  const wasRejectedLater = items.some(
+    (item) => item.state !== 'rejected' && rejectedCertificateIds.has(item.certificateId),
+  );
+  return [
+    toLine(LICENCE_LABELS[state], isLapsed(state) ? 'danger' : 'strong'),
+    toLine(wasRejectedLater && 'Certificate rejected afterwards', 'danger'),
+    ...items.map((item) => toLine(describeLicenceItem(item))),
+  ];
+}
 
 const buildEntryCell = (entry, assignment, formatTime) => [
   formatTime(entry.occurredAt),
   toLine(entry.action === 'stood_down' && OUTCOME_LABELS.stood_down, 'caution'),
   toLine(describeMethod(entry)),
+  toLine(entry.actorId !== entry.userId && `(${entry.actorName})`),
   toLine(describeLateness(entry, assignment), 'caution'),
   ...listEntryNotes(entry).map((note) => toLine(note)),
   toLine(entry.clockFlag && `Phone said ${formatTime(entry.deviceAt)}`),
@@ -48,7 +55,7 @@ function buildAttendanceCells(assignment, formatTime) {
 }
 
 /** One row for each post that the person stood at during the shift. */
-function buildAssignmentRows(assignment, { briefedUserIds, formatTime }) {
+function buildAssignmentRows(assignment, { briefedUserIds, rejectedCertificateIds, formatTime }) {
   const { userId, user, licence, start, end, moves } = assignment;
   const shiftCell = `${formatTime(start)}–${getLondonTime(end)}`;
   if (!userId) {
@@ -72,7 +79,7 @@ function buildAssignmentRows(assignment, { briefedUserIds, formatTime }) {
         ? departureCell
         : buildMoveCell(moves[index], `Moved to ${locations[index + 1].postName}`),
       briefedUserIds.has(userId) ? 'Yes' : 'No',
-      buildLicenceCell(licence),
+      buildLicenceCell(licence, rejectedCertificateIds),
     ],
   }));
 }

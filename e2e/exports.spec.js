@@ -1,0 +1,55 @@
+import { readFile } from 'node:fs/promises';
+import { parseCsv } from '../test-utils/server/exportFixture.js';
+import { fillFields, getText, openSection, pressButton } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+/** Returns the file that pressing `buttonName` downloads, in the form that `setFiles` takes. */
+async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  const buffer = await readFile(await download.path());
+  return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
+}
+
+async function checkFile(page, file) {
+  await openSection(page, 'Check an export');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles(file);
+}
+
+for (const buttonName of ['Export CSV', 'Export PDF']) {
+  test(`the file from ${buttonName} passes Check an export`, async ({ openApp, liveEvent }) => {
+    await liveEvent.saveShift();
+    const page = await openApp(liveEvent.admin, { path: '/control/evidence' });
+    await checkFile(page, await downloadFile(page, buttonName));
+
+    await expect(getText(page, 'This server issued this file')).toBeVisible();
+    await expect(getText(page, 'The stored record matches its seals')).toBeVisible();
+  });
+}
+
+test('a download with one altered byte fails Check an export', async ({ openApp, liveEvent }) => {
+  await liveEvent.saveShift();
+  const page = await openApp(liveEvent.admin, { path: '/control/evidence' });
+  const file = await downloadFile(page, 'Export CSV');
+  file.buffer.write('Gate 5', file.buffer.indexOf('Gate 4'));
+  await checkFile(page, file);
+
+  await expect(getText(page, 'This server did not issue this file')).toBeVisible();
+});
+
+test('Hours downloads the chosen days', async ({ openApp, liveEvent }) => {
+  const { date } = liveEvent.event;
+  await liveEvent.saveShift();
+  const page = await openApp(liveEvent.admin, { path: '/control/hours' });
+  await fillFields(page, { 'First day': date, 'Last day': date });
+  const file = await downloadFile(page, 'Export hours CSV');
+
+  expect(file.name).toBe(`hours-${date}-to-${date}.csv`);
+  expect(parseCsv(file.buffer)[0]).toMatchObject({ Person: 'Asha Patel', 'Booked hours': '4' });
+});
