@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { addDaysToDate, buildInterval } from '../rules/time.js';
 import { parseCsv } from '../test-utils/server/exportFixture.js';
-import { fillFields, getText, openSection, pressButton } from './support/actions.js';
+import { fillFields, getButton, getText, openSection, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Returns the file that pressing `buttonName` downloads, in the form that `setFiles` takes. */
@@ -52,4 +53,23 @@ test('Hours downloads the chosen days', async ({ openApp, liveEvent }) => {
 
   expect(file.name).toBe(`hours-${date}-to-${date}.csv`);
   expect(parseCsv(file.buffer)[0]).toMatchObject({ Person: 'Asha Patel', 'Booked hours': '4' });
+});
+
+test('a missing check-out can be added from Hours', async ({ openApp, liveEvent }) => {
+  const { admin, steward, saveShift } = liveEvent;
+  const date = addDaysToDate(liveEvent.event.date, -2);
+  const { id: shiftId, start } = await saveShift(buildInterval(date, '13:00', '18:00'));
+  const arrival = { shiftId, userId: steward.id, action: 'arrived', occurredAt: start };
+  await admin.ok.post('/corrections', { ...arrival, reason: 'Paper sheet' });
+
+  const page = await openApp(admin, { path: '/control/hours' });
+  await fillFields(page, { 'First day': date });
+  await pressButton(page, /^No check-out recorded/);
+  await pressButton(page, 'Add a time');
+  await fillFields(page, { Time: '18:15', Reason: 'Paper sheet' });
+  await pressButton(page, 'Save');
+  await expect(getButton(page, 'Save')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('group', { name: 'Asha Patel' })).toContainText('5.25 h worked');
 });

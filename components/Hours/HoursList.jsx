@@ -61,7 +61,7 @@ export function HoursList({ hours }) {
       }
       renderItem={({ item, index }) => (
         <PanelSegment isFirst={index === 0} isLast={index === listedItems.length - 1}>
-          <HoursRow item={item} />
+          <HoursRow item={item} onOpenShift={hours.selectShift} />
         </PanelSegment>
       )}
     />

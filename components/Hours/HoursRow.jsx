@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { OUTCOME_LABELS } from '../../rules/hours';
 import { formatDateTime } from '../../rules/time';
 import { formatHours } from '../../utils/hours';
 import { formatCount, joinParts } from '../../utils/text';
 import { Column, ListItem, StyledText } from '../common';
 
-export function HoursRow({ item }) {
-  const navigation = useNavigation();
-  const { name, shiftCount, neverArrivedCount, bookedHours, workedHours, incompleteShifts } = item;
+export function HoursRow({ item, onOpenShift }) {
+  const { userId, name } = item;
+  const { shiftCount, neverArrivedCount, bookedHours, workedHours, incompleteShifts } = item;
   return (
     <Column gap={null} role="group" aria-label={name}>
       <ListItem
@@ -34,7 +33,7 @@ export function HoursRow({ item }) {
           tone="caution"
           title={OUTCOME_LABELS[outcome]}
           subtitle={joinParts(formatDateTime(start), postName, eventName)}
-          onPress={() => navigation.navigate('LiveBoard', { eventId })}
+          onPress={() => onOpenShift({ eventId, shiftId, userId, name })}
         />
       ))}
     </Column>

@@ -1,1 +1,2 @@
 export { HoursList } from './HoursList';
+export { IncompleteShiftSheet } from './IncompleteShiftSheet';

@@ -15,6 +15,7 @@ export function useHours() {
   const periods = listPayPeriods(getLondonDate(useNow(60_000)));
   const [range, setRange] = useState(periods[0].range);
   const [searchText, setSearchText] = useState('');
+  const [selectedShift, setSelectedShift] = useState(null);
   const { errors } = validateSchema(hoursRangeSchema, range);
   const query = useServerQuery(hoursQuery, range, { enabled: !errors });
   const items = query.data?.items;
@@ -33,6 +34,12 @@ export function useHours() {
     listedItems,
     searchText,
     setSearchText,
+    selectedShift,
+    selectShift: setSelectedShift,
+    deselectShift() {
+      setSelectedShift(null);
+      query.refetch();
+    },
     download: useExportDownload(describeHoursFile(range)),
     periodProps: {
       options: periods.map(({ label }) => ({ value: label, label })),

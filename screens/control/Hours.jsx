@@ -1,6 +1,6 @@
 import { Page } from '../../components/common';
 import { ExportButton } from '../../components/Exports';
-import { HoursList } from '../../components/Hours';
+import { HoursList, IncompleteShiftSheet } from '../../components/Hours';
 import { useHours } from '../../hooks/control/useHours';
 
 export function Hours() {
@@ -11,6 +11,9 @@ export function Hours() {
   return (
     <Page title="Hours" scrolls={false} footer={footer}>
       <HoursList hours={hours} />
+      {hours.selectedShift && (
+        <IncompleteShiftSheet shift={hours.selectedShift} onClose={hours.deselectShift} />
+      )}
     </Page>
   );
 }
