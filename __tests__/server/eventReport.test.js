@@ -37,6 +37,10 @@ describe('the report of a finished event', () => {
 
   test.each([
     ['summary', '2 Shifts booked 1 People who arrived 1 Never arrived'],
+    [
+      'exception counts',
+      '1 Licence exceptions 0 Arrived, not briefed 1 Pre-checks done 0 Pre-check',
+    ],
     ['sign-off', '17:30 · Signed off to open by Sam Okafor Reason given: Cover arranged'],
     ['staffing', 'Asha Patel Tabard 114 18:00–22:00 17:30 Own badge No check-out recorded Yes'],
     ['Welsh and Polish letters', 'Łucja Wiśniewska- Glyndŵr 18:00–22:00 Never arrived'],
@@ -98,6 +102,12 @@ test('a certificate rejected afterwards is flagged beside its holder', async () 
   const review = { review: 'rejected', note: 'Not on the register' };
   await fixture.admin.ok.post(`/certificates/${fixture.certificate.id}/review`, review);
   expect(await getReportText(fixture)).toMatch(/Asha Patel .* Certificate rejected afterwards/);
+});
+
+test('counts an open concern as unresolved, and a resolved one as not', async () => {
+  const fixture = await createMatchDayFixture(server);
+  await reportConcern(fixture);
+  expect(await getReportText(fixture)).toContain('2 Concerns reported 1 Concerns unresolved');
 });
 
 test('says so if a concern’s photo has not been uploaded', async () => {

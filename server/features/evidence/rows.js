@@ -50,26 +50,32 @@ export const EVIDENCE_HEADINGS = {
 const formatPercent = (fraction) => `${Math.round(fraction * 1000) / 10}%`;
 const formatPin = ({ x, y }) => `${formatPercent(x)} from left, ${formatPercent(y)} from top`;
 
+const joinValues = (values) => values.filter(Boolean).join('; ');
+const describePhoto = ({ photoFileId }) => photoFileId && `Photo ${photoFileId}`;
+
 /** One value per required licence type, in the same order in each licence column. */
 const joinCertificates = (licence, getValue) =>
   licence?.items.map((item) => (item.certificateId ? getValue(item) : 'None held')).join('; ');
 
-function listFiles({ concern, results = [], fileId }) {
-  const files = [
-    ['Photo', concern?.photoFileId],
-    ['Plan', concern?.planFileId],
-    ['Briefing PDF', fileId],
-    ...results.map(({ photoFileId }) => ['Photo', photoFileId]),
-  ];
-  return files.filter(([, id]) => id).map(([label, id]) => `${label} ${id}`);
+function describeFiles({ concern, results, fileId }) {
+  if (fileId) return `Briefing PDF ${fileId}`;
+  if (concern)
+    return joinValues([describePhoto(concern), concern.planFileId && `Plan ${concern.planFileId}`]);
+  return results && joinValues(results.map(describePhoto));
 }
 
-function buildSnapshotCells({ detail, licenceState, subjectId, shiftId }) {
+/** `ordinal` and `voidedOrdinal` are the positions in the record of `entry` and the one it voids. */
+export function buildEntryRow(entry, ordinal, voidedOrdinal) {
+  const { kind, detail } = entry;
   const { user, location, team, licence, concern } = detail;
-  const referenceId = subjectId ?? shiftId;
+  const description = describeEntry(entry);
+  const referenceId = entry.subjectId ?? entry.shiftId;
   return {
+    time: formatCsvTime(entry.occurredAt),
+    category: description.category,
+    action: description.action,
     person: user?.name ?? concern?.reporterName ?? detail.before?.user?.name,
-    role: ROLE_LABELS[user?.role],
+    role: user && ROLE_LABELS[user.role],
     tabardNumber: user?.tabardNumber,
     post: location?.postName ?? concern?.postName,
     zone: location?.zoneName ?? detail.zoneName,
@@ -77,48 +83,39 @@ function buildSnapshotCells({ detail, licenceState, subjectId, shiftId }) {
     team: team?.name,
     shiftStart: formatCsvTime(detail.start),
     shiftEnd: formatCsvTime(detail.end),
-    licenceState: LICENCE_LABELS[licenceState],
+    detail: description.detail,
+    licenceState: licence && LICENCE_LABELS[licence.state],
     licenceType: licence?.items.map((item) => item.typeName).join('; '),
     licenceNumber: joinCertificates(licence, (item) => formatLicenceNumber(item.number)),
     licenceExpiry: joinCertificates(licence, (item) => item.expiresOn ?? 'Never expires'),
     licenceChecked: joinCertificates(licence, (item) => (item.checked ? 'Yes' : 'No')),
-    reference: referenceId && formatReference(referenceId),
-  };
-}
-
-/** `ordinal` and `voidedOrdinal` are the positions in the record of `entry` and the one it voids. */
-export function buildEntryRow(entry, ordinal, voidedOrdinal) {
-  const { category, action, detail } = describeEntry(entry);
-  const notes = [
-    voidedOrdinal && `Replaces entry ${voidedOrdinal}`,
-    entry.kind === 'attendance' && describeLateness(entry, entry.detail),
-    ...listEntryNotes(entry),
-  ];
-  return Object.assign(buildSnapshotCells(entry), {
-    time: formatCsvTime(entry.occurredAt),
-    category,
-    action,
-    detail: detail,
     recordedBy: entry.actorName,
-    method: ['attendance', 'refused'].includes(entry.kind) ? describeMethod(entry) : null,
-    notes: notes.filter(Boolean).join('; '),
-    pin: entry.detail.concern && formatPin(entry.detail.concern),
+    method: kind === 'attendance' || kind === 'refused' ? describeMethod(entry) : null,
+    notes: joinValues([
+      voidedOrdinal && `Replaces entry ${voidedOrdinal}`,
+      kind === 'attendance' && describeLateness(entry, detail),
+      ...listEntryNotes(entry),
+    ]),
+    pin: concern && formatPin(concern),
     lat: entry.lat,
     lng: entry.lng,
-    files: listFiles(entry.detail).join('; '),
+    files: describeFiles(detail),
     deviceTime: formatCsvTime(entry.deviceAt),
     receivedTime: formatCsvTime(entry.receivedAt),
+    reference: referenceId && formatReference(referenceId),
     ordinal,
-  });
+  };
 }
 
 /** `booking` is the shift entry that was in force when the shift ended. */
 export const buildNeverArrivedRow = (booking) => ({
-  ...buildSnapshotCells(booking),
+  ...buildEntryRow(booking, null),
   time: formatCsvTime(booking.detail.end),
   category: 'Attendance',
   action: OUTCOME_LABELS.never_arrived,
   detail: 'The shift ended with no arrival on record.',
+  recordedBy: null,
+  receivedTime: null,
 });
 
 export const buildEndRow = ({ actor, now }, event, seal) => ({

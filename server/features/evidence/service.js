@@ -20,17 +20,22 @@ async function* generateEntryChunks({ db, now }, boundary) {
   const [{ numbers, ordinals }] = await selectRowOrder(db, { ...boundary, now });
   const findOrdinal = (number) => number && ordinals[numbers.indexOf(number)];
 
+  // Lazy, because V8 allocates row objects in old space once a whole batch of them survives a GC.
+  function* generateRows(entries, batchNumbers, startIndex) {
+    const entriesByNumber = new Map();
+    for (const entry of entries) entriesByNumber.set(entry.number, entry);
+    for (const [index, number] of batchNumbers.entries()) {
+      const entry = entriesByNumber.get(number);
+      const ordinal = ordinals[startIndex + index];
+      if (ordinal === null) yield buildNeverArrivedRow(entry);
+      else yield buildEntryRow(entry, ordinal, findOrdinal(entry.voidedNumber));
+    }
+  }
+
   async function formatBatch(startIndex) {
     const batchNumbers = numbers.slice(startIndex, startIndex + BATCH_SIZE);
     const [{ entries }] = await selectEntriesByNumber(db, { numbers: batchNumbers });
-    const entriesByNumber = new Map(entries.map((entry) => [entry.number, entry]));
-    const rows = batchNumbers.map((number, index) => {
-      const entry = entriesByNumber.get(number);
-      const ordinal = ordinals[startIndex + index];
-      if (ordinal === null) return buildNeverArrivedRow(entry);
-      return buildEntryRow(entry, ordinal, findOrdinal(entry.voidedNumber));
-    });
-    return csv.formatRows(rows);
+    return csv.formatRows(generateRows(entries, batchNumbers, startIndex));
   }
 
   const batchCount = Math.ceil(numbers.length / BATCH_SIZE);

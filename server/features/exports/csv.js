@@ -11,7 +11,8 @@ const OPTIONS = {
   escapeFormulae: new RegExp(`${FORMULA_PATTERN.source}|${CONVERTIBLE_PATTERN.source}`),
 };
 
-const formatLines = (rows) => `${Papa.unparse(rows, OPTIONS)}\r\n`;
+// Encoding at once releases the per-cell strings that a concatenated string would retain.
+const formatLines = (rows) => Buffer.from(`${Papa.unparse(rows, OPTIONS)}\r\n`);
 
 /** `headings` maps each key of a row object to its column heading, in column order. */
 export function createCsvFormatter(headings) {
@@ -19,7 +20,8 @@ export function createCsvFormatter(headings) {
   return {
     // Without the byte order mark, Excel reads UTF-8 as Windows-1252.
     header: Papa.BYTE_ORDER_MARK + formatLines([Object.values(headings)]),
-    formatRows: (rows) => formatLines(rows.map((row) => keys.map((key) => row[key]))),
+    /** `rows` is any iterable. */
+    formatRows: (rows) => formatLines(Array.from(rows, (row) => keys.map((key) => row[key]))),
   };
 }
 

@@ -8,8 +8,8 @@ async function* hashAndRegister({ db, actor, now }, { kind, fileName, chunks, pe
   let withheldChunk;
   for await (const chunk of chunks) {
     if (withheldChunk) yield withheldChunk;
-    withheldChunk = Buffer.from(chunk);
-    hash.update(withheldChunk);
+    withheldChunk = chunk;
+    hash.update(chunk);
   }
 
   const seal = await pendingSeal;
@@ -29,7 +29,7 @@ async function* hashAndRegister({ db, actor, now }, { kind, fileName, chunks, pe
 }
 
 /**
- * Streams `file.chunks` as a download and stores who it was issued to. `file.kind` is a key of
+ * Streams the Buffers of `file.chunks`, and stores who they were issued to. `file.kind` is a key of
  * EXPORT_KINDS. `file.pendingSeal`, if given, is the seal that the file states, or its promise.
  */
 export const issueExport = (context, file) =>

@@ -27,8 +27,9 @@ export function describeMethod(entry) {
 
 /** "25 min after shift start" if the attendance `entry` is a late arrival, otherwise null. */
 export function describeLateness(entry, { start, end }) {
-  const status = getDisplayStatus({ status: 'expected', start, end }, entry.occurredAt);
-  if (!isArrival(entry) || status !== 'late') return null;
+  if (!isArrival(entry)) return null;
+  if (getDisplayStatus({ status: 'expected', start, end }, entry.occurredAt) !== 'late')
+    return null;
   return `${formatDuration(toMillis(entry.occurredAt) - toMillis(start))} after shift start`;
 }
 

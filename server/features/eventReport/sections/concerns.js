@@ -1,6 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { groupBy } from '../../../../rules/collections.js';
-import { UNRESOLVED_STATUSES } from '../../../../rules/concerns.js';
 import { CONCERN_SOURCE_LABELS, describeEntry } from '../../../../rules/entryText.js';
 import { formatReference, listEntryNotes } from '../../record/labels.js';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../pdf/document.js';
 import { drawImage, drawImagePlaceholder, drawPinnedPlan } from '../pdf/images.js';
 
+const CLOSING_ACTIONS = ['resolved', 'withdrawn'];
 const SPACING = 10;
 const IMAGE_HEIGHT = 205;
 const PLAN_WIDTH = 280;
@@ -29,7 +29,7 @@ export function listConcerns({ listEntries }) {
   return [...entriesByConcern.values()].map((history) => ({
     history,
     report: history.find(({ action }) => action === 'reported'),
-    isClosed: history.some(({ action }) => !UNRESOLVED_STATUSES.includes(action)),
+    isClosed: history.some(({ action }) => CLOSING_ACTIONS.includes(action)),
   }));
 }
 
