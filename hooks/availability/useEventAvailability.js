@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { groupBy } from '../../rules/collections';
 import { isAdmin } from '../../rules/roles';
 import { getLondonDate } from '../../rules/time';
@@ -6,6 +6,7 @@ import { eventAvailabilityQuery } from '../../services/api/availability';
 import { usersQuery } from '../../services/api/users';
 import { createSearchMatcher } from '../../utils/text';
 import { useAsyncTask } from '../common/useAsyncTask';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
 import { useSelectedEvent } from '../control/useSelectedEvent';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
@@ -49,7 +50,7 @@ export function useEventAvailability() {
   );
   const [stateFilter, setStateFilter] = useState(null);
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
+  const debouncedSearchText = useDebouncedValue(searchText);
 
   const allRows = useMemo(
     () => buildAnswerRows(users.data?.items, answers.data?.items),
@@ -57,10 +58,10 @@ export function useEventAvailability() {
   );
   const rowsByState = useMemo(() => groupBy(allRows, (row) => row.state), [allRows]);
   const rows = useMemo(() => {
-    const matchesSearch = createSearchMatcher(deferredSearchText);
+    const matchesSearch = createSearchMatcher(debouncedSearchText);
     const stateRows = stateFilter ? (rowsByState.get(stateFilter) ?? []) : allRows;
     return stateRows.filter((row) => matchesSearch(row.name, row.tabardNumber));
-  }, [allRows, rowsByState, stateFilter, deferredSearchText]);
+  }, [allRows, rowsByState, stateFilter, debouncedSearchText]);
 
   return {
     query: event ? combineQueries(users, answers) : selection.query,

@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getLondonDate } from '../../rules/time';
 import { licencesQuery } from '../../services/api/certificates';
 import { certificateTypesQuery } from '../../services/api/certificateTypes';
 import { buildLicenceRows, LICENCE_FILTERS } from '../../utils/licenceList';
 import { createSearchMatcher, toOptions } from '../../utils/text';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 
@@ -29,15 +30,16 @@ export function useLicences() {
   const types = useServerQuery(certificateTypesQuery, {}, { pollMs: licencesQuery.pollMs });
   const [filters, setFilters] = useState(NO_FILTERS);
   const [selectedRow, selectRow] = useState(null);
-  const deferredFilters = useDeferredValue(filters);
+  const searchText = useDebouncedValue(filters.searchText);
+  const { status, typeId } = filters;
 
   const allRows = useMemo(
     () => buildLicenceRows(holders.data?.items, types.data?.items),
     [holders.data, types.data],
   );
   const { rows, counts } = useMemo(
-    () => filterRows(allRows, deferredFilters),
-    [allRows, deferredFilters],
+    () => filterRows(allRows, { searchText, status, typeId }),
+    [allRows, searchText, status, typeId],
   );
 
   return {
