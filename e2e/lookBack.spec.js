@@ -70,6 +70,7 @@ test('control adds a missing check-out from the Live Board', async ({ openApp, s
   await pressButton(page, 'Add a time');
   await fillFields(page, { Time: '22:05', Reason: 'Phone died' });
   await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog', { name: 'Add a time' })).toHaveCount(0);
   await expect(getText(page, 'Left 22:05')).toBeVisible();
 
   await pressButton(page, 'Close');

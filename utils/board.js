@@ -13,6 +13,15 @@ export const getRowKey = (row) => `${row.shiftId} ${row.userId}`;
 /** The display status of a board row, or "open" for an unfilled slot. */
 export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
 
+export function countRowsByStatus(rows, now) {
+  const statusCounts = { arrived: 0, expected: 0, late: 0, open: 0 };
+  for (const row of rows) {
+    const status = getRowStatus(row, now);
+    if (status in statusCounts) statusCounts[status] += 1;
+  }
+  return statusCounts;
+}
+
 /** Flattens `rows` for a virtualised list: a "post" item, then that post's "row" items. */
 export function buildPostListItems(rows) {
   const postGroups = [...groupBy(rows, (row) => row.postId).values()].sort(

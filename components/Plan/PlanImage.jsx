@@ -18,7 +18,7 @@ export function PlanImage({ uri, style }) {
     <View style={[styles.container, { backgroundColor }, style]}>
       {uri ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri }}
           contentFit="fill"
           allowDownscaling={false}

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { compareText } from '../../rules/collections';
-import { buildPostListItems, getRowKey, getRowStatus } from '../../utils/board';
+import { buildPostListItems, countRowsByStatus, getRowKey, getRowStatus } from '../../utils/board';
 import { createSearchMatcher } from '../../utils/text';
 import { useDebouncedValue } from '../common/useDebouncedValue';
 
@@ -35,13 +35,8 @@ function listOptions(rows, valueField, labelField) {
 }
 
 function summariseRows(rows, now) {
-  const statusCounts = { arrived: 0, expected: 0, late: 0, open: 0 };
-  for (const row of rows) {
-    const status = getRowStatus(row, now);
-    if (status in statusCounts) statusCounts[status] += 1;
-  }
   return {
-    statusCounts,
+    statusCounts: countRowsByStatus(rows, now),
     rowCount: rows.length,
     teamOptions: listOptions(rows, 'teamId', 'teamName'),
     zoneOptions: listOptions(rows, 'zoneId', 'zoneName'),

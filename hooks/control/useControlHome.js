@@ -1,19 +1,13 @@
-import { groupBy } from '../../rules/collections';
 import { getLondonDate } from '../../rules/time';
 import { boardQuery } from '../../services/api/board';
 import { eventsQuery } from '../../services/api/events';
 import { setupProgressQuery } from '../../services/api/organisation';
-import { getRowStatus } from '../../utils/board';
+import { countRowsByStatus } from '../../utils/board';
 import { isUpcomingEvent } from '../../utils/eventPlanning';
 import { findDefaultEvent } from '../../utils/events';
 import { useNow } from '../common/useNow';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useServerQuery } from '../data/useServerQuery';
-
-function countByStatus(rows, now) {
-  const groups = [...groupBy(rows, (row) => getRowStatus(row, now))];
-  return Object.fromEntries(groups.map(([status, statusRows]) => [status, statusRows.length]));
-}
 
 /** `event` is the current or next one. `statusCounts` is set only once its date has come. */
 export function useControlHome() {
@@ -26,6 +20,6 @@ export function useControlHome() {
 
   const isToday = Boolean(event) && event.date <= getLondonDate(now);
   const board = useServerQuery(boardQuery, { eventId: event?.id }, { enabled: isToday }).data;
-  const statusCounts = isToday && board ? countByStatus(board.items, now) : null;
+  const statusCounts = isToday && board ? countRowsByStatus(board.items, now) : null;
   return { orgName, progress, event, isToday, statusCounts };
 }
