@@ -9,7 +9,7 @@ import {
 import { PlanPin } from './PlanPin';
 
 // Pins this far outside the view are mounted too, so that they are in place during a pan.
-const OVERSCAN_RATIO = 0.5;
+const OVERSCAN_RATIO = 0.3;
 
 /** Draws the `pins` in or near the view, merging those that would overlap. */
 export function PinLayer({ pins, planRect, viewSize, zoom, settledZoom, onPressCluster }) {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { BRAND, PALETTES } from '../../constants/palettes';
 import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
@@ -96,7 +96,13 @@ export function PlanPin({ pin, planRect, zoom, isFocusable, showsTitle }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: 0, top: 0 },
+  anchor: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    // Lets a browser move the pin without repainting it.
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  },
   raised: { zIndex: 1 },
   inert: { pointerEvents: 'none' },
   pin: { width: PIN_WIDTH, height: PIN_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
