@@ -14,3 +14,19 @@ export const selectEventAttendance = prepareStatement(`
   where "eventId" = :eventId and kind = 'attendance'
     and "userId" in (select unnest(cast(:userIds as uuid[])))
   order by number`);
+
+/** Entries are append-only, so their count changes whenever a team's attendance does. */
+const prepareVersionedTeamsQuery = (teamConditionSql) =>
+  prepareStatement(`
+    select t.id, t.name, concat(count(e."userId"), ' ', (
+      select sum("writeCount") from revisions where "orgId" = :orgId and topic = any(:topics)
+    )) as version
+    from teams t
+    left join assignments a on a."eventId" = :eventId and a."teamId" = t.id
+    left join entries e on e."eventId" = :eventId and e.kind = 'attendance' and e."userId" = a."userId"
+    where t."eventId" = :eventId and ${teamConditionSql}
+    group by t.id
+    order by t.name, t.id`);
+
+export const selectVersionedTeams = prepareVersionedTeamsQuery('true');
+export const selectVersionedOwnTeams = prepareVersionedTeamsQuery('t."captainId" = :userId');

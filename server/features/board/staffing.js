@@ -15,11 +15,9 @@ export async function loadStaffing(context, event, teams) {
   const teamIds = teams.map((team) => team.id);
   const assignments = await selectTeamAssignments(context.db, { eventId, teamIds });
   const userIds = getDistinctValues(assignments.map((assignment) => assignment.userId));
-  const [attendanceEntries, locations, getLicence] = await Promise.all([
-    selectEventAttendance(context.db, { eventId, userIds }),
-    loadPostLocations(context, event.venueId),
-    loadLicenceEvaluator(context, userIds),
-  ]);
+  const attendanceEntries = await selectEventAttendance(context.db, { eventId, userIds });
+  const locations = await loadPostLocations(context, event.venueId);
+  const getLicence = await loadLicenceEvaluator(context, userIds);
 
   const entriesByAssignment = groupBy(attendanceEntries, getAssignmentKey);
   const teamsById = indexById(teams);

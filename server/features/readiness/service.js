@@ -3,7 +3,9 @@ import { listOutstandingItems, toRecordedItem } from '../../../rules/readiness.j
 import { getOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { loadActiveConcerns } from '../board/pastBoard.js';
-import { getBoard } from '../board/service.js';
+import { serialiseBoardRow } from '../board/serialise.js';
+import { loadStaffing } from '../board/staffing.js';
+import { listTeams } from '../events/teams.js';
 import { appendEntries } from '../record/append.js';
 import { loadPostLocations } from '../venues/locations.js';
 
@@ -34,8 +36,9 @@ export async function getReadiness(context) {
   return { posts, briefedUserIds, concerns, signOffs: signOffs.map(serialiseSignOff) };
 }
 
-async function assertNothingOutstanding(context) {
-  const { items: rows } = await getBoard(context);
+async function assertNothingOutstanding(context, event) {
+  const staffing = await loadStaffing(context, event, await listTeams(context, event.id));
+  const rows = staffing.map(serialiseBoardRow);
   const [firstItem] = listOutstandingItems(rows, await getReadiness(context), context.now);
   if (!firstItem) return;
   const message = `Something is outstanding, so sign off again with a reason. ${toRecordedItem(firstItem).text}`;
@@ -46,7 +49,7 @@ async function assertNothingOutstanding(context) {
 export async function recordSignOff(context) {
   const { clientId, params, input, provenance } = context;
   const event = await getOrgRow(context, 'events', params.id);
-  if (!input.reason && !wasSentLate(provenance)) await assertNothingOutstanding(context);
+  if (!input.reason && !wasSentLate(provenance)) await assertNothingOutstanding(context, event);
 
   const detail = { reason: input.reason ?? null, outstanding: input.outstanding };
   const [entry] = await appendEntries(context, [
