@@ -44,6 +44,6 @@ export const openSection = (page, title) =>
   pressButton(page.getByRole('navigation'), new RegExp(`^${title}( ?\\d+\\+?)?$`));
 
 export async function submitSheet(page, buttonName = 'Save') {
-  await pressButton(page, buttonName);
+  await pressButton(page.getByRole('dialog'), buttonName);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
