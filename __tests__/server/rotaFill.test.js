@@ -153,9 +153,9 @@ test('a shortage is shared between equivalent posts', () => {
 });
 
 test('a fill beyond the concurrency limit is rejected until another finishes', async () => {
-  const problem = buildProblem([{}], [{}]);
-  const fills = Array.from({ length: MAX_CONCURRENT_FILLS }, () => fillRotaInWorker(problem));
-  await expect(fillRotaInWorker(problem)).rejects.toMatchObject({ status: 429 });
+  const loadProblem = async () => buildProblem([{}], [{}]);
+  const fills = Array.from({ length: MAX_CONCURRENT_FILLS }, () => fillRotaInWorker(loadProblem));
+  await expect(fillRotaInWorker(loadProblem)).rejects.toMatchObject({ status: 429 });
   await Promise.all(fills);
-  expect((await fillRotaInWorker(problem)).items).toHaveLength(1);
+  expect((await fillRotaInWorker(loadProblem)).items).toHaveLength(1);
 });

@@ -30,7 +30,7 @@ export async function listUnseenRemovals(context) {
 }
 
 /** `input.shifts`, if given, are unsaved edits that override the stored shifts. */
-export async function suggestAssignments(context) {
+async function loadFillProblem(context) {
   const { shifts: stagedShifts = [] } = context.input;
   const event = await getOrgRow(context, 'events', context.params.id);
   if (event.cancelled) throw new ApiError('rule_violation', `${event.name} is cancelled.`);
@@ -52,12 +52,8 @@ export async function suggestAssignments(context) {
   const people = (await loadPeople(context, event, shifts)).map((person) =>
     Object.assign(person, historyByUser.get(person.id) ?? NO_HISTORY),
   );
-  return fillRotaInWorker({
-    now: context.now,
-    eventDate: event.date,
-    certificateTypes: await listCertificateTypes(context),
-    postsById,
-    shifts,
-    people,
-  });
+  const certificateTypes = await listCertificateTypes(context);
+  return { now: context.now, eventDate: event.date, certificateTypes, postsById, shifts, people };
 }
+
+export const suggestAssignments = (context) => fillRotaInWorker(() => loadFillProblem(context));

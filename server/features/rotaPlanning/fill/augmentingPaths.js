@@ -1,4 +1,4 @@
-import { hasConflict, listConflicts, setAssignee } from './model.js';
+import { findConflict, hasConflict, listConflicts, setAssignee } from './model.js';
 
 // A path node means: `candidate` takes `parent.slot` and gives up `slot`.
 
@@ -31,16 +31,14 @@ function findLastNode(parent, busyGroups) {
  * groups that it visited to `exhaustedGroups`, which later searches skip.
  */
 function findAugmentingPath(openSlot, { exhaustedGroups, busyGroups }) {
-  const visitedGroups = new Set([openSlot.group]);
-  const isVisited = ({ group }) => visitedGroups.has(group) || exhaustedGroups.has(group);
+  const visitedGroups = new Set([openSlot.group, ...exhaustedGroups]);
   const queue = [{ slot: openSlot, candidate: null, parent: null }];
 
   for (const parent of queue) {
     for (const candidate of parent.slot.group.candidates) {
-      const conflicts = listConflicts(candidate, parent.slot);
-      const slot = conflicts[0];
-      if (conflicts.length > 1 || (slot && isVisited(slot))) continue;
-      if (isOnPath(parent, candidate)) continue;
+      const slot = findConflict(candidate, parent.slot);
+      if (slot && visitedGroups.has(slot.group)) continue;
+      if (listConflicts(candidate, parent.slot).length > 1 || isOnPath(parent, candidate)) continue;
       const node = { slot, candidate, parent };
       // Looking one step ahead avoids expanding the rest of this level.
       const lastNode = slot ? findLastNode(node, busyGroups) : node;

@@ -8,17 +8,25 @@ export const MAX_CONCURRENT_FILLS = 3;
 
 let activeFillCount = 0;
 
-/** Runs `fillRota(problem)` on a worker thread, so that it cannot block other requests. */
-export async function fillRotaInWorker(problem) {
+/**
+ * Runs fillRota on a worker thread, so that it cannot block other requests. The thread starts up
+ * while the async `loadProblem()` runs.
+ */
+export async function fillRotaInWorker(loadProblem) {
   if (activeFillCount >= MAX_CONCURRENT_FILLS) {
     const message = 'Other rotas are being filled just now. Try again in a few seconds.';
     throw new ApiError('rate_limited', message, { retryAfterSeconds: 5 });
   }
+  const worker = new Worker(WORKER_URL);
   activeFillCount += 1;
   try {
-    const [suggestion] = await once(new Worker(WORKER_URL, { workerData: problem }), 'message');
+    const [[suggestion]] = await Promise.all([
+      once(worker, 'message'),
+      loadProblem().then((problem) => worker.postMessage(problem)),
+    ]);
     return suggestion;
   } finally {
     activeFillCount -= 1;
+    worker.terminate();
   }
 }

@@ -93,5 +93,7 @@ export function setAssignee(slot, candidate) {
 export const listConflicts = (candidate, slot) =>
   candidate.slots.filter((heldSlot) => getPeriodConflict(heldSlot.period, slot.period));
 
-export const hasConflict = (candidate, slot) =>
-  candidate.slots.some((heldSlot) => getPeriodConflict(heldSlot.period, slot.period));
+export const findConflict = (candidate, slot) =>
+  candidate.slots.find((heldSlot) => getPeriodConflict(heldSlot.period, slot.period));
+
+export const hasConflict = (candidate, slot) => findConflict(candidate, slot) !== undefined;

@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { fillRota } from './fillRota.js';
 
-parentPort.postMessage(fillRota(workerData));
+parentPort.once('message', (problem) => parentPort.postMessage(fillRota(problem)));
