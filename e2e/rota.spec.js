@@ -11,7 +11,7 @@ import {
 } from './support/actions.js';
 import { goOffline, goOnline, PHONE_VIEWPORT } from './support/device.js';
 import { test as baseTest, expect } from './support/fixtures.js';
-import { addSlots, assignOpenSlot, getSlot, saveRota } from './support/rotaSteps.js';
+import { addSlots, assignOpenSlot, getSlot, openReview, saveRota } from './support/rotaSteps.js';
 
 const EVENT_DATE = addDaysToDate(getLondonDate(Date.now()), 7);
 
@@ -80,11 +80,19 @@ test('a swap lists who will be told before it is saved', async ({ rota }) => {
   await getSlot(page, 'Asha Patel').click();
   await getSlot(page, 'Carys Morgan').click();
   await pressButton(page, 'Swap');
-  await pressButton(page, 'Review and save');
+  await openReview(page);
   await expect(getDialog(page)).toContainText(/2 people will be toldAsha PatelTaken off Gate 4/);
   await submitSheet(page);
   expect(await rota.loadShift(rota.shift)).toMatchObject({ userId: rota.captain.id });
   expect(await rota.loadShift(rota.slot)).toMatchObject({ userId: rota.steward.id });
+});
+
+test('clearing a search lists every slot again', async ({ rota }) => {
+  const page = await rota.openRota();
+  await fillFields(page, { 'Search name, post or tabard': 'asha' });
+  await expect(getSlot(page, 'Open slot')).toBeHidden();
+  await pressButton(page, 'Clear search');
+  await expect(getSlot(page, 'Open slot')).toBeVisible();
 });
 
 test('a shift is moved to another post', async ({ rota }) => {
@@ -121,7 +129,7 @@ test('a stale save names the shift and loses no staged work', async ({ rota }) =
     }
     await route.continue();
   });
-  await pressButton(page, 'Review and save');
+  await openReview(page);
   await pressButton(page, 'Save');
   await expect(getDialog(page)).toContainText('Theirs: Ben Hughes · Gate 4, 18:00–22:00');
   await expect(getButton(page, 'Save')).toBeDisabled();
@@ -146,7 +154,7 @@ test('the edits of an offline save that is later refused can be restored', async
   await rota.saveShift({ ...rota.shift, cancelled: true });
   await goOnline(page);
   await pressButton(page, 'Bring my changes back');
-  await pressButton(page, 'Review and save');
+  await openReview(page);
   await pressButton(page, 'Use theirs');
   await submitSheet(page);
   expect(await rota.loadShift(rota.slot)).toMatchObject({ userId: rota.captain.id });

@@ -11,7 +11,9 @@ const groupByRecipient = (messages, rota) =>
       id: userId,
       name: getAssigneeName({ userId }, rota),
       phone: rota.peopleById.get(userId)?.phone,
-      lines: userMessages.map((message) => message.text),
+      lines: userMessages
+        .sort((a, b) => a.isNewBooking - b.isNewBooking)
+        .map((message) => message.text),
       hasChange: userMessages.some((message) => !message.isNewBooking),
     }))
     .sort(compareByName);

@@ -24,8 +24,14 @@ export async function assignOpenSlot(page, postName, personName) {
   await pressButton(page.getByRole('dialog'), new RegExp(`^${personName}`));
 }
 
-export async function saveRota(page) {
+/** A sheet gets the dialog role only after fading in. Until then submitSheet takes it as closed. */
+export async function openReview(page) {
   await pressButton(page, 'Review and save');
+  await page.getByRole('dialog').waitFor();
+}
+
+export async function saveRota(page) {
+  await openReview(page);
   await submitSheet(page);
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { buildRotaListItems, countRowsByState } from '../../utils/rotaList';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 
 const NO_FILTERS = { searchText: '', state: null, teamId: null, zoneId: null };
 const NO_SELECTION = new Set();
@@ -39,10 +40,11 @@ export function useRotaList(rota, chunkSize) {
   const post = rota.postsById.get(paramPostId);
   const postId = post?.id;
   const [filters, setFilters] = useState(NO_FILTERS);
-  const deferredFilters = useDeferredValue(filters);
+  const { state, teamId, zoneId } = filters;
+  const searchText = useDebouncedValue(filters.searchText);
   const listItems = useMemo(
-    () => buildRotaListItems(rota, { ...deferredFilters, postId }, chunkSize),
-    [rota, deferredFilters, postId, chunkSize],
+    () => buildRotaListItems(rota, { searchText, state, teamId, zoneId, postId }, chunkSize),
+    [rota, searchText, state, teamId, zoneId, postId, chunkSize],
   );
 
   return {
