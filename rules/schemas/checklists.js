@@ -3,6 +3,7 @@ import {
   createArrayField,
   createObjectSchema,
   createPatchSchema,
+  createUniqueKeyTest,
   nameField,
   textField,
 } from './fields.js';
@@ -14,19 +15,12 @@ const itemSchema = createObjectSchema({
   text: textField.required('Enter what to check, or remove this item.'),
 });
 
-const hasUniqueIds = (items) => new Set(items.map((item) => item?.id)).size === items.length;
-
 export const checklistTemplateSchema = createObjectSchema({
   name: nameField.required('Enter a name for the checklist.'),
   items: createArrayField(itemSchema, MAX_CHECKLIST_ITEMS)
     .required('Add at least one item.')
     .min(1, 'Add at least one item.')
-    .test({
-      name: 'unique',
-      message: 'items must not contain the same id twice.',
-      skipAbsent: true,
-      test: hasUniqueIds,
-    }),
+    .test(createUniqueKeyTest('id')),
 });
 
 export const checklistTemplatePatchSchema = createPatchSchema(checklistTemplateSchema, {

@@ -30,10 +30,12 @@ export const createTextField = (maxLength) =>
       test: (value) => !UNSTORABLE_PATTERN.test(value),
     });
 
+// normalize() takes quadratic time on a run of combining marks, so overlong text skips it.
+const normaliseLine = (value) =>
+  value.length > LIMITS.textLength ? value : value.replace(/\s+/g, ' ').normalize();
+
 export const createSingleLineField = (maxLength) =>
-  createTextField(maxLength).transform(
-    mapString((value) => value.replace(/\s+/g, ' ').normalize()),
-  );
+  createTextField(maxLength).transform(mapString(normaliseLine));
 
 export const textField = createTextField(LIMITS.textLength);
 export const nameField = createSingleLineField(LIMITS.nameLength);
@@ -47,7 +49,7 @@ export const uuidField = string()
 export const emailField = createTextField(254)
   .transform(mapString((value) => value.toLowerCase()))
   .email(EMAIL_MESSAGE)
-  .matches(/@.+\../, { message: EMAIL_MESSAGE, excludeEmptyString: true });
+  .matches(/@[^@]+\../, { message: EMAIL_MESSAGE, excludeEmptyString: true });
 
 export const dateField = textField.test({
   name: 'date',
@@ -115,6 +117,14 @@ export const createArrayField = (itemField, maxLength) =>
     .transform((value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value))
     .typeError('${path} must be an array.')
     .max(maxLength, `Give at most ${formatNumber(maxLength)} at a time.`);
+
+/** An array test that rejects two items with the same `key`. */
+export const createUniqueKeyTest = (key) => ({
+  name: 'unique',
+  message: `\${path} must not contain the same ${key} twice.`,
+  skipAbsent: true,
+  test: (items) => new Set(items.map((item) => item?.[key])).size === items.length,
+});
 
 /** Makes `field` nullable, and converts a blank string to null. */
 export const allowBlank = (field) =>

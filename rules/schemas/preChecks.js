@@ -4,6 +4,7 @@ import {
   createArrayField,
   createEnumField,
   createObjectSchema,
+  createUniqueKeyTest,
   nameField,
   textField,
   uuidField,
@@ -20,19 +21,11 @@ const resultSchema = createObjectSchema({
   photoFileId: uuidField.nullable(),
 });
 
-const hasUniqueItemIds = (results) =>
-  new Set(results.map((result) => result?.itemId)).size === results.length;
-
 export const preCheckSchema = createObjectSchema({
   shiftId: uuidField.required('Choose a shift.'),
   postId: uuidField.required('Choose a post.'),
   results: createArrayField(resultSchema, MAX_CHECKLIST_ITEMS)
     .required('results is required.')
     .min(1, 'results must contain at least one item.')
-    .test({
-      name: 'unique',
-      message: 'results must not contain the same itemId twice.',
-      skipAbsent: true,
-      test: hasUniqueItemIds,
-    }),
+    .test(createUniqueKeyTest('itemId')),
 });
