@@ -6,6 +6,7 @@ export const LIMITS = {
   imageBytes: 10 * MEGABYTE,
   imagePixels: 50_000_000,
   photoEdgePx: 2000,
+  portraitEdgePx: 512,
   planEdgePx: 4000,
   pdfBytes: 25 * MEGABYTE,
   staffListBytes: 5 * MEGABYTE,

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { reportConcern } from '../../test-utils/server/concernFixtures.js';
 import { createEventFixture, createSolidImage } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
@@ -51,4 +53,27 @@ test('a new portrait refreshes a polled board', async () => {
 
   const { body } = await captain.get(path).set('If-None-Match', headers.etag);
   expect(body.items).toMatchObject([{ photoUrl }]);
+});
+
+describe('a 2000 px photo', () => {
+  let fixture, id;
+  beforeEach(async () => {
+    fixture = await createEventFixture(server);
+    id = randomUUID();
+  });
+
+  const uploadPhoto = async () =>
+    fixture.steward.ok.uploadFile(await createSolidImage(1500, 2000).jpeg().toBuffer(), { id });
+  const attachAsPortrait = () => postPortrait(fixture.steward, fixture.steward, id);
+  const attachToConcern = () => reportConcern(fixture, { photoFileId: id });
+
+  test.each([
+    ['uploaded, then made a portrait,', 512, [uploadPhoto, attachAsPortrait]],
+    ['made a portrait, then uploaded,', 512, [attachAsPortrait, uploadPhoto]],
+    ['that is also a concern’s evidence', 2000, [attachToConcern, uploadPhoto, attachAsPortrait]],
+  ])('%s is served at %i px', async (description, expectedHeight, steps) => {
+    for (const runStep of steps) await runStep();
+    const { height } = await sharp(await fixture.steward.ok.get(`/files/${id}`)).metadata();
+    expect(height).toBe(expectedHeight);
+  });
 });

@@ -64,6 +64,8 @@ export function defineWriteRoute(endpoint, options, handler) {
 
     const consumesClientId = requiresClientId && !input.dryRun;
     const requestHash = consumesClientId ? computeRequestHash(context, endpoint, envelope) : null;
+    // Slow work runs before the transaction, so that it holds no pooled connection.
+    if (route.prepare) context.prepared = await route.prepare(context);
     const topics = [invalidatesOrganisation ? ORGANISATION_TOPIC : context.actor.id];
     response.type('json').send(await commitWrite(context, { requestHash, topics }, handler));
   });

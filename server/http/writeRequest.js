@@ -5,7 +5,8 @@ import { MEGABYTE } from '../../rules/limits.js';
 import { computeSha256 } from '../hashing.js';
 import { parseInput } from './validate.js';
 
-const parseJsonBody = promisify(express.json({ limit: 2 * MEGABYTE }));
+// Fits a rota save of LIMITS.shiftsPerSave shifts, even with every field that was read.
+const parseJsonBody = promisify(express.json({ limit: 4 * MEGABYTE }));
 
 /**
  * Returns `{ input, envelope, bytes }`. If the route has `getMaxBytes`, the body is a file and

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { LIMITS } from '../../../rules/limits.js';
 import { ApiError } from '../../http/errors.js';
+import { runSerially } from '../../serialQueue.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -39,8 +40,15 @@ async function processImage(bytes, { maxEdgePx, preservesPng }) {
   };
 }
 
-export const processPhoto = (bytes) => processImage(bytes, { maxEdgePx: LIMITS.photoEdgePx });
+// Bounds memory, and leaves libuv's thread pool free for response compression and DNS.
+const processUploadedImage = runSerially(processImage);
+
+/** `bytes` is a stored photo. Runs inside a transaction, so it does not wait for the upload queue. */
+export const processPortrait = (bytes) => processImage(bytes, { maxEdgePx: LIMITS.portraitEdgePx });
+
+export const processPhoto = (bytes) =>
+  processUploadedImage(bytes, { maxEdgePx: LIMITS.photoEdgePx });
 
 // JPEG compression blurs the thin lines of a drawn plan.
 export const processPlan = (bytes) =>
-  processImage(bytes, { maxEdgePx: LIMITS.planEdgePx, preservesPng: true });
+  processUploadedImage(bytes, { maxEdgePx: LIMITS.planEdgePx, preservesPng: true });

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../rules/limits.js';
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
+import { runSerially } from '../../serialQueue.js';
 import { processPhoto, processPlan } from './images.js';
 import { processPdf } from './pdfs.js';
 
@@ -7,5 +8,9 @@ import { processPdf } from './pdfs.js';
 export const FILE_KINDS = {
   photo: { roles: ALL_ROLES, maxBytes: LIMITS.imageBytes, processUpload: processPhoto },
   plan: { roles: ADMIN_ROLES, maxBytes: LIMITS.imageBytes, processUpload: processPlan },
-  briefing: { roles: ADMIN_ROLES, maxBytes: LIMITS.pdfBytes, processUpload: processPdf },
+  briefing: {
+    roles: ADMIN_ROLES,
+    maxBytes: LIMITS.pdfBytes,
+    processUpload: runSerially(processPdf),
+  },
 };

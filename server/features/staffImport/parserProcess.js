@@ -5,6 +5,7 @@ import { LIMITS, MEGABYTE } from '../../../rules/limits.js';
 import { formatNumber } from '../../../rules/schemas/fields.js';
 import { SECOND_MS } from '../../../rules/time.js';
 import { ApiError } from '../../http/errors.js';
+import { runSerially } from '../../serialQueue.js';
 
 // Parsing runs in a child process, so it neither blocks the event loop nor exhausts the server's
 // heap. A worker thread is not enough: one oversized allocation there aborts the whole process.
@@ -15,9 +16,6 @@ const PARSER_ARGS = [
 ];
 const PARSER_OPTIONS = { timeout: 12 * SECOND_MS, maxBuffer: 64 * MEGABYTE };
 const RESOURCE_LIMIT_MESSAGE = `That sheet is too large to read. The limit is ${formatNumber(LIMITS.staffListRows)} rows: copy just the staff list into a new file.`;
-
-// Runs are chained, so that concurrent imports do not multiply the memory limit.
-let previousRun = Promise.resolve();
 
 async function runParser(bytes) {
   const execution = promisify(execFile)(process.execPath, PARSER_ARGS, PARSER_OPTIONS);
@@ -31,11 +29,12 @@ async function runParser(bytes) {
   }
 }
 
+// Concurrent imports must not multiply the memory limit.
+const runParserSerially = runSerially(runParser);
+
 /** Resolves to `{ records, ignoredColumns, ignoredSheets }` for the .xlsx or CSV file `bytes`. */
 export async function parseStaffFile(bytes) {
-  const run = previousRun.then(() => runParser(bytes));
-  previousRun = run.catch(() => {});
-  const { error, ...staffList } = await run;
+  const { error, ...staffList } = await runParserSerially(bytes);
   if (error) throw new ApiError(error.code, error.message);
   return staffList;
 }

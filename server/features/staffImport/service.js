@@ -7,7 +7,6 @@ import { ORGANISATION_TOPIC } from '../../http/revisions.js';
 import { lockOrganisation } from '../organisations/lock.js';
 import { sendInvitations } from '../users/invitations.js';
 import { assertActiveAdminExists } from '../users/service.js';
-import { parseStaffFile } from './parserProcess.js';
 import { hasCertificate, IMPORTED_USER_FIELDS, planImport } from './plan.js';
 import { insertCertificates, upsertUsers } from './queries.js';
 
@@ -81,8 +80,8 @@ const serialiseChange = ({ row, user, storedUser, changedFields, certificate }) 
 });
 
 export async function importStaff(context) {
-  const { actor, now, input, bytes } = context;
-  const { records, ignoredColumns, ignoredSheets } = await parseStaffFile(bytes);
+  const { actor, now, input } = context;
+  const { records, ignoredColumns, ignoredSheets } = context.prepared;
   if (!input.dryRun) await lockOrganisation(context);
   const storedState = await loadStoredState(context);
   const today = getLondonDate(now);

@@ -2,6 +2,7 @@ import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow, updateOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
+import { shrinkPortrait } from '../files/portraits.js';
 import { serialiseUser } from './serialise.js';
 
 /** A captain checks faces against the badge's portrait, so only an admin may replace or remove it. */
@@ -15,6 +16,9 @@ export async function setPortrait(context) {
       throw new ApiError('forbidden', 'You already have a portrait. Ask control to replace it.');
     }
   }
-  if (photoFileId) await attachFile(context, photoFileId, 'portrait', user.id);
+  if (photoFileId) {
+    await attachFile(context, photoFileId, 'portrait', user.id);
+    await shrinkPortrait(context, photoFileId);
+  }
   return serialiseUser(await updateOrgRow(context, 'users', user.id, { photoFileId }));
 }
