@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { jest } from '@jest/globals';
 import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
@@ -11,7 +12,8 @@ const getErrorCode = async (request) => (await request).body.error?.code;
 
 async function requestCode(email) {
   const { body } = await postCodeRequest(email);
-  return { requestId: body.requestId, code: /\d{8}/.exec(server.sentMail.at(-1).text)[0] };
+  const { text } = server.sentMail.findLast(({ to }) => to === email.trim().toLowerCase());
+  return { requestId: body.requestId, code: /\d{8}/.exec(text)[0] };
 }
 
 const alterCode = ({ requestId, code }) => ({
@@ -90,6 +92,54 @@ test('an SMTP failure returns mail_unavailable', async () => {
   const { email } = await server.createAdmin();
   jest.spyOn(server.services.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
   expect(await getErrorCode(postCodeRequest(email))).toBe('mail_unavailable');
+});
+
+test('requests during an SMTP outage do not count against the address', async () => {
+  const { email } = await server.createAdmin();
+  const send = jest
+    .spyOn(server.services.mailer, 'send')
+    .mockRejectedValue(new Error('ECONNREFUSED'));
+  for (let count = 0; count < 10; count += 1) await postCodeRequest(email);
+  send.mockRestore();
+  expect((await postCodeRequest(email)).status).toBe(200);
+});
+
+describe('one IP address', () => {
+  const CONCURRENT_SIGN_IN_COUNT = 25;
+
+  afterEach(() => server.db('rate_limits').delete());
+
+  async function signInWithTypos({ email }) {
+    await postCodeRequest(`x${email}`).expect(404);
+    const credentials = await requestCode(email);
+    await verifyCode(alterCode(credentials)).expect(400);
+    return (await verifyCode(credentials)).body.user?.id;
+  }
+
+  test('signs in 500 stewards who each mistype their address and their code', async () => {
+    const { orgId } = await server.createAdmin();
+    const users = Array.from({ length: 500 }, () => ({
+      id: randomUUID(),
+      orgId,
+      name: 'Asha Patel',
+      email: `${randomUUID()}@example.org`,
+      role: 'steward',
+    }));
+    await server.db('users').insert(users);
+    const signedInIds = await Readable.from(users)
+      .map(signInWithTypos, { concurrency: CONCURRENT_SIGN_IN_COUNT })
+      .toArray();
+    expect([...signedInIds]).toEqual(users.map((user) => user.id));
+  });
+
+  test.each([
+    [4999, 404],
+    [5000, 429],
+  ])('after %i failures gets %i', async (failureCount, expectedStatus) => {
+    await postCodeRequest('stranger@example.org');
+    await server.db('rate_limits').whereLike('key', 'failure:%').update({ points: failureCount });
+    expect((await postCodeRequest('stranger@example.org')).status).toBe(expectedStatus);
+  });
 });
 
 test('a token expires 90 days after its last use', async () => {

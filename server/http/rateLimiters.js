@@ -24,6 +24,7 @@ function createRateLimiter(db, { keyPrefix, points, windowMinutes }) {
         throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection) : rejection;
       }
     },
+    refundPoint: (key) => limiter.reward(computeSha256(key)),
     async assertWithinLimit(key) {
       const usage = await limiter.get(computeSha256(key));
       if (usage?.remainingPoints === 0) throw createRateLimitError(usage);
@@ -35,6 +36,6 @@ function createRateLimiter(db, { keyPrefix, points, windowMinutes }) {
 export const createRateLimiters = (db) => ({
   codesByEmail: createRateLimiter(db, { keyPrefix: 'code', points: 10, windowMinutes: 15 }),
   // A whole venue shares one IP address, so only failures count and the limit is high.
-  failuresByIp: createRateLimiter(db, { keyPrefix: 'failure', points: 2000, windowMinutes: 5 }),
+  failuresByIp: createRateLimiter(db, { keyPrefix: 'failure', points: 5000, windowMinutes: 5 }),
   requestsBySession: createRateLimiter(db, { keyPrefix: 'session', points: 600, windowMinutes: 5 }),
 });

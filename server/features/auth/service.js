@@ -57,6 +57,8 @@ export async function requestCode({ db, now, services, input: { email } }) {
       ].join('\n\n'),
     });
   } catch (cause) {
+    // Otherwise retries during an SMTP outage would lock the address out once it is over.
+    await services.rateLimiters.codesByEmail.refundPoint(email);
     throw new ApiError('mail_unavailable', undefined, { cause });
   }
   return { requestId };
