@@ -94,3 +94,10 @@ test('a second reminder is refused for an hour', async () => {
   server.setTime(toEventInstant('13:00'));
   expect((await postReminder()).status).toBe(200);
 });
+
+test('a time that the spring clock change skips is refused', async () => {
+  const { steward, event } = await createEventFixture(server, { date: '2028-03-25' });
+  const answer = { eventId: event.id, state: 'partial', from: '18:00', to: '01:30' };
+  const { body } = await steward.postFieldWrite('/availability', answer);
+  expect(body.error.fields).toEqual({ to: expect.stringContaining('clocks go forward') });
+});

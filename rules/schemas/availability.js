@@ -7,6 +7,14 @@ import {
   timeField,
   uuidField,
 } from './fields.js';
+import { isSkippedBoundary, SKIPPED_TIME_MESSAGE } from './localTimes.js';
+
+/** Rejects the spring DST gap if `date` is given. `boundary` is "start" or "end". */
+const createExistenceTest = (boundary) => ({
+  name: 'exists',
+  message: SKIPPED_TIME_MESSAGE,
+  test: (time, { parent: { date, from, to } }) => !isSkippedBoundary(date, from, to, boundary),
+});
 
 /** Required when `state` is "partial", and cast to null otherwise. */
 const createPartialTimeField = (requiredMessage) =>
@@ -21,11 +29,13 @@ export const availabilitySchema = createObjectSchema({
   // The event date that the user saw, which a postponement may have changed since.
   date: dateField,
   state: createEnumField(['available', 'unavailable', 'partial']).required('Choose an answer.'),
-  from: createPartialTimeField('Enter the time you can start.'),
-  to: createPartialTimeField('Enter the time you must finish.').test(
-    'distinct',
-    'The finish can’t be the same as the start.',
-    (to, { parent }) => to === null || to !== parent.from,
-  ),
+  from: createPartialTimeField('Enter the time you can start.').test(createExistenceTest('start')),
+  to: createPartialTimeField('Enter the time you must finish.')
+    .test(createExistenceTest('end'))
+    .test(
+      'distinct',
+      'The finish can’t be the same as the start.',
+      (to, { parent }) => to === null || to !== parent.from,
+    ),
   note: textField.transform((note) => note ?? '').default(''),
 });

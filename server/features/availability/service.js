@@ -1,6 +1,8 @@
+import { availabilitySchema } from '../../../rules/schemas/availability.js';
 import { formatDate, getLondonDate } from '../../../rules/time.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
+import { parseInput } from '../../http/validate.js';
 import { selectOwnAvailability, upsertAnswers } from './queries.js';
 
 export async function listOwnAvailability({ db, actor, now }) {
@@ -45,6 +47,8 @@ export async function saveAvailability(context) {
     throw new ApiError('rule_violation', message);
   }
 
+  // The times can be checked against the clock change only once the date is known.
+  if (!input.date) parseInput(availabilitySchema, { ...input, date: event.date });
   const key = { eventId: event.id, userId: actor.id };
   await upsertAnswers(db, [
     { ...input, ...key, id: clientId, orgId: actor.orgId, answeredAt: provenance.occurredAt },
