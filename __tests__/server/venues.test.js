@@ -76,3 +76,47 @@ test.each([
 
   expect((await admin.patch(`/posts/${post.id}`, buildChanges(items[0].id))).status).toBe(404);
 });
+
+describe('a PATCH that changes a record’s parent', () => {
+  let fixture, otherVenue;
+  beforeEach(async () => {
+    fixture = await createEventFixture(server);
+    otherVenue = await fixture.admin.ok.post('/venues', { name: 'The Oval' });
+  });
+
+  const createFloor = (venue) =>
+    fixture.admin.ok.post('/floors', { venueId: venue.id, label: 'Upper' });
+  const getStatus = async (path, changes) => (await fixture.admin.patch(path, changes)).status;
+
+  test('moves a zone to another floor of its venue', async () => {
+    const { admin, venue, zone } = fixture;
+    const changes = { floorId: (await createFloor(venue)).id };
+    expect(await admin.ok.patch(`/zones/${zone.id}`, changes)).toMatchObject(changes);
+  });
+
+  test('cannot move a zone to another venue', async () => {
+    const changes = { floorId: (await createFloor(otherVenue)).id };
+    expect(await getStatus(`/zones/${fixture.zone.id}`, changes)).toBe(409);
+  });
+
+  test('cannot move a floor to another venue', async () => {
+    expect(await getStatus(`/floors/${fixture.floor.id}`, { venueId: otherVenue.id })).toBe(409);
+  });
+
+  test('moves an event with no shifts to another venue', async () => {
+    const { admin, event } = fixture;
+    const changes = { venueId: otherVenue.id };
+    expect(await admin.ok.patch(`/events/${event.id}`, changes)).toMatchObject(changes);
+  });
+
+  test('cannot move an event that has shifts', async () => {
+    await fixture.saveShift();
+    expect(await getStatus(`/events/${fixture.event.id}`, { venueId: otherVenue.id })).toBe(409);
+  });
+
+  test('cannot move a team to another event', async () => {
+    const input = { venueId: otherVenue.id, name: 'Gala', date: '2027-08-01' };
+    const { id: eventId } = await fixture.admin.ok.post('/events', input);
+    expect(await getStatus(`/teams/${fixture.team.id}`, { eventId })).toBe(409);
+  });
+});

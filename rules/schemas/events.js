@@ -30,13 +30,13 @@ export const teamSchema = createObjectSchema({
   captainId: uuidField.required('Choose a captain.'),
 });
 
-export const eventPatchSchema = createPatchSchema(eventSchema.omit(['venueId']), {
+export const eventPatchSchema = createPatchSchema(eventSchema, {
   startTime: startTimeField,
   cancelled: booleanField,
   archived: booleanField,
 });
 
-export const teamPatchSchema = createPatchSchema(teamSchema.omit(['eventId']), {
+export const teamPatchSchema = createPatchSchema(teamSchema, {
   archived: booleanField,
 });
 

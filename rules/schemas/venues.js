@@ -43,6 +43,6 @@ export const postSchema = createObjectSchema({
 const archiveFields = { archived: booleanField };
 
 export const venuePatchSchema = createPatchSchema(venueSchema, archiveFields);
-export const floorPatchSchema = createPatchSchema(floorSchema.omit(['venueId']), archiveFields);
-export const zonePatchSchema = createPatchSchema(zoneSchema.omit(['floorId']), archiveFields);
+export const floorPatchSchema = createPatchSchema(floorSchema, archiveFields);
+export const zonePatchSchema = createPatchSchema(zoneSchema, archiveFields);
 export const postPatchSchema = createPatchSchema(postSchema, archiveFields);

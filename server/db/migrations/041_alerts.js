@@ -28,11 +28,8 @@ export const up = (db) =>
       "thresholdDays" integer not null,
       primary key ("certificateId", "thresholdDays")
     );
-
-    create index shifts_by_org_and_end on shifts ("orgId", "end");
   `);
 
 export const down = (db) =>
   db.raw(`
-    drop index shifts_by_org_and_end;
     drop table expiry_reminders, availability_reminders, device_tokens, alerts`);

@@ -1,8 +1,10 @@
 import { getDistinctValues, groupBy, indexById } from '../../../rules/collections.js';
 import { getFileUrl } from '../../../rules/files.js';
+import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
-import { canLeadTeam, listLedTeamIds } from '../captains/service.js';
+import { listLedTeamIds } from '../captains/service.js';
+import { listRecentlyLedTeamIds } from '../events/pastAccess.js';
 import { listTeams } from '../events/teams.js';
 import { appendEntries } from '../record/append.js';
 import { snapshotTeam, snapshotUser } from '../record/snapshots.js';
@@ -28,10 +30,11 @@ const serialiseBriefing = (entry, attendeeEntries) => ({
 async function getBriefedTeams(context) {
   const { eventId, teamIds } = context.input;
   const teamsById = indexById(await listTeams(context, eventId));
+  const ledTeamIds = await listRecentlyLedTeamIds(context, eventId);
   return getDistinctValues(teamIds).map((teamId) => {
     const team = teamsById.get(teamId);
     if (!team) throw new ApiError('not_found', 'That team isn’t part of this event.');
-    if (!canLeadTeam(context.actor, team)) {
+    if (!isAdmin(context.actor) && !ledTeamIds.includes(teamId)) {
       throw new ApiError('forbidden', `Only its captain, or control, can brief ${team.name}.`);
     }
     return team;

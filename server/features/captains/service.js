@@ -6,7 +6,7 @@ import { selectLedEvents, selectTeamBadgeKeys } from './queries.js';
 
 const HISTORY_DAYS = 7;
 
-export const canLeadTeam = (actor, team) => isAdmin(actor) || team.captainId === actor.id;
+const canLeadTeam = (actor, team) => isAdmin(actor) || team.captainId === actor.id;
 
 /** The ids of the event's teams that the caller leads. An admin leads every team. */
 export async function listLedTeamIds(context, eventId) {

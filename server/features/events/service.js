@@ -50,9 +50,8 @@ export async function getEvent(context) {
   return { ...serialiseEvent(event), ...totals, venueName: venue.name, teams };
 }
 
-/** `values` are the columns of the new event, including its `id`. */
-export async function insertEvent(context, values) {
-  const venue = await getOrgRow(context, 'venues', values.venueId);
+async function getActiveVenue(context, venueId) {
+  const venue = await getOrgRow(context, 'venues', venueId);
   if (venue.archived) {
     throw createFieldError(
       'venueId',
@@ -60,6 +59,12 @@ export async function insertEvent(context, values) {
       'rule_violation',
     );
   }
+  return venue;
+}
+
+/** `values` are the columns of the new event, including its `id`. */
+export async function insertEvent(context, values) {
+  const venue = await getActiveVenue(context, values.venueId);
   if (values.briefingFileId)
     await attachFile(context, values.briefingFileId, 'briefing', values.id);
   const event = await insertOrgRow(context, 'events', values);
@@ -101,10 +106,22 @@ async function updateEventShifts(context, before, after) {
   return undefined;
 }
 
+/** Shifts, concerns and headcounts refer to places at the event's venue. */
+async function assertVenueChangeable(context, event, venueId) {
+  await getActiveVenue(context, venueId);
+  const entries = context.db('entries').where({ eventId: event.id }).whereNot({ kind: 'event' });
+  if (await entries.first('id')) {
+    const message = 'This event already has shifts or records at its venue. Create a new event.';
+    throw createFieldError('venueId', message, 'rule_violation');
+  }
+}
+
 export async function updateEvent(context) {
   const { startTime, ...changes } = context.input;
   await lockOrganisation(context);
   const before = await getOrgRow(context, 'events', context.params.id);
+  const { venueId = before.venueId } = changes;
+  if (venueId !== before.venueId) await assertVenueChangeable(context, before, venueId);
   if (changes.briefingFileId)
     await attachFile(context, changes.briefingFileId, 'briefing', before.id);
 

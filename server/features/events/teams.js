@@ -3,6 +3,7 @@ import { LEADER_ROLES } from '../../../rules/roles.js';
 import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { assertArchivable } from './archiving.js';
+import { recordFormerCaptain } from './pastAccess.js';
 
 export async function listTeams(context, eventId) {
   const teams = await queryOrgRows(context, 'teams')
@@ -28,8 +29,15 @@ export async function createTeam(context) {
 
 export async function updateTeam(context) {
   const team = await getOrgRow(context, 'teams', context.params.id);
-  const { captainId = team.captainId } = context.input;
-  if (captainId !== team.captainId) await assertCanLeadTeam(context, captainId);
+  const { captainId = team.captainId, eventId = team.eventId } = context.input;
+  if (eventId !== team.eventId) {
+    await getOrgRow(context, 'events', eventId);
+    throw createFieldError('eventId', 'A team can’t move to another event.', 'rule_violation');
+  }
+  if (captainId !== team.captainId) {
+    await assertCanLeadTeam(context, captainId);
+    await recordFormerCaptain(context, team);
+  }
   await assertArchivable(context);
   return updateOrgRow(context, 'teams', team.id, context.input);
 }

@@ -1,9 +1,4 @@
 import { prepareStatement } from '../../db/statements.js';
-import { buildWorksEventSql } from '../events/access.js';
-
-export const selectWorksEvent = prepareStatement(
-  `select ${buildWorksEventSql(':eventId')} as "worksEvent"`,
-);
 
 /** The latest `:limitPerZone` headcount entries of each zone, oldest first. */
 export const selectRecentHeadcounts = prepareStatement(`

@@ -2,8 +2,10 @@ import { computeOccupancy } from '../../../rules/headcounts.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
+import { isWorkingEvent } from '../events/access.js';
+import { wasWorkingEvent } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
-import { selectRecentHeadcounts, selectWorksEvent } from './queries.js';
+import { selectRecentHeadcounts } from './queries.js';
 
 const LISTED_HEADCOUNTS_PER_ZONE = 48;
 
@@ -11,11 +13,10 @@ const LISTED_HEADCOUNTS_PER_ZONE = 48;
 export const getHeadcountTopic = (eventId) => `headcounts ${eventId}`;
 
 async function getWorkedEvent(context, eventId) {
-  const { db, actor } = context;
   const event = await getOrgRow(context, 'events', eventId);
-  if (isAdmin(actor)) return event;
-  const [{ worksEvent }] = await selectWorksEvent(db, { eventId, userId: actor.id });
-  if (worksEvent) return event;
+  if (isAdmin(context.actor) || (await isWorkingEvent(context, eventId))) return event;
+  const isWrite = Boolean(context.provenance);
+  if (isWrite && (await wasWorkingEvent(context, eventId))) return event;
   throw new ApiError(
     'forbidden',
     'Only this event’s captains, or control, can use its headcounts.',

@@ -41,6 +41,12 @@ async function updateArchivableRow(context, table, changes) {
   return updateOrgRow(context, table, context.params.id, changes);
 }
 
+/** Events refer to a venue's floors, zones and posts, so those cannot move to another venue. */
+function assertSameVenue(fieldName, currentVenueId, newVenueId) {
+  if (newVenueId === currentVenueId) return;
+  throw createFieldError(fieldName, 'This can’t move to another venue.', 'rule_violation');
+}
+
 export const createVenue = (context) => insertOrgRow(context, 'venues', context.input);
 
 export const updateVenue = (context) => updateArchivableRow(context, 'venues', context.input);
@@ -61,6 +67,9 @@ export async function createFloor(context) {
 
 export async function updateFloor(context) {
   const { input, params } = context;
+  const floor = await getOrgRow(context, 'floors', params.id);
+  const venue = await getOrgRow(context, 'venues', input.venueId ?? floor.venueId);
+  assertSameVenue('venueId', floor.venueId, venue.id);
   const planSize = 'planFileId' in input ? await attachPlan(context, params.id) : {};
   return serialiseFloor(await updateArchivableRow(context, 'floors', { ...input, ...planSize }));
 }
@@ -70,12 +79,21 @@ export async function createZone(context) {
   return insertOrgRow(context, 'zones', context.input);
 }
 
-export const updateZone = (context) => updateArchivableRow(context, 'zones', context.input);
+const getFloorVenueId = async (context, floorId) =>
+  (await getOrgRow(context, 'floors', floorId)).venueId;
 
 async function getZoneVenueId(context, zoneId) {
   const zone = await getOrgRow(context, 'zones', zoneId);
-  const floor = await getOrgRow(context, 'floors', zone.floorId);
-  return floor.venueId;
+  return getFloorVenueId(context, zone.floorId);
+}
+
+export async function updateZone(context) {
+  const { input, params } = context;
+  if (input.floorId) {
+    const venueId = await getZoneVenueId(context, params.id);
+    assertSameVenue('floorId', venueId, await getFloorVenueId(context, input.floorId));
+  }
+  return updateArchivableRow(context, 'zones', input);
 }
 
 async function assertPostReferencesExist(context) {
@@ -93,11 +111,8 @@ export async function createPost(context) {
 export async function updatePost(context) {
   const post = await getOrgRow(context, 'posts', context.params.id);
   if (context.input.zoneId) {
-    const newVenueId = await getZoneVenueId(context, context.input.zoneId);
-    if (newVenueId !== (await getZoneVenueId(context, post.zoneId))) {
-      const message = 'A post can only move within its own venue.';
-      throw createFieldError('zoneId', message, 'rule_violation');
-    }
+    const venueId = await getZoneVenueId(context, post.zoneId);
+    assertSameVenue('zoneId', venueId, await getZoneVenueId(context, context.input.zoneId));
   }
   await assertPostReferencesExist(context);
   return updateArchivableRow(context, 'posts', context.input);

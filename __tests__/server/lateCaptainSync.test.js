@@ -1,0 +1,59 @@
+import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
+import { setUpTestServer } from '../../test-utils/server/testServer.js';
+
+const server = setUpTestServer();
+let fixture, shift, newCaptain;
+
+beforeEach(async () => {
+  fixture = await createEventFixture(server);
+  shift = await fixture.saveShift();
+  newCaptain = await fixture.createUser('Huw Price', 'captain');
+});
+
+const BODY_BUILDERS = {
+  '/headcounts': ({ event, zone }) => ({ eventId: event.id, zoneId: zone.id, count: 300 }),
+  '/briefings': ({ event, team, steward }) => ({
+    eventId: event.id,
+    teamIds: [team.id],
+    attendeeIds: [steward.id],
+  }),
+};
+
+/** Applies `changeAccess` at 18:00, then at 19:00 sends a write that `agent` queued at `time`. */
+async function getLateSyncStatus(agent, path, time, changeAccess) {
+  server.setTime(toEventInstant('18:00'));
+  await changeAccess();
+  server.setTime(toEventInstant('19:00'));
+  const body = { ...BODY_BUILDERS[path](fixture), deviceAt: toEventInstant(time) };
+  return (await agent.postFieldWrite(path, body)).status;
+}
+
+describe.each([
+  ['before', '17:50', 200],
+  ['after', '18:10', 403],
+])('a write queued %s', (order, time, expectedStatus) => {
+  test.each(Object.keys(BODY_BUILDERS))(
+    `its captain was replaced gets ${expectedStatus} from %s`,
+    async (path) => {
+      const { admin, captain, team } = fixture;
+      const replaceCaptain = () =>
+        admin.ok.patch(`/teams/${team.id}`, { captainId: newCaptain.id });
+      expect(await getLateSyncStatus(captain, path, time, replaceCaptain)).toBe(expectedStatus);
+    },
+  );
+
+  test(`its author’s only shift was cancelled gets ${expectedStatus} from /headcounts`, async () => {
+    const ownShift = await fixture.saveShift({ userId: newCaptain.id });
+    const cancelShift = () => fixture.saveShift({ ...ownShift, cancelled: true });
+    expect(await getLateSyncStatus(newCaptain, '/headcounts', time, cancelShift)).toBe(
+      expectedStatus,
+    );
+  });
+});
+
+test('a replaced captain can no longer read the team', async () => {
+  const { admin, captain, team, getBoardRows } = fixture;
+  await admin.ok.patch(`/teams/${team.id}`, { captainId: newCaptain.id });
+  expect(await getBoardRows(captain)).toEqual([]);
+  expect(await getBoardRows(newCaptain)).toMatchObject([{ shiftId: shift.id }]);
+});
