@@ -45,7 +45,7 @@ export const terminateConnections = ({ databaseName }) =>
   );
 
 /** The production server as a child process, with a temporary database and an SMTP listener. */
-export async function startProductionServer() {
+export async function startProductionServer(envOverrides = {}) {
   const database = await createTemporaryDatabase();
   const db = await openDatabase(database.url, createLogger('error'));
   const smtp = await startSmtpListener();
@@ -58,6 +58,7 @@ export async function startProductionServer() {
     MAIL_FROM: 'Tabard <tabard@example.org>',
     PUBLIC_URL: url,
     PORT: String(port),
+    ...envOverrides,
   };
 
   const server = {
