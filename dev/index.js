@@ -1,6 +1,8 @@
 import '../services/device/polyfills';
 import { registerRootComponent } from 'expo';
 import App from '../App';
+import { loadStoredAccount } from '../redux/storedAccount';
+import { registerBackgroundSync } from '../services/session/backgroundSync';
 import { devDeviceLock } from './app/devDeviceLock';
 import { createLocalPushChannel } from './app/localPushChannel';
 
@@ -18,4 +20,5 @@ function DevApp() {
   );
 }
 
+registerBackgroundSync(loadStoredAccount);
 registerRootComponent(DevApp);

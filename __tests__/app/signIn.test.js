@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import {
   fillField,
@@ -9,6 +9,7 @@ import {
   restartApp,
   server,
 } from '../../test-utils/app/appDriver';
+import { cameraState } from '../../test-utils/app/fakeCamera';
 
 async function enterServerAddress(address) {
   await launchApp({ fixedServerUrl: null });
@@ -16,6 +17,27 @@ async function enterServerAddress(address) {
   await fillField('Server address', address);
   await pressButton('Connect');
 }
+
+async function openServerScanner() {
+  await launchApp({ fixedServerUrl: null });
+  await pressButton('Get started');
+  await pressButton('Scan QR code');
+}
+
+test('a scanned server address is used only after it is confirmed', async () => {
+  await openServerScanner();
+  const data = 'https://tabard.example.org/';
+  fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data });
+  expect(await screen.findByDisplayValue(data)).toBeOnTheScreen();
+  await pressButton('Connect');
+  expect(await screen.findByText('Connected to https://tabard.example.org')).toBeOnTheScreen();
+});
+
+test('with the camera denied, the scanner suggests typing the address', async () => {
+  cameraState.isGranted = false;
+  await openServerScanner();
+  expect(await screen.findByText(/type the address instead/)).toBeOnTheScreen();
+});
 
 test('a typed server address is normalised to its HTTPS origin', async () => {
   await enterServerAddress(' Tabard.Example.org/shifts ');
