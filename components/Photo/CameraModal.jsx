@@ -5,8 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BRAND } from '../../constants/palettes';
 import { CORNER, GAP } from '../../constants/tokens';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
-import { Column, IconButton, Notice, Tappable } from '../common';
+import { Column, Notice, Tappable } from '../common';
 import { DarkModal } from './DarkModal';
+import { TorchButton } from './TorchButton';
 
 export function CameraModal({ title, facing, onCaptured, onUnavailable, onClose }) {
   const cameraRef = useRef(null);
@@ -18,14 +19,7 @@ export function CameraModal({ title, facing, onCaptured, onUnavailable, onClose 
     onCaptured,
   });
 
-  const torchButton = facing === 'back' && (
-    <IconButton
-      label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-      icon="flashlight"
-      tone={isTorchOn ? 'hiVis' : 'neutral'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
+  const torchButton = facing === 'back' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />;
 
   return (
     <DarkModal title={title} actions={torchButton} onClose={onClose}>

@@ -13,7 +13,7 @@ const ZOOM_STEP = 2;
 function ZoomableImage({ uri, label }) {
   const viewRef = useRef(null);
   const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
-  const { zoom, settledScale, zoomBy, gesture } = usePlanZoom(viewRef, viewSize);
+  const { zoom, settledZoom, zoomBy, gesture } = usePlanZoom(viewRef, viewSize);
   const zoomStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -44,14 +44,14 @@ function ZoomableImage({ uri, label }) {
           label="Zoom out"
           icon="remove"
           tone="neutral"
-          disabled={settledScale <= 1}
+          disabled={settledZoom.scale <= 1}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
         <IconButton
           label="Zoom in"
           icon="add"
           tone="neutral"
-          disabled={settledScale >= MAX_PLAN_SCALE}
+          disabled={settledZoom.scale >= MAX_PLAN_SCALE}
           onPress={() => zoomBy(ZOOM_STEP)}
         />
       </Row>

@@ -6,7 +6,8 @@ import { BRAND } from '../../constants/palettes';
 import { CORNER, GAP } from '../../constants/tokens';
 import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
 import { useStableCallback } from '../../hooks/common/useStableCallback';
-import { IconButton, Notice } from '../common';
+import { Notice } from '../common';
+import { TorchButton } from '../Photo/TorchButton';
 import { QrCamera } from './QrCamera';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
@@ -39,13 +40,7 @@ export function QrScanner({ height = 320, deniedMessage, onScan }) {
         </Suspense>
       )}
       <View style={styles.target} />
-      <IconButton
-        label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-        icon="flashlight"
-        tone={isTorchOn ? 'hiVis' : 'neutral'}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-        style={styles.torchButton}
-      />
+      <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} style={styles.torchButton} />
     </View>
   );
 }
