@@ -1,6 +1,7 @@
 import { definePostAction } from './actionHelpers';
 
-export const myAlertsQuery = { name: 'myAlerts', getPath: () => '/me/alerts', pollMs: 60_000 };
+// A shift change is found sooner, by the poll of My Shifts.
+export const myAlertsQuery = { name: 'myAlerts', getPath: () => '/me/alerts', pollMs: 2 * 60_000 };
 
 /** Returns the alerts response `body` with `isRead` set on each alert that matches `isTarget`. */
 export const applyAlertsRead = (body, isTarget) => ({

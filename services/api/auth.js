@@ -1,7 +1,7 @@
 import { definePostAction } from './actionHelpers';
 import { createHttpClient } from './httpClient';
 
-export const currentUserQuery = { name: 'currentUser', getPath: () => '/me', pollMs: 60_000 };
+export const currentUserQuery = { name: 'currentUser', getPath: () => '/me', pollMs: 5 * 60_000 };
 
 export const authActions = {
   registerBadgeKey: definePostAction('/me/badge-keys', { isSilent: true }),

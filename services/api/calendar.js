@@ -10,11 +10,12 @@ export const calendarFeedQuery = {
 export const buildCalendarUrl = (serverUrl, token) =>
   `${serverUrl}/api/calendar/${token}/shifts.ics`;
 
-const applyTo = {
-  calendarFeed: (feed, action) => action.record ?? { token: null, isPending: true },
+const options = {
+  getOrderingKey: () => 'calendarFeed',
+  applyTo: { calendarFeed: (feed, action) => action.record ?? { token: null, isPending: true } },
 };
 
 export const calendarActions = {
-  resetCalendarFeed: definePostAction('/me/calendar/reset', { applyTo }),
-  stopCalendarFeed: definePostAction('/me/calendar/stop', { applyTo }),
+  resetCalendarFeed: definePostAction('/me/calendar/reset', options),
+  stopCalendarFeed: definePostAction('/me/calendar/stop', options),
 };

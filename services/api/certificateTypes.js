@@ -1,5 +1,4 @@
-import { upsertById } from '../../rules/collections';
-import { defineSaveAction, getActionRecord } from './actionHelpers';
+import { applyUpsert, defineSaveAction } from './actionHelpers';
 
 export const certificateTypesQuery = {
   name: 'certificateTypes',
@@ -8,10 +7,6 @@ export const certificateTypesQuery = {
 
 export const certificateTypeActions = {
   saveCertificateType: defineSaveAction('/certificate-types', {
-    applyTo: {
-      certificateTypes: ({ items }, action) => ({
-        items: upsertById(items, getActionRecord(action)),
-      }),
-    },
+    applyTo: { certificateTypes: applyUpsert },
   }),
 };

@@ -1,5 +1,4 @@
-import { upsertById } from '../../rules/collections';
-import { defineSaveAction, getActionRecord } from './actionHelpers';
+import { applyUpsert, defineSaveAction } from './actionHelpers';
 
 /** Every template, including archived ones, as `{ id, name, items: [{ id, text }], archived }`. */
 export const checklistTemplatesQuery = {
@@ -9,10 +8,6 @@ export const checklistTemplatesQuery = {
 
 export const checklistActions = {
   saveChecklistTemplate: defineSaveAction('/checklist-templates', {
-    applyTo: {
-      checklistTemplates: ({ items }, action) => ({
-        items: upsertById(items, getActionRecord(action)),
-      }),
-    },
+    applyTo: { checklistTemplates: applyUpsert },
   }),
 };

@@ -42,7 +42,6 @@ function applyTeam(event, action) {
 
 export const eventActions = {
   saveEvent: defineSaveAction('/events', {
-    getOrderingKey: ({ id }) => id,
     applyTo: { events: applyToEventList, eventHistory: applyToEventList, event: applyEvent },
     invalidates: ['rota'],
   }),

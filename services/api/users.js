@@ -1,12 +1,13 @@
-import { updateById, upsertById } from '../../rules/collections';
+import { updateById } from '../../rules/collections';
 import { getFileUrl } from '../../rules/files';
-import { definePostAction, defineSaveAction, getActionRecord } from './actionHelpers';
+import { applyUpsert, definePostAction, defineSaveAction } from './actionHelpers';
 
 export const usersQuery = { name: 'users', getPath: () => '/users', pollMs: 15_000 };
 
 /** An action kind that POSTs the rest of its payload to /users/`payload.id`/`operation`. */
 const defineUserAction = (operation, options) => ({
   buildRequest: ({ id, ...body }) => ({ method: 'POST', path: `/users/${id}/${operation}`, body }),
+  getOrderingKey: ({ id }) => id,
   ...options,
 });
 
@@ -17,9 +18,7 @@ const getPortraitChanges = ({ payload }) => ({
 
 export const userActions = {
   saveUser: defineSaveAction('/users', {
-    applyTo: {
-      users: ({ items }, action) => ({ items: upsertById(items, getActionRecord(action)) }),
-    },
+    applyTo: { users: applyUpsert },
     invalidates: ['currentUser'],
   }),
   inviteAllUsers: definePostAction('/users/invite-all', { invalidates: ['users'] }),
