@@ -5,6 +5,8 @@ const ESM_PACKAGES = '@noble|@reduxjs|@formatjs|immer|react-redux|@shopify/flash
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core free, so a two-core machine would run the files serially.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
