@@ -3,6 +3,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { preferencesSlice } from '../settings/preferencesSlice';
 import { accountSlice } from './accountSlice';
+import { createDraftStorage } from './draftStorage';
 import { draftsSlice } from './draftsSlice';
 import { syncSlice } from './syncSlice';
 
@@ -14,7 +15,11 @@ export function createAppStore() {
   const store = configureStore({
     reducer: {
       account: persistSlice(accountSlice, { whitelist: ['current'] }),
-      drafts: persistSlice(draftsSlice),
+      drafts: persistSlice(draftsSlice, {
+        storage: createDraftStorage(),
+        serialize: false,
+        deserialize: false,
+      }),
       preferences: persistSlice(preferencesSlice),
       sync: syncSlice.reducer,
     },

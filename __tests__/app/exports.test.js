@@ -32,7 +32,7 @@ describe('Evidence Export', () => {
     await openControlScreen('Evidence Export');
     await pressButton(buttonName);
 
-    const uri = `file:///cache/${fileName}`;
+    const uri = `file:///cache/exports/${fileName}`;
     expect(shareAsync).toHaveBeenCalledWith(uri, expect.objectContaining({ mimeType }));
     expect(Buffer.from(bytesByUri.get(uri)).toString()).toBe(exportText);
   });
@@ -93,7 +93,7 @@ describe('Hours', () => {
     await pressButton('Export hours CSV');
 
     expect(shareAsync).toHaveBeenCalledWith(
-      `file:///cache/hours-${from}-to-${to}.csv`,
+      `file:///cache/exports/hours-${from}-to-${to}.csv`,
       expect.anything(),
     );
   });

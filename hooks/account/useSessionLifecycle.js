@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { clearAccount } from '../../redux/accountSlice';
+import { loadStoredDrafts } from '../../redux/draftStorage';
 import { updateSyncState } from '../../redux/syncSlice';
 import { openSession } from '../../services/session/openSession';
 
@@ -16,10 +17,10 @@ export function useSessionLifecycle() {
 
     async function endSession(message) {
       const session = await sessionPromise;
-      const unsentCount = session.getQueuedItems().filter((item) => !item.isSilent).length;
       try {
         await session.clearSession();
       } finally {
+        const unsentCount = session.getQueuedItems().filter((item) => !item.isSilent).length;
         store.dispatch(clearAccount({ message, unsentCount }));
       }
     }
@@ -39,9 +40,9 @@ export function useSessionLifecycle() {
 
     const sessionPromise = openSession({
       account,
-      getDrafts: () => store.getState().drafts,
+      loadDrafts: async () => [store.getState().drafts, await loadStoredDrafts()],
       onSyncChange: (changes) => store.dispatch(updateSyncState(changes)),
-      onUnauthorised: (error) => endSession(error.message),
+      onSignedOut: endSession,
     }).then(handleOpened, () => setResult({ account, session: null }));
 
     return () => {

@@ -6,7 +6,11 @@ import { applyActions } from '../../services/offline/queryStore';
 import { useIsScreenFocused } from '../common/useIsScreenFocused';
 import { useSession } from './useSession';
 
-const DEFAULT_POLL_MS = 5 * 60_000;
+// A query is also refetched when its screen opens, the app is foregrounded or a shift changes.
+const DEFAULT_POLL_MS = 15 * 60_000;
+
+// The kind is unknown if a newer release queued the action in another browser tab.
+const hasReducer = (action, query) => ACTION_KINDS[action.kind]?.applyTo?.[query.name];
 
 // Ignores retry bookkeeping, which changes an action's object but not its effect.
 const haveSameClientIds = (a, b) =>
@@ -30,7 +34,7 @@ export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}
   const pendingActions = useSelector(
     (state) =>
       state.sync.actions.filter(
-        (action) => action.state !== 'refused' && ACTION_KINDS[action.kind].applyTo?.[query.name],
+        (action) => action.state !== 'refused' && hasReducer(action, query),
       ),
     // A screen lower in the stack does not render again until it is focused.
     (previous, next) => !isFocused || haveSameClientIds(previous, next),

@@ -9,3 +9,6 @@ export async function exportFile({ fileName, mimeType, bytes }) {
   // Safari reads the URL only after the user has confirmed the download.
   setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
 }
+
+/** A browser download belongs to the user, and the app keeps no copy. */
+export function deleteExportedFiles() {}

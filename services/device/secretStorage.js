@@ -6,3 +6,6 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const readSecret = (key) => SecureStore.getItemAsync(key, OPTIONS);
 export const writeSecret = (key, value) => SecureStore.setItemAsync(key, value, OPTIONS);
 export const deleteSecret = (key) => SecureStore.deleteItemAsync(key, OPTIONS);
+
+/** No other process shares this app's keychain, so there is nothing to observe. */
+export const subscribeToSecretDeletion = () => () => {};

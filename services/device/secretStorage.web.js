@@ -8,3 +8,12 @@ export async function writeSecret(key, value) {
   // Asks the browser not to evict this origin's storage, which also holds the queues.
   navigator.storage?.persist?.();
 }
+
+/** Calls `onDeleted` when another tab deletes `key`. Returns the unsubscribe function. */
+export function subscribeToSecretDeletion(key, onDeleted) {
+  function handleStorageEvent() {
+    if (localStorage.getItem(key) === null) onDeleted();
+  }
+  window.addEventListener('storage', handleStorageEvent);
+  return () => window.removeEventListener('storage', handleStorageEvent);
+}

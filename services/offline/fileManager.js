@@ -59,6 +59,8 @@ export function createFileManager({ fileStorage, queue, sendRequest, outbox, onP
   async function downloadIfMissing(fileId) {
     if (await fileStorage.hasFile(fileId)) return;
     const { body } = await sendRequest({ path: `/files/${fileId}`, isBinary: true });
+    // After a sign-out, nothing would delete the file.
+    if (isStopped) throw createUnreachableError();
     await storeFile(fileId, body);
   }
 
@@ -76,9 +78,9 @@ export function createFileManager({ fileStorage, queue, sendRequest, outbox, onP
     return fileStorage.getFileUri(fileId);
   }
 
-  /** Deletes each file whose id appears in neither the upload queue nor the JSON of `references`. */
+  /** Deletes each file whose id does not appear in the JSON of `references`. */
   async function deleteUnreferencedFiles(references) {
-    const referenceText = JSON.stringify([queue.getItems(), references]);
+    const referenceText = JSON.stringify(references);
     for (const fileId of await fileStorage.listFileIds()) {
       if (!referenceText.includes(fileId)) await fileStorage.deleteFile(fileId);
     }

@@ -1,3 +1,5 @@
+import { readStoredEntries } from './storedEntries';
+
 const FORMAT_VERSION = 1;
 
 const compareBySequence = (a, b) => a.sequenceNumber - b.sequenceNumber;
@@ -32,10 +34,8 @@ export function createPersistentQueue({ storage, keyPrefix, onChange }) {
   }
 
   async function reloadItems() {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(itemKeyPrefix));
-    const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
-    const storedItems = pairs.map(([, json]) => JSON.parse(json)).filter(Boolean);
-    storedItems.sort(compareBySequence);
+    const entries = await readStoredEntries(storage, itemKeyPrefix);
+    const storedItems = entries.map(([, json]) => JSON.parse(json)).sort(compareBySequence);
     if (JSON.stringify(storedItems) !== JSON.stringify(items)) setItems(storedItems);
   }
 

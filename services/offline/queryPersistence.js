@@ -1,5 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import { DAY_MS } from '../../rules/time';
+import { listStoredKeys, readStoredEntries } from './storedEntries';
 
 // Increment when a response's shape changes. Cached queries are then refetched; queues are kept.
 const CACHE_VERSION = 1;
@@ -7,15 +8,26 @@ const CACHE_VERSION = 1;
 const MAX_TOTAL_LENGTH = 2_500_000;
 const MAX_ENTRY_LENGTH = 900_000;
 const MAX_AGE_MS = 14 * DAY_MS;
+const RENEWAL_INTERVAL_MS = DAY_MS;
+
+// A query with no arguments has one entry, so only those with arguments accumulate.
+const canExpire = ({ queryKey: [, args] }) => Object.keys(args).length > 0;
+
+/** Age is measured from the newest expirable entry, not from now, so nothing expires offline. */
+function getExpiryThresholdMs(entries) {
+  const newestMs = Math.max(...entries.filter(canExpire).map((entry) => entry.savedAtMs));
+  return Math.min(newestMs, Date.now()) - MAX_AGE_MS;
+}
 
 /** Persists each react-query result under its own key, within a total size limit. */
 export function createQueryPersistence({ storage, keyPrefix, queryClient }) {
-  // { queryKey, length } by storage key, least recently written first.
+  // { queryKey, length, savedAtMs } by storage key, least recently written first. A result that did
+  // not fit has a `length` of 0.
   const index = new Map();
   let isCleared = false;
 
-  const listKeys = async () =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const getStorageKey = (queryKey) => keyPrefix + hashKey(queryKey);
+  const isActive = ({ queryKey }) => queryClient.getQueryCache().find({ queryKey })?.isActive();
 
   async function removeEntry(storageKey) {
     index.delete(storageKey);
@@ -23,53 +35,69 @@ export function createQueryPersistence({ storage, keyPrefix, queryClient }) {
   }
 
   async function restoreQueries() {
-    const keys = await listKeys();
-    const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
-    const entries = pairs
-      .filter(([, json]) => json)
+    const entries = (await readStoredEntries(storage, keyPrefix))
       .map(([storageKey, json]) => ({ storageKey, length: json.length, ...JSON.parse(json) }))
       .sort((a, b) => a.savedAtMs - b.savedAtMs);
+    const thresholdMs = getExpiryThresholdMs(entries);
 
-    for (const { storageKey, length, version, queryKey, data, savedAtMs } of entries) {
-      // Age is measured from the newest entry, not from now, so nothing expires while offline.
-      const isExpired = entries.at(-1).savedAtMs - savedAtMs > MAX_AGE_MS;
-      if (version !== CACHE_VERSION || isExpired) {
+    for (const { storageKey, version, data, ...entry } of entries) {
+      if (version !== CACHE_VERSION || (canExpire(entry) && entry.savedAtMs < thresholdMs)) {
         await removeEntry(storageKey);
       } else {
-        index.set(storageKey, { queryKey, length });
-        queryClient.setQueryData(queryKey, data, { updatedAt: 1 });
+        index.set(storageKey, entry);
+        queryClient.setQueryData(entry.queryKey, data, { updatedAt: 1 });
       }
     }
   }
 
-  /** Evicts inactive queries until `length` fits. Returns false if it cannot fit. */
+  /**
+   * Evicts entries until `length` fits, and returns false if it cannot. Inactive queries go first,
+   * then larger active ones, so an organisation-wide list never displaces the user's own shifts.
+   */
   async function reserveSpace(length) {
-    let totalLength = [...index.values()].reduce((sum, entry) => sum + entry.length, length);
-    for (const [storageKey, entry] of [...index]) {
-      if (totalLength <= MAX_TOTAL_LENGTH) break;
-      if (queryClient.getQueryCache().find({ queryKey: entry.queryKey })?.isActive()) continue;
-      totalLength -= entry.length;
+    const entries = [...index];
+    let totalLength = entries.reduce((sum, [, entry]) => sum + entry.length, length);
+    if (totalLength <= MAX_TOTAL_LENGTH) return true;
+
+    for (const [storageKey, entry] of [
+      ...entries.filter(([, candidate]) => !isActive(candidate)),
+      ...entries
+        .filter(([, candidate]) => isActive(candidate) && candidate.length > length)
+        .sort(([, a], [, b]) => b.length - a.length),
+    ]) {
       await removeEntry(storageKey);
+      totalLength -= entry.length;
+      if (totalLength <= MAX_TOTAL_LENGTH) return true;
     }
-    return totalLength <= MAX_TOTAL_LENGTH;
+    return false;
   }
 
   async function persistQuery(queryKey, data) {
-    const storageKey = keyPrefix + hashKey(queryKey);
-    const json = JSON.stringify({ version: CACHE_VERSION, queryKey, data, savedAtMs: Date.now() });
+    const storageKey = getStorageKey(queryKey);
+    const savedAtMs = Date.now();
+    const json = JSON.stringify({ version: CACHE_VERSION, queryKey, data, savedAtMs });
     index.delete(storageKey);
     const hasSpace = json.length <= MAX_ENTRY_LENGTH && (await reserveSpace(json.length));
-    if (!hasSpace || isCleared) return removeEntry(storageKey);
-    index.set(storageKey, { queryKey, length: json.length });
-    return storage.setItem(storageKey, json);
+    const entry = { queryKey, length: hasSpace ? json.length : 0, savedAtMs: 0 };
+    index.set(storageKey, entry);
+    if (hasSpace && !isCleared) await storage.setItem(storageKey, json);
+    else await storage.removeItem(storageKey);
+    // Set last, so that a failed write is due for renewal.
+    entry.savedAtMs = savedAtMs;
+  }
+
+  /** True if an unchanged result must be written again, because it is missing or would expire. */
+  function isRenewalDue(queryKey) {
+    const savedAtMs = index.get(getStorageKey(queryKey))?.savedAtMs ?? 0;
+    return Date.now() - savedAtMs > RENEWAL_INTERVAL_MS;
   }
 
   async function clearQueries() {
     isCleared = true;
-    await Promise.all((await listKeys()).map(removeEntry));
+    await Promise.all((await listStoredKeys(storage, keyPrefix)).map(removeEntry));
   }
 
-  const isPersisted = (queryKey) => index.has(keyPrefix + hashKey(queryKey));
+  const isPersisted = (queryKey) => index.get(getStorageKey(queryKey))?.length > 0;
 
-  return { restoreQueries, persistQuery, isPersisted, clearQueries };
+  return { restoreQueries, persistQuery, isPersisted, isRenewalDue, clearQueries };
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { createQueryPersistence } from './queryPersistence';
 
 const DEFAULT_OPTIONS = {
@@ -15,11 +15,14 @@ export const applyActions = (body, actions, kinds, [queryName, args]) =>
   );
 
 /** One account's server data. Each cached value is `{ etag, body }` under `[query.name, args]`. */
-export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onStorageError }) {
+export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onStorageChange }) {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
   const persistence = createQueryPersistence({ storage, keyPrefix, queryClient });
   const persistQuery = (queryKey, data) =>
-    persistence.persistQuery(queryKey, data).catch(onStorageError);
+    persistence.persistQuery(queryKey, data).then(
+      () => onStorageChange({ isStorageFull: false }),
+      () => onStorageChange({ isStorageFull: true }),
+    );
 
   function buildQueryOptions({ name, getPath, isPersisted = true }, args = {}) {
     const queryKey = [name, args];
@@ -27,9 +30,12 @@ export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onSto
       const cached = queryClient.getQueryData(queryKey);
       const headers = cached?.etag ? { 'If-None-Match': cached.etag } : {};
       const response = await sendRequest({ path: getPath(args), headers });
-      if (response.status === 304) return cached;
-      const data = { etag: response.headers.etag ?? null, body: response.body };
-      if (isPersisted && !signal.aborted) persistQuery(queryKey, data);
+      const isModified = response.status !== 304;
+      const data = isModified
+        ? { etag: response.headers.etag ?? null, body: response.body }
+        : cached;
+      const needsWrite = isPersisted && (isModified || persistence.isRenewalDue(queryKey));
+      if (needsWrite && !signal.aborted) persistQuery(queryKey, data);
       return data;
     }
     return {
@@ -47,7 +53,10 @@ export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onSto
       await queryClient.cancelQueries({ queryKey: [queryName] });
       for (const [queryKey, cached] of queryClient.getQueriesData({ queryKey: [queryName] })) {
         if (!cached) continue;
-        const data = { etag: null, body: applyActions(cached.body, [action], kinds, queryKey) };
+        const body = applyActions(cached.body, [action], kinds, queryKey);
+        // An unaffected result, such as another event's, keeps its ETag.
+        if (replaceEqualDeep(cached.body, body) === cached.body) continue;
+        const data = { etag: null, body };
         queryClient.setQueryData(queryKey, data);
         if (persistence.isPersisted(queryKey)) await persistQuery(queryKey, data);
       }

@@ -7,8 +7,13 @@ export function subscribeToSyncTriggers({ serverUrl, onSyncNeeded, onDisconnecte
   // NetInfo's default reachability URL is Google's. Request outcomes measure reachability instead.
   NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
 
-  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected === false) onDisconnected();
+  let lastNetworkKey = null;
+  const unsubscribeFromNetInfo = NetInfo.addEventListener((network) => {
+    // Changes of cellular generation and of a browser's speed estimate are frequent, and ignored.
+    const networkKey = [network.type, network.isConnected, network.isInternetReachable].join();
+    if (networkKey === lastNetworkKey) return;
+    lastNetworkKey = networkKey;
+    if (network.isConnected === false) onDisconnected();
     else onSyncNeeded();
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

@@ -2,7 +2,12 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { deriveBadgeKeyPair } from '../../rules/badgeCode';
-import { deleteSecret, readSecret, writeSecret } from '../device/secretStorage';
+import {
+  deleteSecret,
+  readSecret,
+  subscribeToSecretDeletion,
+  writeSecret,
+} from '../device/secretStorage';
 
 /** The prefix of every storage key that belongs to one user on one server. */
 export function getScopeId({ serverUrl, user }) {
@@ -27,3 +32,6 @@ export const readCredentials = async (account) =>
   JSON.parse(await readSecret(getSecretKey(account)));
 
 export const deleteCredentials = (account) => deleteSecret(getSecretKey(account));
+
+export const subscribeToCredentialsDeletion = (account, onDeleted) =>
+  subscribeToSecretDeletion(getSecretKey(account), onDeleted);

@@ -1,6 +1,12 @@
+import { deleteExportedFiles } from '../device/fileExport';
 import { subscribeToSyncTriggers } from '../offline/syncTriggers';
 import { activateSession } from './activeSession';
-import { deleteCredentials, readCredentials, writeCredentials } from './credentials';
+import {
+  deleteCredentials,
+  readCredentials,
+  subscribeToCredentialsDeletion,
+  writeCredentials,
+} from './credentials';
 import { loadSessionServices } from './sessionServices';
 
 async function enqueueBadgeKey(account, credentials, outbox) {
@@ -12,9 +18,10 @@ async function enqueueBadgeKey(account, credentials, outbox) {
 
 /**
  * Opens `account` ({ serverUrl, user }) and starts syncing. Resolves to null if it has no stored
- * credentials. `getDrafts()` returns unsubmitted form values, whose files must be retained.
+ * credentials. `loadDrafts()` resolves to unsubmitted form values, whose files must be retained.
+ * `onSignedOut(message)` runs on a 401, or with null when another browser tab signs out.
  */
-export async function openSession({ account, getDrafts, onSyncChange, onUnauthorised }) {
+export async function openSession({ account, loadDrafts, onSyncChange, onSignedOut }) {
   const credentials = await readCredentials(account);
   if (!credentials) return null;
 
@@ -33,9 +40,9 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
     account,
     token: credentials.token,
     onSyncChange: handleSyncChange,
-    onUnauthorised: (error) => !isClosed && onUnauthorised(error),
+    onUnauthorised: (error) => !isClosed && onSignedOut(error.message),
   });
-  const { queries, outbox, files, getQueuedItems, drainQueues } = services;
+  const { queries, outbox, deleteUnusedFiles, drainQueues } = services;
 
   function syncNow() {
     const refetch = queries.queryClient.refetchQueries(
@@ -45,11 +52,18 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
     return Promise.all([drainQueues(), refetch]);
   }
 
-  const cachedData = queries.queryClient.getQueriesData({});
-  await files.deleteUnreferencedFiles([cachedData, getQueuedItems(), getDrafts()]);
-  await enqueueBadgeKey(account, credentials, outbox);
+  await deleteUnusedFiles([queries.queryClient.getQueriesData({}), await loadDrafts()]);
+  try {
+    await enqueueBadgeKey(account, credentials, outbox);
+  } catch {
+    // Stored shifts must open on a full device. The next launch enqueues the key.
+    onSyncChange({ isStorageFull: true });
+  }
   const deactivateSession = activateSession({ ...account, ...services });
-  const unsubscribe = subscribeToSyncTriggers({
+  const unsubscribeFromCredentials = subscribeToCredentialsDeletion(account, () =>
+    onSignedOut(null),
+  );
+  const unsubscribeFromTriggers = subscribeToSyncTriggers({
     serverUrl: account.serverUrl,
     onSyncNeeded: syncNow,
     onDisconnected: () => handleSyncChange({ isOnline: false }),
@@ -58,7 +72,8 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
 
   function closeSession() {
     isClosed = true;
-    unsubscribe();
+    unsubscribeFromCredentials();
+    unsubscribeFromTriggers();
     deactivateSession();
   }
 
@@ -67,7 +82,8 @@ export async function openSession({ account, getDrafts, onSyncChange, onUnauthor
     closeSession();
     await deleteCredentials(account);
     await queries.clearQueries();
-    await files.deleteUnreferencedFiles([getQueuedItems(), getDrafts()]);
+    await deleteUnusedFiles(await loadDrafts());
+    deleteExportedFiles();
   }
 
   const { badgeKey } = credentials;

@@ -15,7 +15,8 @@ async function loadDeviceId(storageKey) {
   const storedId = await AsyncStorage.getItem(storageKey);
   if (storedId) return storedId;
   const deviceId = randomUUID();
-  await AsyncStorage.setItem(storageKey, deviceId);
+  // If storage is full, the app still opens, and the id lasts until it is closed.
+  await AsyncStorage.setItem(storageKey, deviceId).catch(() => {});
   return deviceId;
 }
 
@@ -52,7 +53,7 @@ export async function loadSessionServices({ account, token, onSyncChange, onUnau
     keyPrefix: `${scopeId}.query.`,
     kinds: ACTION_KINDS,
     sendRequest,
-    onStorageError: () => onSyncChange({ isStorageFull: true }),
+    onStorageChange: onSyncChange,
   });
   await queries.restoreQueries();
 
@@ -86,6 +87,14 @@ export async function loadSessionServices({ account, token, onSyncChange, onUnau
   }
 
   const getQueuedItems = () => [...actionQueue.getItems(), ...uploadQueue.getItems()];
+
+  /** Deletes each file that no queued item and none of `references` names. */
+  async function deleteUnusedFiles(references) {
+    // Another browser tab may have queued a photo since this one read the queues.
+    await Promise.all([actionQueue.reloadItems(), uploadQueue.reloadItems()]);
+    await files.deleteUnreferencedFiles([getQueuedItems(), references]);
+  }
+
   return {
     scopeId,
     sendRequest,
@@ -94,6 +103,7 @@ export async function loadSessionServices({ account, token, onSyncChange, onUnau
     outbox,
     files,
     getQueuedItems,
+    deleteUnusedFiles,
     drainQueues,
     stopReplay,
   };

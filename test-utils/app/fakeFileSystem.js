@@ -48,6 +48,10 @@ export class Directory extends Entry {
 
   create() {}
 
+  delete() {
+    for (const file of this.list()) file.delete();
+  }
+
   list() {
     return [...bytesByUri.keys()]
       .filter((uri) => uri.startsWith(`${this.uri}/`))
