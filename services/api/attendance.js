@@ -35,5 +35,5 @@ const attendanceAction = definePostAction('/attendance', {
 export const attendanceActions = {
   recordAttendance: { ...attendanceAction, attachesPosition: true },
   // A captain's position is not the steward's, so a mark neither waits for GPS nor asks for it.
-  markAttendance: attendanceAction,
+  markAttendance: { ...attendanceAction, applyTo: { board: applyAttendance } },
 };

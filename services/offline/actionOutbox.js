@@ -63,7 +63,8 @@ export function createActionOutbox(dependencies) {
   async function enqueueAction(fields) {
     const action = await storeAction(fields);
     if (action.delay) attachPosition(action).then(drainQueue, drainQueue);
-    else drainQueue();
+    // A new task, so that the frame showing the action is painted before it is sent.
+    else setTimeout(drainQueue);
   }
 
   /** Resolves to the server's record, or null if still queued. A refusal is dequeued and thrown. */
