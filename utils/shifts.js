@@ -25,10 +25,15 @@ export const formatAttendanceTimes = ({ checkInAt, checkOutAt, start }) =>
     checkOutAt && `Out ${formatTimeRelativeTo(checkOutAt, start)}`,
   );
 
+export const formatBriefingStatus = ({ briefedAt, start }) =>
+  briefedAt ? `Briefed ${formatTimeRelativeTo(briefedAt, start)}` : 'Not briefed yet';
+
+export const hasShiftEnded = (shift, now) => toMillis(shift.end) < now;
+
 /** The shift that the user is most likely to act on at `now`, or undefined. */
 export function findCurrentShift(shifts, now) {
   const bookedShifts = shifts.filter((shift) => !shift.removed);
-  const hasEnded = (shift) => toMillis(shift.end) < now;
+  const hasEnded = (shift) => hasShiftEnded(shift, now);
   const arrivedShifts = bookedShifts.filter((shift) => getDisplayStatus(shift, now) === 'arrived');
   const nextShift = bookedShifts.find((shift) => shift.status === 'expected' && !hasEnded(shift));
 

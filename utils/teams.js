@@ -8,7 +8,6 @@ import { formatTabardNumber } from './users';
 
 // A `row` is an item of the board query.
 
-export const getRowKey = (row) => `${row.shiftId} ${row.userId}`;
 export const getIntervalKey = (row) => `${row.start} ${row.end}`;
 
 export const isBookedRow = (row) => Boolean(row.userId) && !row.removed;

@@ -31,7 +31,7 @@ test('an absence reported offline says that control has not received it', async 
   await launchWithShift();
   await setConnected(false);
   await reportAbsence('Unwell');
-  expect(screen.getByText(/Control hasn’t got this yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/Control has not got this yet/)).toBeOnTheScreen();
 });
 
 test('an absence reported offline is sent once after a restart', async () => {
@@ -46,6 +46,14 @@ test('an absence reported offline is sent once after a restart', async () => {
   expect(server.getWrites('POST /absences')).toMatchObject([
     { shiftId: shift.id, reason: 'Unwell' },
   ]);
+});
+
+test('My Shifts tags a shift that has an absence', async () => {
+  await launchWithShift();
+  await reportAbsence('Unwell');
+  await restartApp();
+
+  expect(screen.getByText('Can’t make it')).toBeOnTheScreen();
 });
 
 test('an absence can be withdrawn', async () => {

@@ -86,3 +86,16 @@ test('the photo of an abandoned check is deleted once its shift is no longer lis
   await restartApp();
   expect(bytesByUri.size).toBe(0);
 });
+
+test('My Shifts offers the pre-check from check-in until it is done', async () => {
+  await pressButton('Open badge to check in');
+  await pressButton('Check in');
+  await pressButton('Back');
+
+  await pressButton('Start your pre-check');
+  await markItems('OK', 'OK');
+  await setConnected(false);
+  await pressButton('Submit');
+  await pressButton('Back');
+  expect(screen.queryByRole('button', { name: 'Start your pre-check' })).toBeNull();
+});

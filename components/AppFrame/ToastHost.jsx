@@ -1,13 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { TONE_ICONS } from '../../utils/tones';
 import { Button, Icon, Row, StyledText } from '../common';
 
 function ToastMessage({ message, tone, action }) {
   const { fill, edge } = usePalette().tones[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   function handleAction() {
     Toast.hide();
@@ -37,14 +43,25 @@ const TOAST_CONFIG = {
   success: () => null,
 };
 
+// The default spring runs on the JS thread for about a second, except on iOS.
+const ANIMATION_CONFIG = { type: 'timing', duration: TRANSITION_MS };
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + GAP.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={ANIMATION_CONFIG}
+      topOffset={insets.top + GAP.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '92%',
+    // Leaves the Back button uncovered.
+    marginLeft: MIN_HEIGHT.target + GAP.xs,
+    marginRight: GAP.lg,
     minHeight: MIN_HEIGHT.largeButton,
     paddingVertical: GAP.sm,
     paddingHorizontal: GAP.lg,

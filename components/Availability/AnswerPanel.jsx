@@ -22,15 +22,12 @@ function LockedAnswer({ state }) {
 
 export function AnswerPanel({ event, onSelect, onEdit }) {
   const { eventName, rotaLocked, state } = event;
+  const schedule = joinParts(formatDate(event.date), event.start && formatInterval(event));
   const detail = joinParts(formatAnswerTimes(event), event.note);
   return (
     <Panel
       title={eventName}
-      subtitle={joinParts(
-        formatDate(event.date),
-        event.start && formatInterval(event),
-        event.venueName,
-      )}
+      subtitle={`${schedule}\n${event.venueName}`}
       action={
         !rotaLocked && (
           <IconButton

@@ -26,10 +26,10 @@ export function BadgePass({ user, shift, licence }) {
         </Column>
       </Row>
       <Column gap="sm" style={styles.section}>
+        <RotatingCode />
         <StyledText variant="section" isCentred>
           {joinParts(shift.postName, formatInterval(shift))}
         </StyledText>
-        <RotatingCode />
       </Column>
     </Panel>
   );

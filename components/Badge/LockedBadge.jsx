@@ -13,7 +13,7 @@ export function LockedBadge({ lockState, captainName, onUnlock }) {
             icon="finger-print"
             tone="caution"
             title="Set up device lock to use your badge."
-            message="Open your device’s Settings and add a face or fingerprint. Look under Face ID & Passcode on an iPhone, or Security on Android."
+            message="Open your device’s Settings and add a face or fingerprint. Look under Face ID & Passcode on an iPhone, or Security on Android. Already set up? On an iPhone, allow Face ID for Tabard in Settings."
             action={{ label: 'Try again', icon: 'refresh', onPress: onUnlock }}
           />
         </Panel>

@@ -2,13 +2,13 @@ import { getCertificateStatus } from '../../rules/licences';
 import { formatExpiry, getStateChip } from '../../utils/certificates';
 import { formatCount } from '../../utils/text';
 import {
-  Button,
   DateField,
   Notice,
   Page,
   Panel,
   QueryBoundary,
   SelectField,
+  SubmitButton,
   SwitchField,
   TextField,
 } from '../common';
@@ -60,15 +60,7 @@ export function CertificateFormPage({ form, children }) {
   // Repeated in the footer because the field itself may be scrolled out of view.
   const errorSummary = invalidFields.length > 0 ? `Check the ${invalidFields.join(', ')}.` : null;
   const footer = (
-    <>
-      <Notice tone="danger" message={form.formError ?? errorSummary} />
-      <Button
-        label="Save certificate"
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton form={form} label="Save certificate" error={form.formError ?? errorSummary} />
   );
 
   return (
@@ -95,7 +87,8 @@ export function CertificateFormPage({ form, children }) {
             </Panel>
             <Panel title="Document">
               <PhotoField
-                label={`Photo of the document${form.isPhotoRequired ? '' : ' (optional)'}`}
+                label="Photo of the document"
+                isOptional={!form.isPhotoRequired}
                 onCameraUnavailable={form.markCameraUnavailable}
                 {...form.getFieldProps('imageFileId')}
               />

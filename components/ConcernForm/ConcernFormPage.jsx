@@ -3,13 +3,13 @@ import { useSectionScroll } from '../../hooks/common/useSectionScroll';
 import { useConcernForm } from '../../hooks/concerns/useConcernForm';
 import { useIsOnline } from '../../hooks/data/useSyncStatus';
 import {
-  Button,
   Column,
   EmptyMessage,
   Notice,
   Page,
   Panel,
   QueryBoundary,
+  SubmitButton,
   SwitchField,
   TextField,
 } from '../common';
@@ -32,19 +32,11 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
   const isFromRadio = source === 'radio';
 
   const footer = (
-    <>
-      <Notice tone="danger" message={form.formError} />
-      {location.floor ? (
-        <Button
-          label={isFromRadio ? 'Log concern' : 'Send report'}
-          size="large"
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      ) : (
-        <Button label="Choose an event with a plan" size="large" disabled />
-      )}
-    </>
+    <SubmitButton
+      form={form}
+      label={isFromRadio ? 'Log concern' : 'Send report'}
+      blockedLabel={!location.floor && 'Choose an event with a plan'}
+    />
   );
 
   return (
@@ -54,7 +46,7 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
           <Notice
             tone="caution"
             icon="radio-outline"
-            message="No signal. Control won’t get this until you reconnect. If it is urgent, use your radio."
+            message="No signal, so this will be sent later. If it is urgent, use your radio."
           />
         )}
         <PinSummary location={location} onPress={() => scrollToSection('location')} />

@@ -2,20 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { SectionList, StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
+import { useFindOwnAbsence } from '../../hooks/steward/useOwnAbsence';
 import { getDisplayStatus } from '../../rules/attendance';
 import { ROLE_LABELS } from '../../rules/roles';
 import { getLondonTime } from '../../rules/time';
 import { formatRelativeDate, getChangeTag } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { Chip, Column, ListItem, PanelSegment, Row, StyledText } from '../common';
-import { AttendanceChip } from '../Status';
+import { AbsenceChip, AttendanceChip } from '../Status';
 
-function ShiftItem({ shift, now }) {
+function ShiftItem({ shift, now, hasAbsence }) {
   const navigation = useNavigation();
   const changeTag = getChangeTag(shift);
   const status = getDisplayStatus(shift, now);
   const showsStatus = !shift.removed && status !== 'expected';
 
+  const showsAbsence = !shift.removed && hasAbsence && shift.status === 'expected';
   return (
     <ListItem
       leading={
@@ -29,13 +31,14 @@ function ShiftItem({ shift, now }) {
         </Column>
       }
       title={shift.eventName}
-      subtitle={joinParts(shift.postName, shift.venueName, ROLE_LABELS[shift.role])}
+      subtitle={`${joinParts(shift.postName, ROLE_LABELS[shift.role])}\n${shift.venueName}`}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     >
-      {(changeTag || showsStatus) && (
+      {(changeTag || showsStatus || showsAbsence) && (
         <Row gap="xs" wraps style={styles.chips}>
           {changeTag && <Chip {...changeTag} />}
           {showsStatus && <AttendanceChip status={status} />}
+          {showsAbsence && <AbsenceChip />}
         </Row>
       )}
     </ListItem>
@@ -44,6 +47,7 @@ function ShiftItem({ shift, now }) {
 
 export function ShiftDayList({ days, now, header, empty, footer }) {
   const { page } = usePalette();
+  const findAbsence = useFindOwnAbsence();
   return (
     <SectionList
       sections={days.map(({ date, shifts }) => ({ key: shifts[0].id, date, data: shifts }))}
@@ -65,7 +69,7 @@ export function ShiftDayList({ days, now, header, empty, footer }) {
       )}
       renderItem={({ item, index, section }) => (
         <PanelSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-          <ShiftItem shift={item} now={now} />
+          <ShiftItem shift={item} now={now} hasAbsence={Boolean(findAbsence(item.id))} />
         </PanelSegment>
       )}
     />

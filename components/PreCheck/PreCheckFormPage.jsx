@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSectionScroll } from '../../hooks/common/useSectionScroll';
 import { usePreCheckForm } from '../../hooks/preChecks/usePreCheckForm';
 import { formatCount, joinParts } from '../../utils/text';
-import { Button, Column, Meter, Notice, Page, StyledText } from '../common';
+import { Column, Meter, Page, StyledText, SubmitButton } from '../common';
 import { PreCheckItem } from './PreCheckItem';
 
 export function PreCheckFormPage({ title, subtitle, ...formOptions }) {
@@ -14,7 +14,6 @@ export function PreCheckFormPage({ title, subtitle, ...formOptions }) {
 
   const footer = (
     <>
-      <Notice tone="danger" message={form.formError} />
       <StyledText variant="label" color="second" isNumeric>
         {joinParts(
           `${markedCount} of ${results.length} checked`,
@@ -22,7 +21,7 @@ export function PreCheckFormPage({ title, subtitle, ...formOptions }) {
         )}
       </StyledText>
       <Meter label="Items checked" fraction={markedCount / results.length} />
-      <Button label="Submit" size="large" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Submit" />
     </>
   );
 

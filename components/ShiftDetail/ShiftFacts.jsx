@@ -1,18 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { ROLE_LABELS } from '../../rules/roles';
-import { formatDuration, formatTimeRelativeTo, getDurationMs } from '../../rules/time';
-import { formatShiftTimes } from '../../utils/shifts';
+import { formatDuration, getDurationMs } from '../../rules/time';
+import { formatBriefingStatus, formatShiftTimes } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { ListItem, Panel } from '../common';
 
 export function ShiftFacts({ shift }) {
-  const briefingStatus = shift.briefedAt
-    ? `Briefed at ${formatTimeRelativeTo(shift.briefedAt, shift.start)}`
-    : 'Not briefed yet';
+  const navigation = useNavigation();
+  const documentProps = shift.briefingFileId && {
+    subtitle: 'Read the PDF',
+    onPress: () => navigation.navigate('ShiftBriefing', { shiftId: shift.id }),
+  };
   return (
     <Panel isList>
       <ListItem
         icon="location-outline"
-        overline="Post"
+        overline={`Post at ${shift.venueName}`}
         title={shift.postName}
         subtitle={joinParts(shift.zoneName, shift.floorLabel)}
       />
@@ -29,10 +32,11 @@ export function ShiftFacts({ shift }) {
         subtitle={`Team: ${shift.teamName}`}
       />
       <ListItem
-        icon="megaphone-outline"
+        icon="reader-outline"
         tone={shift.briefedAt ? 'good' : 'brand'}
         overline="Briefing"
-        title={briefingStatus}
+        title={formatBriefingStatus(shift)}
+        {...documentProps}
       />
     </Panel>
   );

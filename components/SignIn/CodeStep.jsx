@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { TEXT_STYLES } from '../../constants/tokens';
 import { CODE_LENGTH } from '../../rules/schemas/auth';
 import { SignedOutPage } from '../AppFrame';
-import { Button, Notice, Panel, Row, TextField } from '../common';
+import { Button, Panel, Row, SubmitButton, TextField } from '../common';
 
 export function CodeStep({ signIn }) {
   const { flow, codeForm, resend, changeCode, restartFlow } = signIn;
@@ -22,12 +22,10 @@ export function CodeStep({ signIn }) {
           {...codeForm.getFieldProps('code')}
           onChange={changeCode}
         />
-        <Notice tone="danger" message={codeForm.formError ?? resend.error?.message} />
-        <Button
+        <SubmitButton
+          form={codeForm}
           label="Sign in"
-          size="large"
-          isBusy={codeForm.isSubmitting}
-          onPress={codeForm.submitForm}
+          error={codeForm.formError ?? resend.error?.message}
         />
       </Panel>
       <Row justify="center" gap={null} wraps>

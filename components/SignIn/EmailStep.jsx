@@ -1,6 +1,6 @@
 import { formatCount } from '../../utils/text';
 import { SignedOutPage } from '../AppFrame';
-import { Button, Column, Notice, Panel, StyledText, TextField } from '../common';
+import { Button, Column, Notice, Panel, StyledText, SubmitButton, TextField } from '../common';
 
 export function EmailStep({ signIn }) {
   const { emailForm, passkeySignIn, signOutNotice, serverUrl, clearServerUrl } = signIn;
@@ -24,13 +24,7 @@ export function EmailStep({ signIn }) {
           onSubmitEditing={emailForm.submitForm}
           {...emailForm.getFieldProps('email')}
         />
-        <Notice tone="danger" message={emailForm.formError} />
-        <Button
-          label="Send me a code"
-          size="large"
-          isBusy={emailForm.isSubmitting}
-          onPress={emailForm.submitForm}
-        />
+        <SubmitButton form={emailForm} label="Send me a code" />
         {passkeySignIn && (
           <Button
             label="Sign in with a passkey"

@@ -9,6 +9,8 @@ export function AttendanceChip({ status }) {
   return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
 }
 
+export const AbsenceChip = () => <Chip label="Can’t make it" tone="caution" />;
+
 export function LicenceChip({ state }) {
   const icon = isLapsed(state) ? 'alert-circle' : 'shield-checkmark';
   return <Chip label={LICENCE_LABELS[state]} tone={LICENCE_TONES[state]} icon={icon} />;

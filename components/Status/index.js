@@ -1,1 +1,1 @@
-export { AttendanceChip, LicenceChip } from './StatusChips';
+export { AbsenceChip, AttendanceChip, LicenceChip } from './StatusChips';

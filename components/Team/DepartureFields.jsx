@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
 import { STATUS_LABELS } from '../../rules/attendance';
 import { Button, Column, Row, Segments, TextField } from '../common';
 
@@ -23,6 +25,7 @@ export function DepartureFields({ form }) {
               key={commonReason}
               label={commonReason}
               size="small"
+              style={styles.reason}
               tone={commonReason === reason ? 'primary' : 'brand'}
               onPress={() => form.setValue('reason', commonReason === reason ? '' : commonReason)}
             />
@@ -32,3 +35,7 @@ export function DepartureFields({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: GAP.xs },
+});

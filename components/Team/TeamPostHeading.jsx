@@ -22,8 +22,8 @@ export const TeamPostHeading = memo(function TeamPostHeading({
   preCheck,
 }) {
   return (
-    <Row gap="sm" style={styles.heading}>
-      <Column flex={1} gap={null}>
+    <Row gap="sm" wraps style={styles.heading}>
+      <Column gap={null} style={styles.text}>
         <StyledText role="heading" aria-level={2} variant="bodyStrong">
           {postName}
         </StyledText>
@@ -38,4 +38,5 @@ export const TeamPostHeading = memo(function TeamPostHeading({
 
 const styles = StyleSheet.create({
   heading: { paddingTop: GAP.lg, paddingBottom: GAP.sm, paddingHorizontal: GAP.xs },
+  text: { flexGrow: 1, flexBasis: '50%' },
 });

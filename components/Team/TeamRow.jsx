@@ -19,7 +19,7 @@ import {
   StyledText,
   Tappable,
 } from '../common';
-import { AttendanceChip, LicenceChip } from '../Status';
+import { AbsenceChip, AttendanceChip, LicenceChip } from '../Status';
 
 const STATUS_ICONS = {
   expected: 'ellipse-outline',
@@ -52,6 +52,7 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
   const hasFlags = isLapsed(row.licenceState) || showsAbsence || row.removed;
 
   // The whole row takes a tap. The status button is its equivalent for keyboards and screen readers.
+  // It stays enabled after the mark, because disabling it would drop the focus.
   return (
     <Pressable
       accessible={false}
@@ -73,14 +74,13 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
         {hasFlags && (
           <Row gap="xs" wraps style={styles.flags}>
             {isLapsed(row.licenceState) && <LicenceChip state={row.licenceState} />}
-            {showsAbsence && <Chip label="Can’t make it" tone="caution" />}
+            {showsAbsence && <AbsenceChip />}
             {row.removed && <Chip label={FLAG_LABELS.not_booked} tone="caution" />}
           </Row>
         )}
       </Column>
       <Tappable
         aria-label={isMarkable ? `${STATUS_LABELS[status]}. Mark ${row.name} arrived` : undefined}
-        disabled={!isMarkable}
         onPress={markArrived}
         style={styles.status}
       >
@@ -104,9 +104,11 @@ function OpenSlotRow({ row }) {
   );
 }
 
-// Each new mark rebuilds every row that has a queued action, so props are compared by value.
-// This ignores callbacks, which must keep their identity.
-const arePropsEqual = (previous, next) => JSON.stringify(previous) === JSON.stringify(next);
+// Each new mark rebuilds every row that has a queued action, so `row` is compared by value.
+const areRowsEqual = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+const arePropsEqual = ({ row, ...previous }, next) =>
+  Object.keys(previous).every((name) => previous[name] === next[name]) &&
+  areRowsEqual(row, next.row);
 
 export const TeamRow = memo(function TeamRow({ isFirst, isLast, ...props }) {
   return (

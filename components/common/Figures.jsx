@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePalette } from '../../hooks/common/usePalette';
@@ -6,9 +6,12 @@ import { Row } from './Layout';
 import { StyledText } from './StyledText';
 import { Tappable } from './Tappable';
 
+const MIN_FIGURE_WIDTH = 72;
+
 function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
   const { surface, edge, tones } = usePalette();
   const isWide = useIsWide();
+  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
   const Container = onPress ? Tappable : View;
   const colours = isSelected
     ? { backgroundColor: tones[tone].fill, borderColor: tones[tone].ink }
@@ -20,7 +23,7 @@ function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
       aria-label={`${label}: ${value}`}
       aria-checked={onPress ? Boolean(isSelected) : undefined}
       onPress={onPress}
-      style={[styles.figure, colours]}
+      style={[styles.figure, colours, { flexBasis }]}
     >
       <StyledText
         variant={isWide ? 'hero' : 'name'}
@@ -50,7 +53,6 @@ export function Figures({ figures }) {
 const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
-    flexBasis: 72,
     alignItems: 'center',
     paddingVertical: GAP.md,
     borderRadius: CORNER.field,

@@ -1,5 +1,5 @@
 import { Children, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 
 /** `gap` is a key of GAP. */
@@ -12,10 +12,13 @@ export function Row({ gap = 'md', flex, align = 'center', justify, wraps, style,
   return <View style={[styles.row, wraps && styles.wrapping, layout, style]} {...props} />;
 }
 
-/** Lays out children in as many equal columns of at least `minColumnWidth` as fit. */
+/** Lays out children in as many equal columns as fit. `minColumnWidth` scales with the font size. */
 export function Grid({ minColumnWidth, children }) {
   const [width, setWidth] = useState(minColumnWidth * 2);
-  const columnCount = Math.max(1, Math.floor(width / minColumnWidth));
+  const { fontScale } = useWindowDimensions();
+  const columnCount = Math.max(1, Math.floor(width / (minColumnWidth * fontScale)));
+  // With two columns, an unpaired last cell fills its row.
+  const cellStyle = { width: `${99.99 / columnCount}%`, flexGrow: columnCount === 2 ? 1 : 0 };
   return (
     <View
       style={styles.grid}
@@ -24,7 +27,7 @@ export function Grid({ minColumnWidth, children }) {
       }
     >
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
+        <View key={child.key} style={[styles.cell, cellStyle]}>
           {child}
         </View>
       ))}

@@ -11,7 +11,8 @@ import { Tile } from './Tile';
 const MIN_TILE_WIDTH = 160;
 const MIN_WIDE_TILE_WIDTH = 240;
 
-function useMenuItem(item, params) {
+/** The display props of a useMenu `item` that is opened with `params`. */
+export function useMenuItem(item, params) {
   const navigation = useNavigation();
   const { useSummary } = item;
   return {

@@ -3,6 +3,8 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, WIDTH } from '../../constants/tokens';
+import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { RoutesContext } from '../../hooks/common/useMenu';
 import { usePalette } from '../../hooks/common/usePalette';
 import { PageHeader } from './PageHeader';
@@ -26,17 +28,20 @@ export function Page({
   const insets = useSafeAreaInsets();
   const routes = useContext(RoutesContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isWide = useIsWide();
+  // In a browser, a covered tab stays in the DOM, where the Tab key would still reach it.
+  const isCovered = !useIsScreenFocused();
   const columnStyle = [styles.column, { maxWidth: isFullWidth ? WIDTH.widePage : WIDTH.column }];
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: isTab && !isWide ? 0 : insets.bottom,
   };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: page }]}>
-      <View role="main" style={[styles.fill, safeAreaStyle]}>
+      <View role="main" inert={isCovered} style={[styles.fill, safeAreaStyle]}>
         {Boolean(title) && (
           <View style={columnStyle}>
             <PageHeader
@@ -54,6 +59,7 @@ export function Page({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={[columnStyle, styles.scrollContent]}
           >
             {children}

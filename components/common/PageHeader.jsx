@@ -5,6 +5,9 @@ import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { StyledText } from './StyledText';
 
+// The header does not scroll, so larger text would leave no room for the content.
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+
 export function PageHeader({ title, subtitle, actions, hasBackButton }) {
   const navigation = useNavigation();
   return (
@@ -18,11 +21,11 @@ export function PageHeader({ title, subtitle, actions, hasBackButton }) {
         />
       )}
       <Column flex={1} gap={null}>
-        <StyledText role="heading" aria-level={1} variant="name" numberOfLines={2}>
+        <StyledText role="heading" aria-level={1} variant="name" {...TEXT_LIMITS}>
           {title}
         </StyledText>
         {Boolean(subtitle) && (
-          <StyledText variant="support" color="second" numberOfLines={2}>
+          <StyledText variant="support" color="second" {...TEXT_LIMITS}>
             {subtitle}
           </StyledText>
         )}

@@ -15,7 +15,9 @@ export function Segments({
   disabled,
   ...frameProps
 }) {
-  const { edge, tones } = usePalette();
+  const { surface, edge, tones } = usePalette();
+  // With no selection, every segment is filled so that each looks like a button.
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <FieldFrame label={isLabelHidden ? null : label} {...frameProps}>
       <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: edge }]}>
@@ -28,7 +30,11 @@ export function Segments({
               aria-checked={isSelected}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && { backgroundColor: tones[tone].fill }]}
+              style={[
+                styles.segment,
+                !hasSelection && { backgroundColor: surface },
+                isSelected && { backgroundColor: tones[tone].fill },
+              ]}
             >
               <StyledText variant="bodyStrong" color={isSelected ? tone : 'second'} isCentred>
                 {option.label}
@@ -42,7 +48,13 @@ export function Segments({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', padding: GAP.xs, borderRadius: CORNER.field },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GAP.xs,
+    padding: GAP.xs,
+    borderRadius: CORNER.field,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

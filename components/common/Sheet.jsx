@@ -1,4 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, WIDTH } from '../../constants/tokens';
@@ -7,9 +15,13 @@ import { usePalette } from '../../hooks/common/usePalette';
 import { IconButton } from './Button';
 import { Heading } from './Heading';
 
+// UIKit ignores a presentation or dismissal during another's animation.
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
+
 /**
  * A bottom sheet on phones and a dialog on wide screens. It is open while it is mounted. With
- * `scrolls={false}` it has a fixed height, for a VirtualList.
+ * `scrolls={false}` it has a fixed height, for a VirtualList. Nest a second open sheet inside the
+ * first, because iOS does not present sibling modals.
  */
 export function Sheet({
   title,
@@ -30,7 +42,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}

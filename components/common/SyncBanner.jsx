@@ -21,7 +21,7 @@ export function SyncBanner() {
       style={[styles.banner, { backgroundColor: fill, borderColor: edge }]}
     >
       <Icon name={status.icon} size={18} color={status.tone} />
-      <StyledText variant="label" color={status.tone}>
+      <StyledText variant="label" maxFontSizeMultiplier={1.3} color={status.tone}>
         {status.label}
       </StyledText>
       <Icon name="chevron-forward" size={14} color={status.tone} />

@@ -13,6 +13,8 @@ export function TextField({ label, hint, error, value, onChange, style, inputSty
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
         onChangeText={onChange}
+        // iOS scrolls the page to a multiline field's caret only if the field itself can't scroll.
+        scrollEnabled={false}
         placeholderTextColor={text.faint}
         style={[fieldStyle, styles.input, props.multiline && styles.multiline, inputStyle]}
         {...props}

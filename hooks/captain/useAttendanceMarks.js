@@ -1,11 +1,12 @@
 import { startTransition, useMemo } from 'react';
 import { ACTION_LABELS } from '../../rules/attendance';
 import { playSuccessHaptic } from '../../services/device/haptics';
-import { getRowKey } from '../../utils/teams';
+import { getRowKey } from '../../utils/board';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { useCurrentUser } from '../data/useCurrentUser';
 import { useSubmitAction } from '../data/useSubmitAction';
 
-function createAttendanceMarks(submitAction) {
+function createAttendanceMarks(submitAction, ownUserId) {
   // A second tap can arrive before the first mark is stored and changes the row.
   const busyRowKeys = new Set();
 
@@ -13,7 +14,9 @@ function createAttendanceMarks(submitAction) {
     const { shiftId, userId, postId } = row;
     const summary = { title: `${ACTION_LABELS[fields.action]}: ${row.name}`, detail: row.postName };
     const payload = { shiftId, userId, postId, ...fields };
-    const { id } = await submitAction('markAttendance', payload, { summary });
+    // A captain's mark on their own row also updates My Shifts.
+    const kind = userId === ownUserId ? 'recordAttendance' : 'markAttendance';
+    const { id } = await submitAction(kind, payload, { summary });
     return id;
   }
 
@@ -54,5 +57,6 @@ function createAttendanceMarks(submitAction) {
 /** Returns `{ markRows, undoMarks }`, which keep their identity between renders. */
 export function useAttendanceMarks() {
   const submitAction = useSubmitAction();
-  return useMemo(() => createAttendanceMarks(submitAction), [submitAction]);
+  const userId = useCurrentUser().id;
+  return useMemo(() => createAttendanceMarks(submitAction, userId), [submitAction, userId]);
 }

@@ -7,11 +7,11 @@ import { briefingsQuery } from '../../services/api/briefings';
 import { badgeKeysQuery, ledEventsQuery } from '../../services/api/captains';
 import { headcountsQuery } from '../../services/api/headcounts';
 import { eventPreChecksQuery } from '../../services/api/preChecks';
-import { venuesQuery } from '../../services/api/venues';
 import { useNow } from '../common/useNow';
 import { useServerQuery } from '../data/useServerQuery';
 import { useSession } from '../data/useSession';
 import { usePrefetchFiles } from '../data/useStoredFile';
+import { usePlanFileIds } from '../steward/usePlanFileIds';
 
 // Bounds the storage and polling of a captain who is booked for a whole season.
 const MAX_PREFETCHED_EVENTS = 10;
@@ -35,7 +35,6 @@ function useEventItems(query, events, today) {
 /** Keeps everything that the captain's tools read for upcoming events available offline. */
 export function useCaptainPrefetch() {
   const today = getLondonDate(useNow(HOUR_MS));
-  const venues = useServerQuery(venuesQuery).data?.items ?? [];
   // Yesterday's event may have an overnight shift that is still running.
   const events = (useServerQuery(ledEventsQuery).data?.items ?? [])
     .filter((event) => event.date >= addDaysToDate(today, -1))
@@ -48,12 +47,10 @@ export function useCaptainPrefetch() {
   useEventItems(eventPreChecksQuery, events, today);
   useEventItems(absencesQuery, events, today);
 
-  const floors = venues
-    .filter((venue) => events.some((event) => event.venueId === venue.id))
-    .flatMap((venue) => venue.floors);
+  const planFileIds = usePlanFileIds(events);
   usePrefetchFiles([
     ...events.map((event) => event.briefingFileId),
-    ...floors.map((floor) => floor.planFileId),
+    ...planFileIds,
     ...rows.map((row) => getFileId(row.photoUrl)),
   ]);
 }

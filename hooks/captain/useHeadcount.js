@@ -1,30 +1,44 @@
 import { useState } from 'react';
+import { getDistinctValues } from '../../rules/collections';
 import { computeOccupancy } from '../../rules/headcounts';
 import { LIMITS } from '../../rules/limits';
 import { formatNumber } from '../../rules/schemas/fields';
 import { headcountSchema } from '../../rules/schemas/headcounts';
 import { validateSchema } from '../../rules/schemas/validate';
+import { boardQuery } from '../../services/api/board';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import { formatExcess } from '../../utils/headcounts';
 import { showToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useDraft } from '../data/useDraft';
+import { useServerQuery } from '../data/useServerQuery';
 import { QUEUED_MESSAGE, useSubmitAction } from '../data/useSubmitAction';
 import { useIsOnline } from '../data/useSyncStatus';
 import { useLedEvent } from './useLedEvent';
+import { TEAM_POLL_MS } from './useTeamRows';
 import { useZoneHeadcounts } from './useZoneHeadcounts';
 
 const countSchema = headcountSchema.pick(['count']);
 const MAX_DIGITS = String(LIMITS.headcount).length;
 
+/** The zone of the captain's posts at `eventId`, or undefined if they span several zones. */
+function useTeamZoneId(eventId, enabled) {
+  const rows =
+    useServerQuery(boardQuery, { eventId }, { enabled, pollMs: TEAM_POLL_MS }).data?.items ?? [];
+  const zoneIds = getDistinctValues(rows.map((row) => row.zoneId));
+  return zoneIds.length === 1 ? zoneIds[0] : undefined;
+}
+
 export function useHeadcount({ eventId, zoneId: initialZoneId }) {
   const submitAction = useSubmitAction();
   const isOnline = useIsOnline();
-  const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
+  const { query: eventQuery, event, eventLabel, leadsEveryTeam } = useLedEvent(eventId);
   const { zonesQuery, zones } = useZoneHeadcounts(event);
   const [lastZoneId, setLastZoneId] = useDraft('lastHeadcountZoneId');
-  const [zoneId, selectZone] = useState(initialZoneId ?? lastZoneId);
+  const [selectedZoneId, selectZone] = useState(initialZoneId);
+  const teamZoneId = useTeamZoneId(eventId, !leadsEveryTeam);
+  const zoneId = selectedZoneId ?? teamZoneId ?? lastZoneId;
   const zone = zones.length === 1 ? zones[0] : zones.find(({ id }) => id === zoneId);
 
   async function saveHeadcount({ count }) {

@@ -17,6 +17,7 @@ export function useLedEvent(eventId) {
   return {
     query: leadsEveryTeam ? adminQuery : captainQuery,
     event,
+    leadsEveryTeam,
     eventLabel: event && joinParts(event.name, formatDate(event.date)),
   };
 }

@@ -1,14 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { isInCheckInWindow } from '../../rules/attendance';
 import { groupBy } from '../../rules/collections';
-import { isAdmin } from '../../rules/roles';
 import { absencesQuery } from '../../services/api/absences';
 import { eventPreChecksQuery } from '../../services/api/preChecks';
-import { getRowKey } from '../../utils/teams';
+import { getRowKey } from '../../utils/board';
 import { showErrorToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
 import { useStableCallback } from '../common/useStableCallback';
-import { useCurrentUser } from '../data/useCurrentUser';
 import { useServerQuery } from '../data/useServerQuery';
 import { useAttendanceMarks } from './useAttendanceMarks';
 import { useLedEvent } from './useLedEvent';
@@ -22,7 +20,7 @@ const buildArrivalToast = (row, now) =>
 
 export function useTeam({ eventId, teamId }) {
   const now = useNow();
-  const user = useCurrentUser();
+  const { leadsEveryTeam } = useLedEvent(eventId);
   const { query, rows } = useTeamRows(eventId);
   const filters = useTeamFilters(rows, now, teamId);
   const preChecks =
@@ -34,6 +32,7 @@ export function useTeam({ eventId, teamId }) {
 
   const { scopedRows } = filters;
   const rowsByPost = useMemo(() => groupBy(scopedRows, (row) => row.postId), [scopedRows]);
+  const rowByKey = useMemo(() => new Map(rows.map((row) => [getRowKey(row), row])), [rows]);
   const latestPreCheckByPost = new Map(preChecks.map((preCheck) => [preCheck.postId, preCheck]));
 
   const markArrived = useStableCallback((row) =>
@@ -43,18 +42,18 @@ export function useTeam({ eventId, teamId }) {
   return {
     query,
     now,
-    eventLabel: useLedEvent(eventId).eventLabel,
     hasRows: rows.length > 0,
     filters,
+    rowByKey,
     rowsByPost,
     latestPreCheckByPost,
     findAbsence: (row) => absences.find((absence) => getRowKey(absence) === getRowKey(row)),
     markArrived,
-    openRow: rows.find((row) => getRowKey(row) === openRowKey),
+    openRow: rowByKey.get(openRowKey),
     showRow: useCallback((row) => setOpenRowKey(getRowKey(row)), []),
     closeRow: () => setOpenRowKey(null),
     // An admin's unfiltered list is the whole event, which is never released as one team.
-    isWholeEvent: isAdmin(user) && !filters.team && filters.teams.length > 1,
+    isWholeEvent: leadsEveryTeam && !filters.team && filters.teams.length > 1,
     isReleasing,
     setIsReleasing,
   };

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { buildPostListItems } from '../../utils/board';
+import { buildPostListItems, getRowKey } from '../../utils/board';
 import {
   compareRows,
   countRows,
   getIntervalKey,
-  getRowKey,
   listShiftIntervals,
   listTeams,
   ROW_FILTERS,

@@ -35,8 +35,9 @@ export function usePreCheck(shiftId) {
 export function usePreCheckSummary({ shiftId }) {
   const { shift } = useOwnShift(shiftId);
   const now = useNow();
-  if (!shift?.preCheckedAt) return null;
-  return { description: `Done ${formatTimeRelativeTo(shift.preCheckedAt, now)}` };
+  if (!shift?.checklistTemplateId) return { description: 'No checklist' };
+  if (!shift.preCheckedAt) return null;
+  return { tone: 'good', description: `Done ${formatTimeRelativeTo(shift.preCheckedAt, now)}` };
 }
 
 /** Keeps checklists available offline, and deletes the drafts of shifts that are no longer listed. */

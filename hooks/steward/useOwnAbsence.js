@@ -1,7 +1,6 @@
 import { absenceSchema } from '../../rules/schemas/absences';
-import { toMillis } from '../../rules/time';
 import { myAbsencesQuery } from '../../services/api/absences';
-import { formatShiftTimes } from '../../utils/shifts';
+import { formatShiftTimes, hasShiftEnded } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';
@@ -13,13 +12,10 @@ import { useOwnShift } from './useOwnShift';
 /** Also runs as background work, so that the list is stored for offline use. */
 export const useOwnAbsencesQuery = () => useServerQuery(myAbsencesQuery);
 
-const findAbsence = ({ data }, shiftId) =>
-  data?.items.find((absence) => absence.shiftId === shiftId);
-
-export function useOwnAbsenceSummary({ shiftId }) {
-  const absence = findAbsence(useOwnAbsencesQuery(), shiftId);
-  if (!absence) return null;
-  return { description: absence.isPending ? 'Waiting to be sent' : 'Control has been told' };
+/** Returns `findAbsence(shiftId)`. */
+export function useFindOwnAbsence() {
+  const { data } = useOwnAbsencesQuery();
+  return (shiftId) => data?.items.find((absence) => absence.shiftId === shiftId);
 }
 
 export function useOwnAbsence(shiftId) {
@@ -27,7 +23,8 @@ export function useOwnAbsence(shiftId) {
   const now = useNow();
   const { query: shiftQuery, shift } = useOwnShift(shiftId);
   const absencesResult = useOwnAbsencesQuery();
-  const absence = findAbsence(absencesResult, shiftId);
+  const findAbsence = useFindOwnAbsence();
+  const absence = findAbsence(shiftId);
 
   const buildOptions = (title, reason) => ({
     summary: { title, detail: joinParts(shift.eventName, formatShiftTimes(shift), reason) },
@@ -47,7 +44,7 @@ export function useOwnAbsence(shiftId) {
   return {
     query: combineQueries(shiftQuery, absencesResult),
     shift,
-    hasEnded: Boolean(shift) && toMillis(shift.end) <= now,
+    hasEnded: Boolean(shift) && hasShiftEnded(shift, now),
     absence,
     form,
     withdrawal,

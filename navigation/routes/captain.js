@@ -5,7 +5,6 @@ import {
   useTeamSummary,
 } from '../../hooks/captain/useCaptainSummaries';
 import { useHeadcountOverviewSummary } from '../../hooks/control/useHeadcountOverview';
-import { useShiftBriefingSummary } from '../../hooks/steward/useShiftBriefing';
 import { ADMIN_ROLES, LEADER_ROLES } from '../../rules/roles';
 import { BadgeScan } from '../../screens/captain/BadgeScan';
 import { Briefing } from '../../screens/captain/Briefing';
@@ -79,9 +78,6 @@ export const captainRoutes = [
     path: 'shifts/:shiftId/briefing',
     title: 'Briefing',
     component: ShiftBriefing,
-    icon: 'reader',
-    menus: { shift: { order: 40 } },
-    useSummary: useShiftBriefingSummary,
   },
   {
     name: 'Headcounts',

@@ -1,4 +1,8 @@
 import { UrgentConcernBanner } from '../../components/Concern';
+import {
+  useEventConcernSummary,
+  usePostCheckSummary,
+} from '../../hooks/captain/useCaptainSummaries';
 import { useNewConcernToast, useOpenConcernSummary } from '../../hooks/concerns/useOpenConcerns';
 import { useReportPrefetch } from '../../hooks/concerns/useReportDefaults';
 import { usePreCheckStorage, usePreCheckSummary } from '../../hooks/preChecks/usePreCheck';
@@ -27,7 +31,7 @@ export const concernRoutes = [
     title: 'My Reports',
     component: MyReports,
     icon: 'flag',
-    menus: { profile: { order: 15, description: 'Your concerns and control’s answers' } },
+    menus: { profile: { order: 15, description: 'Concerns and answers' } },
   },
   {
     name: 'ConcernDetail',
@@ -41,7 +45,7 @@ export const concernRoutes = [
     title: 'Pre-check',
     component: PreCheck,
     icon: 'clipboard',
-    menus: { shift: { order: 20, description: 'Check your post' } },
+    menus: { shift: { order: 20, description: 'Not done yet' } },
     useSummary: usePreCheckSummary,
     useBackgroundWork: usePreCheckStorage,
   },
@@ -56,7 +60,7 @@ export const concernRoutes = [
     menus: {
       control: { group: 'On the day', order: 130 },
       event: { order: 40 },
-      captain: { order: 70 },
+      captain: { order: 70, useSummary: useEventConcernSummary },
     },
     countsOnTab: 'ControlHome',
     Banner: UrgentConcernBanner,
@@ -81,7 +85,7 @@ export const concernRoutes = [
     menus: {
       control: { group: 'On the day', order: 150 },
       event: { order: 45 },
-      captain: { order: 80 },
+      captain: { order: 80, useSummary: usePostCheckSummary },
     },
   },
 ];

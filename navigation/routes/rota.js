@@ -1,5 +1,5 @@
 import { useRotaSummary } from '../../hooks/control/useUpcomingAbsences';
-import { useOwnAbsencesQuery, useOwnAbsenceSummary } from '../../hooks/steward/useOwnAbsence';
+import { useOwnAbsencesQuery } from '../../hooks/steward/useOwnAbsence';
 import { ADMIN_ROLES } from '../../rules/roles';
 import { Rota } from '../../screens/control/Rota';
 import { Absence } from '../../screens/steward/Absence';
@@ -21,9 +21,6 @@ export const rotaRoutes = [
     path: 'shifts/:shiftId/absence',
     title: 'I can’t make it',
     component: Absence,
-    icon: 'hand-left',
-    menus: { shift: { order: 90, description: 'Tell control' } },
-    useSummary: useOwnAbsenceSummary,
     useBackgroundWork: useOwnAbsencesQuery,
   },
 ];

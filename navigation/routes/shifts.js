@@ -31,6 +31,6 @@ export const shiftRoutes = [
     title: 'Badge',
     component: Badge,
     icon: 'qr-code',
-    menus: { shift: { order: 10, description: 'Check in and out' } },
+    menus: { shift: { order: 10, description: 'Check in/out' } },
   },
 ];

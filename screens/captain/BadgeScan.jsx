@@ -6,7 +6,7 @@ import { useBadgeScan } from '../../hooks/captain/useBadgeScan';
 import { joinParts } from '../../utils/text';
 
 // The viewfinder takes the window height that the header, result and footer leave.
-const RESERVED_HEIGHT = 610;
+const RESERVED_HEIGHT = { beforeScan: 420, withResult: 610 };
 const MIN_VIEWFINDER_HEIGHT = 150;
 
 export function BadgeScan({ route }) {
@@ -14,7 +14,7 @@ export function BadgeScan({ route }) {
   const { counts } = scan;
   const viewfinderHeight = Math.max(
     MIN_VIEWFINDER_HEIGHT,
-    useWindowDimensions().height - RESERVED_HEIGHT,
+    useWindowDimensions().height - RESERVED_HEIGHT[scan.outcome ? 'withResult' : 'beforeScan'],
   );
 
   function renderFooter() {

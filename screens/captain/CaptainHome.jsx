@@ -20,7 +20,7 @@ export function CaptainHome() {
 
   return (
     <Page title="Captain">
-      {events.length > 0 && <EventSelector selection={selection} />}
+      {events.length > 0 && <EventSelector selection={selection} style={{ maxWidth: '100%' }} />}
       <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={140} rowCount={3} />}>
         {renderContent}
       </QueryBoundary>

@@ -1,12 +1,11 @@
 import {
-  Button,
   EmptyMessage,
   LoadingRows,
-  Notice,
   Page,
   Panel,
   QueryBoundary,
   SelectField,
+  SubmitButton,
 } from '../../components/common';
 import { CountDisplay, EarlierCounts, Keypad } from '../../components/Headcount';
 import { useHeadcount } from '../../hooks/captain/useHeadcount';
@@ -19,8 +18,8 @@ const toZoneOption = (zone) => ({
   description: joinParts(zone.floorLabel, formatCapacity(zone)),
 });
 
-function getSaveLabel({ zone, canSave }) {
-  if (canSave) return 'Save headcount';
+function getBlockedLabel({ zone, canSave }) {
+  if (canSave) return null;
   return zone ? 'Enter a count to save' : 'Choose a zone to save';
 }
 
@@ -60,15 +59,7 @@ export function Headcount({ route }) {
   }
 
   const footer = zones.length > 0 && (
-    <>
-      <Notice tone="danger" message={form.formError} />
-      <Button
-        label={getSaveLabel(headcount)}
-        size="large"
-        disabled={!headcount.canSave}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton form={form} label="Save headcount" blockedLabel={getBlockedLabel(headcount)} />
   );
 
   return (

@@ -19,7 +19,7 @@ export function Team({ navigation, route }) {
     <Row gap="sm">
       <Column flex={1}>
         <Button
-          label="Scan badges"
+          label="Scan a badge"
           icon="scan"
           style={styles.footerButton}
           onPress={() => navigation.navigate('BadgeScan', { eventId })}

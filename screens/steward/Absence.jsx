@@ -5,9 +5,11 @@ import {
   Notice,
   Page,
   Panel,
+  SubmitButton,
   TextField,
 } from '../../components/common';
 import { ShiftBoundary } from '../../components/Shift';
+import { QUEUED_MESSAGE } from '../../hooks/data/useSubmitAction';
 import { useOwnAbsence } from '../../hooks/steward/useOwnAbsence';
 import { formatDateTime } from '../../rules/time';
 import { formatShiftTimes } from '../../utils/shifts';
@@ -15,8 +17,8 @@ import { joinParts } from '../../utils/text';
 
 const PENDING_NOTICE = {
   tone: 'caution',
-  title: 'Saved, will sync.',
-  message: 'Control hasn’t got this yet. If your shift is soon, phone your captain too.',
+  title: QUEUED_MESSAGE,
+  message: 'Control has not got this yet. If your shift is soon, phone your captain too.',
 };
 const SENT_NOTICE = {
   tone: 'good',
@@ -77,20 +79,10 @@ export function Absence({ route }) {
     );
   }
 
-  const footer = (
-    <>
-      <Notice tone="danger" message={form.formError} />
-      <Button
-        label="Tell control"
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
-  );
+  const footer = isFormShown && <SubmitButton form={form} label="Tell control" />;
 
   return (
-    <Page title="I can’t make it" subtitle={shift?.eventName} footer={isFormShown && footer}>
+    <Page title="I can’t make it" subtitle={shift?.eventName} footer={footer}>
       <ShiftBoundary query={query} shift={shift}>
         {renderContent}
       </ShiftBoundary>

@@ -13,8 +13,9 @@ import {
   UserGreeting,
 } from '../../components/MyShifts';
 import { useMyShifts } from '../../hooks/steward/useMyShifts';
+import { isAdmin } from '../../rules/roles';
 
-export function MyShifts() {
+export function MyShifts({ navigation }) {
   const {
     query,
     now,
@@ -26,6 +27,19 @@ export function MyShifts() {
     showsPastShifts,
     togglePastShifts,
   } = useMyShifts();
+  const emptyProps = isAdmin(user)
+    ? {
+        message: 'Events, the rota and the Live Board are under Control.',
+        action: { label: 'Open Control', onPress: () => navigation.navigate('ControlHome') },
+      }
+    : {
+        message: 'When control books you, your shifts appear here.',
+        action: {
+          label: 'Say when you can work',
+          tone: 'brand',
+          onPress: () => navigation.navigate('Availability'),
+        },
+      };
 
   return (
     <Page title="My Shifts" scrolls={false}>
@@ -45,11 +59,7 @@ export function MyShifts() {
             placeholder={<LoadingRows headerHeight={200} rowCount={3} hasTopMargin />}
           >
             {() => (
-              <EmptyMessage
-                icon="calendar-outline"
-                title="No shifts booked yet."
-                message="When control books you, your shifts appear here."
-              />
+              <EmptyMessage icon="calendar-outline" title="No shifts booked yet." {...emptyProps} />
             )}
           </QueryBoundary>
         }

@@ -1,10 +1,10 @@
-import { Chip, EmptyMessage, Page } from '../../components/common';
+import { EmptyMessage, Page } from '../../components/common';
 import { StoredPdf } from '../../components/Pdf';
 import { ShiftBoundary } from '../../components/Shift';
-import { useShiftBriefing } from '../../hooks/steward/useShiftBriefing';
+import { useOwnShift } from '../../hooks/steward/useOwnShift';
 
 export function ShiftBriefing({ route }) {
-  const { query, shift, statusText } = useShiftBriefing(route.params.shiftId);
+  const { query, shift } = useOwnShift(route.params.shiftId);
 
   function renderDocument() {
     if (shift.briefingFileId) return <StoredPdf fileId={shift.briefingFileId} />;
@@ -18,12 +18,7 @@ export function ShiftBriefing({ route }) {
   }
 
   return (
-    <Page
-      title="Briefing"
-      subtitle={shift?.eventName}
-      actions={shift && <Chip label={statusText} tone={shift.briefedAt ? 'good' : 'neutral'} />}
-      scrolls={false}
-    >
+    <Page title="Briefing" subtitle={shift?.eventName} scrolls={false}>
       <ShiftBoundary query={query} shift={shift}>
         {renderDocument}
       </ShiftBoundary>

@@ -1,13 +1,18 @@
-import { MenuTiles, Notice, Page } from '../../components/common';
+import { Notice, Page } from '../../components/common';
 import { ShiftBoundary } from '../../components/Shift';
-import { ShiftFacts, ShiftStatusPanel } from '../../components/ShiftDetail';
+import {
+  AbsenceLink,
+  ShiftActions,
+  ShiftFacts,
+  ShiftStatusPanel,
+} from '../../components/ShiftDetail';
 import { useShiftDetail } from '../../hooks/steward/useShiftDetail';
 
 export function ShiftDetail({ route }) {
   const { shiftId } = route.params;
   const { query, now, shift, changes } = useShiftDetail(shiftId);
   return (
-    <Page title={shift?.eventName ?? 'Shift'} subtitle={shift?.venueName}>
+    <Page title="Shift" subtitle={shift?.eventName}>
       <ShiftBoundary query={query} shift={shift}>
         {() => (
           <>
@@ -15,8 +20,9 @@ export function ShiftDetail({ route }) {
               <Notice tone="caution" title="This shift has changed" message={changes.join('\n')} />
             )}
             <ShiftStatusPanel shift={shift} now={now} />
-            <MenuTiles menuName="shift" params={{ shiftId }} />
+            <ShiftActions shiftId={shiftId} />
             <ShiftFacts shift={shift} />
+            <AbsenceLink shift={shift} now={now} />
           </>
         )}
       </ShiftBoundary>
