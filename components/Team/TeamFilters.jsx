@@ -75,6 +75,8 @@ const CountFilters = memo(function CountFilters({ filters }) {
   );
 });
 
+const MemoisedSearchField = memo(SearchField);
+
 /** `filters` is the result of useTeamFilters. */
 export function TeamFilters({ filters }) {
   // The counts render after the frame that shows a mark.
@@ -83,7 +85,7 @@ export function TeamFilters({ filters }) {
     <Column gap="sm">
       <CountFilters filters={deferredFilters} />
       <Row gap="sm" wraps>
-        <SearchField
+        <MemoisedSearchField
           label="Name or tabard"
           value={filters.searchText}
           onChange={filters.setSearchText}

@@ -1,3 +1,4 @@
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { getRowStatus } from '../../utils/board';
@@ -7,39 +8,48 @@ import { TeamFilters } from './TeamFilters';
 import { TeamPostHeading } from './TeamPostHeading';
 import { TeamRow } from './TeamRow';
 
-/** `team` is the result of useTeam. */
-export function TeamList({ team }) {
-  const { filters, now } = team;
+// Cells read their data from this context, so a mark does not re-render and re-measure the list.
+const TeamContext = createContext(null);
 
-  function renderPostHeading({ postId, postName, zoneName }) {
-    const postRows = team.rowsByPost.get(postId).filter((row) => !row.removed);
-    return (
-      <TeamPostHeading
-        postName={postName}
-        zoneName={zoneName}
-        presentCount={countRows(postRows, now).onPost}
-        shiftCount={postRows.length}
-        preCheck={team.latestPreCheckByPost.get(postId)}
-      />
-    );
-  }
+function PostCell({ postId }) {
+  const team = useContext(TeamContext);
+  const postRows = team.rowsByPost.get(postId);
+  const shiftRows = postRows.filter((row) => !row.removed);
+  return (
+    <TeamPostHeading
+      postName={postRows[0].postName}
+      zoneName={postRows[0].zoneName}
+      presentCount={countRows(shiftRows, team.now).onPost}
+      shiftCount={shiftRows.length}
+      preCheck={team.latestPreCheckByPost.get(postId)}
+    />
+  );
+}
 
-  function renderItem({ item }) {
-    if (item.type === 'post') return renderPostHeading(item.rows[0]);
-    return (
-      <TeamRow
-        row={item.row}
-        status={getRowStatus(item.row, now)}
-        isAbsent={Boolean(team.findAbsence(item.row))}
-        isFirst={item.isFirst}
-        isLast={item.isLast}
-        onMarkArrived={team.markArrived}
-        onOpen={team.showRow}
-      />
-    );
-  }
+function RowCell({ rowKey, isFirst, isLast }) {
+  const team = useContext(TeamContext);
+  const row = team.rowByKey.get(rowKey);
+  return (
+    <TeamRow
+      row={row}
+      status={getRowStatus(row, team.now)}
+      isAbsent={Boolean(team.findAbsence(row))}
+      isFirst={isFirst}
+      isLast={isLast}
+      onMarkArrived={team.markArrived}
+      onOpen={team.showRow}
+    />
+  );
+}
 
-  const releaseButton = (
+function ListHeader() {
+  return <TeamFilters filters={useContext(TeamContext).filters} />;
+}
+
+function ReleaseButton() {
+  const team = useContext(TeamContext);
+  if (team.filters.counts.onPost === 0 || team.isWholeEvent) return null;
+  return (
     <Button
       label="Release team"
       icon="exit-outline"
@@ -48,21 +58,46 @@ export function TeamList({ team }) {
       style={styles.releaseButton}
     />
   );
+}
 
+function NoMatchesMessage() {
+  const { filters } = useContext(TeamContext);
+  return (
+    <EmptyMessage
+      icon="checkmark-done"
+      title="Nobody matches"
+      action={{ label: 'Show everyone', tone: 'brand', onPress: filters.clearFilters }}
+    />
+  );
+}
+
+function renderCell({ item: { type, key, isFirst, isLast } }) {
+  if (type === 'post') return <PostCell postId={key} />;
+  return <RowCell rowKey={key} isFirst={isFirst} isLast={isLast} />;
+}
+
+const haveSameKeys = (previous, next) =>
+  previous.items.length === next.items.length &&
+  previous.items.every((item, index) => item.key === next.items[index].key);
+
+const CellList = memo(function CellList({ items }) {
   return (
     <VirtualList
-      data={filters.listItems}
-      renderItem={renderItem}
-      header={<TeamFilters filters={filters} />}
-      footer={filters.counts.onPost > 0 && !team.isWholeEvent ? releaseButton : null}
-      empty={
-        <EmptyMessage
-          icon="checkmark-done"
-          title="Nobody matches"
-          action={{ label: 'Show everyone', tone: 'brand', onPress: filters.clearFilters }}
-        />
-      }
+      data={items}
+      renderItem={renderCell}
+      header={<ListHeader />}
+      footer={<ReleaseButton />}
+      empty={<NoMatchesMessage />}
     />
+  );
+}, haveSameKeys);
+
+/** `team` is the result of useTeam. */
+export function TeamList({ team }) {
+  return (
+    <TeamContext value={team}>
+      <CellList items={team.filters.listItems} />
+    </TeamContext>
   );
 }
 
