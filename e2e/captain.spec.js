@@ -1,17 +1,15 @@
-import { DAY_MS, getLondonTime, MINUTE_MS, toIso, toMillis } from '../rules/time.js';
+import { getLondonTime, MINUTE_MS, toIso, toMillis } from '../rules/time.js';
 import { attachBriefingPdf } from '../test-utils/server/pdfs.js';
 import { getText, pressButton } from './support/actions.js';
 import {
   bookStewards,
   clickCheckbox,
-  expectPdfText,
   getTeamRow,
   goOfflineAfterPrefetch,
   openCaptainTool,
   readBriefingPdf,
-  waitForFileDownload,
 } from './support/captainSteps.js';
-import { goOffline, goOnline } from './support/device.js';
+import { goOnline } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
 const PDF_TEXT = 'Keep the exits clear';
@@ -158,43 +156,4 @@ test('Relief: the replacement is not late and inherits no arrival', async ({
   await expect(getTeamRow(page, 'Ben Hughes')).toContainText('Arrived');
   await expect(getTeamRow(page, 'Ben Hughes')).not.toContainText(getLondonTime(deviceAt));
   await expect(getTeamRow(page, 'Asha Patel')).toContainText(getLondonTime(deviceAt));
-});
-
-test.describe('Two days dark', () => {
-  let fileId;
-
-  test.beforeEach(async ({ liveEvent }) => {
-    fileId = await attachBriefingPdf(liveEvent, [PDF_TEXT]);
-    await liveEvent.saveShift();
-  });
-
-  async function restartTwoDaysLater(page, path = '/') {
-    await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
-    await page.goto(path);
-  }
-
-  test('a captain’s team, zones and PDF open', async ({ openApp, liveEvent }) => {
-    const page = await openApp(liveEvent.captain);
-    await goOfflineAfterPrefetch(page, [fileId]);
-    await restartTwoDaysLater(page);
-
-    await openCaptainTool(page, 'Headcount');
-    await expect(getText(page, 'Capacity 500')).toBeVisible();
-    await pressButton(page, 'Back');
-    await openCaptainTool(page, 'Team');
-    await expect(getTeamRow(page, 'Asha Patel')).toBeVisible();
-    await pressButton(page, 'Brief team');
-    await readBriefingPdf(page, PDF_TEXT);
-  });
-
-  test('a steward’s PDF opens from their shift', async ({ openApp, liveEvent }) => {
-    const [{ shiftId }] = await liveEvent.getBoardRows();
-    const page = await openApp(liveEvent.steward);
-    await waitForFileDownload(page, fileId);
-    await goOffline(page);
-    await restartTwoDaysLater(page, `/shifts/${shiftId}`);
-
-    await getText(page, 'Read the PDF').click();
-    await expectPdfText(page, PDF_TEXT);
-  });
 });

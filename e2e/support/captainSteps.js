@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getText, pressButton } from './actions.js';
 import { goOffline } from './device.js';
 
-const PREFETCHED_QUERY_NAMES = ['board', 'badgeKeys', 'briefings', 'headcounts', 'venues'];
+const CAPTAIN_QUERY_NAMES = ['board', 'badgeKeys', 'briefings', 'headcounts', 'venues'];
 
 /** Books `count` new stewards, named "`namePrefix` 1" onwards, and resolves to their agents. */
 export async function bookStewards(
@@ -38,18 +38,17 @@ export async function readBriefingPdf(page, expectedText) {
   await pressButton(page, 'Back');
 }
 
-export const waitForFileDownload = (page, fileId) =>
+const waitForFileDownload = (page, fileId) =>
   page.waitForFunction(
     (id) => performance.getEntriesByType('resource').some(({ name }) => name.includes(id)),
     fileId,
   );
 
-/** Goes offline once the background prefetch has stored the captain's queries and `fileIds`. */
-export async function goOfflineAfterPrefetch(page, fileIds = []) {
+/** Goes offline once the background prefetch has stored `queryNames` and `fileIds`. */
+export async function goOfflineAfterPrefetch(page, fileIds = [], queryNames = CAPTAIN_QUERY_NAMES) {
   await page.waitForFunction(
-    (queryNames) =>
-      queryNames.every((name) => Object.keys(localStorage).join().includes(`["${name}"`)),
-    PREFETCHED_QUERY_NAMES,
+    (names) => names.every((name) => Object.keys(localStorage).join().includes(`["${name}"`)),
+    queryNames,
   );
   for (const fileId of fileIds) await waitForFileDownload(page, fileId);
   await goOffline(page);

@@ -5,6 +5,7 @@ export async function uploadPlan({ admin, floor }, widthPx) {
   const bytes = await createSolidImage(widthPx, 400).png().toBuffer();
   const { id: planFileId } = await admin.ok.uploadFile(bytes, { kind: 'plan' });
   await admin.ok.patch(`/floors/${floor.id}`, { planFileId });
+  return planFileId;
 }
 
 async function recordPreCheck({ admin, steward, post }, shift) {
