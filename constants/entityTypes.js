@@ -4,7 +4,7 @@ export const ENTITY_TYPES = {
   venue: { kind: 'saveVenue', entityLabel: 'Venue' },
   floor: { kind: 'saveFloor', entityLabel: 'Floor', parentKey: 'venueId' },
   zone: { kind: 'saveZone', entityLabel: 'Zone', parentKey: 'floorId' },
-  post: { kind: 'savePost', entityLabel: 'Post', parentKey: 'zoneId' },
+  post: { kind: 'savePost', entityLabel: 'Post' },
   event: { kind: 'saveEvent', entityLabel: 'Event' },
   team: { kind: 'saveTeam', entityLabel: 'Team', parentKey: 'eventId' },
   checklist: { kind: 'saveChecklistTemplate', entityLabel: 'Checklist' },

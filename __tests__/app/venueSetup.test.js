@@ -103,3 +103,13 @@ test('a zone can be added offline to a floor that has not been sent yet', async 
   expect(screen.getByRole('radio', { name: 'Upper tier' })).toBeChecked();
   expect(screen.getByText('Capacity 350 · 0 posts')).toBeOnTheScreen();
 });
+
+test('editing a post sends only the changed field', async () => {
+  await pressButton('No checklist');
+  await fillField('Post name', 'Gate 4a');
+  await pressButton('Save');
+
+  expect(server.getWrites('PATCH /posts/:id')).toEqual([
+    { clientId: expect.any(String), name: 'Gate 4a' },
+  ]);
+});

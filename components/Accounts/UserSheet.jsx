@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { userSchema } from '../../rules/schemas/users';
 import { ROLE_OPTIONS } from '../../utils/accounts';
@@ -10,17 +9,13 @@ const ROLE_HINTS = {
   captain: 'Also sees and marks the teams that they lead.',
   admin: 'Sees and changes everything, including accounts.',
 };
-// An edit omits `active`, so that it cannot undo another admin's deactivation.
-const editSchema = userSchema.omit(['active']);
 
 export function UserSheet({ user = NEW_USER, onClose }) {
-  // Captured once, because a poll may update `user` while the form is open.
-  const [initialValues] = useState(user);
   const form = useRecordForm({
     kind: 'saveUser',
     entityLabel: 'Account',
-    schema: user.id ? editSchema : userSchema,
-    initialValues,
+    schema: userSchema,
+    initialValues: user,
     onSaved: onClose,
   });
   return (

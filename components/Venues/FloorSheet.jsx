@@ -4,11 +4,13 @@ import { floorSchema } from '../../rules/schemas/venues';
 import { FormSheet, TextField } from '../common';
 import { ArchiveButton } from '../Setup';
 
-// Omitting `planFileId` keeps a rename from undoing an upload that finishes while the form is open.
-const schema = floorSchema.omit(['planFileId']);
-
 export function FloorSheet({ floor, onSaved, onClose }) {
-  const form = useRecordForm({ ...ENTITY_TYPES.floor, schema, initialValues: floor, onSaved });
+  const form = useRecordForm({
+    ...ENTITY_TYPES.floor,
+    schema: floorSchema,
+    initialValues: floor,
+    onSaved,
+  });
   return (
     <FormSheet form={form} title={floor.id ? 'Edit floor' : 'New floor'} onClose={onClose}>
       <TextField

@@ -11,6 +11,12 @@ const mapFloors = (venues, transform) =>
 const mapZones = (venues, transform) =>
   mapFloors(venues, (floor) => ({ ...floor, zones: floor.zones.map(transform) }));
 
+const listPosts = (venues) =>
+  venues
+    .flatMap((venue) => venue.floors)
+    .flatMap((floor) => floor.zones)
+    .flatMap((zone) => zone.posts);
+
 const upsertWithDefaults = (items, record, defaults) =>
   upsertById(items, record).map((item) => ({ ...defaults, ...item }));
 
@@ -30,16 +36,18 @@ const upsertZone = (venues, zone) =>
   });
 
 // A post can move between zones, so it is also removed from every other zone.
-const upsertPost = (venues, post) =>
-  mapZones(venues, (zone) => ({
+function upsertPost(venues, changes) {
+  const post = { ...listPosts(venues).find(({ id }) => id === changes.id), ...changes };
+  return mapZones(venues, (zone) => ({
     ...zone,
     posts:
       zone.id === post.zoneId
         ? upsertWithDefaults(zone.posts, post, { requiredTypeIds: [] })
         : zone.posts.filter(({ id }) => id !== post.id),
   }));
+}
 
-/** The payload must include the parent's id, even for an edit. */
+/** The payload of a floor or zone must include the parent's id, even for an edit. */
 const defineVenueAction = (path, upsertRecord) =>
   defineSaveAction(path, {
     applyTo: {

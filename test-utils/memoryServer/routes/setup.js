@@ -12,6 +12,8 @@ export const createState = () => ({
   },
 });
 
+const listFloors = ({ venues }) => venues.flatMap((venue) => venue.floors);
+
 function patchRecord(records, { params, body: { clientId, ...changes } }) {
   const record = records.find(({ id }) => id === params.id);
   return Object.assign(record, changes);
@@ -30,9 +32,11 @@ export const handlers = {
     ...state.events.find(({ id }) => id === params.id),
   }),
   'PATCH /events/:id': (request) => patchRecord(request.state.events, request),
-  'PATCH /floors/:id'(request) {
-    const floors = request.state.venues.flatMap((venue) => venue.floors);
-    return patchRecord(floors, request);
+  'PATCH /floors/:id': (request) => patchRecord(listFloors(request.state), request),
+  'PATCH /posts/:id'(request) {
+    const zones = listFloors(request.state).flatMap((floor) => floor.zones);
+    const posts = zones.flatMap((zone) => zone.posts);
+    return patchRecord(posts, request);
   },
   'GET /setup-progress': ({ state }) => state.setupProgress,
   'GET /checklist-templates': ({ state }) => ({ items: state.checklistTemplates }),
