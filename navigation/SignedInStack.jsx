@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo } from 'react';
 import { CrashBoundary } from '../components/AppFrame';
 import { RoutesContext } from '../hooks/common/useMenu';
+import { useOpenConcerns } from '../hooks/concerns/useOpenConcerns';
 import { useCurrentUser } from '../hooks/data/useCurrentUser';
+import { isAdmin } from '../rules/roles';
 import { buildLinking } from './linking';
 import { getStackRoutes, getTabRoutes, SIGNED_IN_ROUTES } from './routes';
 import { SignedInLayout } from './SignedInLayout';
@@ -24,10 +26,13 @@ const renderScreenLayout = ({ navigation, children }) => (
   </CrashBoundary>
 );
 
-function TabNavigator() {
+function TabNavigator({ navigation }) {
   const routes = useContext(RoutesContext);
+  // After a deep link or a reload, Back takes an admin to Control.
+  const startsOnControl = isAdmin(useCurrentUser()) && !navigation.isFocused();
   return (
     <Tabs.Navigator
+      initialRouteName={startsOnControl ? 'ControlHome' : 'MyShifts'}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
       tabBar={renderTabBar}
@@ -40,6 +45,11 @@ function TabNavigator() {
   );
 }
 
+// A separate component, so that a change in the count does not render the navigators again.
+function SignedInContainer(props) {
+  return <ThemedContainer titleCount={useOpenConcerns()?.length} {...props} />;
+}
+
 export function SignedInStack() {
   const { role } = useCurrentUser();
   const routes = useMemo(
@@ -50,7 +60,7 @@ export function SignedInStack() {
 
   return (
     <RoutesContext value={routes}>
-      <ThemedContainer linking={linking}>
+      <SignedInContainer linking={linking}>
         <Stack.Navigator
           screenOptions={SCREEN_OPTIONS}
           screenLayout={renderScreenLayout}
@@ -61,7 +71,7 @@ export function SignedInStack() {
             <Stack.Screen key={name} name={name} component={component} options={{ title }} />
           ))}
         </Stack.Navigator>
-      </ThemedContainer>
+      </SignedInContainer>
     </RoutesContext>
   );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, within } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 import { MINUTE_MS, toIso } from '../../rules/time';
 import {
   advanceTime,
@@ -9,6 +10,7 @@ import {
   pressButton,
   pressByRole,
   server,
+  setAppState,
 } from '../../test-utils/app/appDriver';
 import { addEvent } from '../../test-utils/app/concernDriver';
 import { buildUser } from '../../test-utils/app/fixtures';
@@ -51,6 +53,15 @@ test('a new concern raises a toast and a count on the Control tab within 5 s', a
   await advanceTime(5000);
   expect(screen.getByText('New concern. Medical near Gate 4')).toBeOnTheScreen();
   expect(within(screen.getByRole('tab', { name: /Control/ })).getByText('1')).toBeOnTheScreen();
+});
+
+test('a new concern raises a notification while the app is hidden', async () => {
+  await setAppState('background');
+  addConcern({ urgent: true });
+  await advanceTime(5000);
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ content: { title: 'New concern', body: 'Urgent: Medical near Gate 4' } }],
+  ]);
 });
 
 test('urgent concerns come first, then the oldest unanswered', async () => {

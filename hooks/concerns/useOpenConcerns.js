@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { isAdmin } from '../../rules/roles';
 import { openConcernsQuery } from '../../services/api/concerns';
+import { showNotification } from '../../services/notifications/notifier';
 import { formatConcernHeadline } from '../../utils/concerns';
 import { showToast } from '../../utils/toast';
 import { useIsWide } from '../common/useIsWide';
@@ -28,8 +30,8 @@ export function useOpenConcernSummary({ eventId }) {
   return { count: concerns.length, tone };
 }
 
-/** Shows a toast when a poll finds a concern that someone else has reported. */
-export function useNewConcernToast() {
+/** Announces a concern that someone else has reported: a toast, and a notification if hidden. */
+export function useNewConcernAlert() {
   const user = useCurrentUser();
   const concerns = useOpenConcerns();
   const showConcern = useShowConcern();
@@ -39,10 +41,17 @@ export function useNewConcernToast() {
     const [concern, ...others] = newConcerns.filter(({ userId }) => userId !== user.id);
     if (!concern) return;
     const suffix = others.length > 0 ? ` and ${others.length} more` : '';
-    showToast(`New concern. ${formatConcernHeadline(concern)}${suffix}`, {
+    const title = 'New concern';
+    const body = `${formatConcernHeadline(concern)}${suffix}`;
+    showToast(`${title}. ${body}`, {
       tone: concern.urgent ? 'danger' : 'caution',
       action: { label: 'View', onPress: () => showConcern(concern) },
     });
+    if (focusManager.isFocused()) return;
+
+    const path = `/events/${concern.eventId}/concerns/${concern.id}`;
+    // This rejects without permission. The count in the document title is then the only signal.
+    showNotification({ id: concern.id, userId: user.id, title, body, path }).catch(() => {});
   });
 
   useEffect(() => {

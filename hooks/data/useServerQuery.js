@@ -29,6 +29,7 @@ export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}
     enabled,
     subscribed: isFocused,
     refetchInterval: pollMs ?? query.pollMs ?? DEFAULT_POLL_MS,
+    refetchIntervalInBackground: query.pollsInBackground,
   });
 
   const pendingActions = useSelector(

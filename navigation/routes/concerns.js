@@ -3,7 +3,7 @@ import {
   useEventConcernSummary,
   usePostCheckSummary,
 } from '../../hooks/captain/useCaptainSummaries';
-import { useNewConcernToast, useOpenConcernSummary } from '../../hooks/concerns/useOpenConcerns';
+import { useNewConcernAlert, useOpenConcernSummary } from '../../hooks/concerns/useOpenConcerns';
 import { useReportPrefetch } from '../../hooks/concerns/useReportDefaults';
 import { usePreCheckStorage, usePreCheckSummary } from '../../hooks/preChecks/usePreCheck';
 import { ADMIN_ROLES, LEADER_ROLES } from '../../rules/roles';
@@ -58,20 +58,21 @@ export const concernRoutes = [
     icon: 'file-tray-full',
     description: 'What has been reported',
     menus: {
-      control: { group: 'On the day', order: 130 },
+      control: { group: 'On the day', order: 112 },
       event: { order: 40 },
       captain: { order: 70, useSummary: useEventConcernSummary },
     },
     countsOnTab: 'ControlHome',
     Banner: UrgentConcernBanner,
     useSummary: useOpenConcernSummary,
-    useBackgroundWork: useNewConcernToast,
+    useBackgroundWork: useNewConcernAlert,
   },
   {
     name: 'RadioConcern',
     path: 'control/concerns/radio',
     title: 'Log a radio call',
     component: RadioConcern,
+    parentName: 'ConcernInbox',
     roles: ADMIN_ROLES,
   },
   {

@@ -19,6 +19,7 @@ export const openConcernsQuery = {
   name: 'openConcerns',
   getPath: () => '/concerns/open',
   pollMs: 3000,
+  pollsInBackground: true,
 };
 
 const buildUnsentConcern = ({ clientId, payload, actor, occurredAt }) => ({
