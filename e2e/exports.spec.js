@@ -15,7 +15,8 @@ async function downloadFile(page, buttonName) {
 }
 
 async function checkFile(page, file) {
-  await openSection(page, 'Check an export');
+  await openSection(page, 'Evidence Export');
+  await pressButton(page, 'Check a file or seal');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, 'Choose a file'),

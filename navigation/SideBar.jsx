@@ -2,56 +2,47 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Icon, Logo, Row, StyledText, Tappable } from '../components/common';
-import { CORNER, GAP, MIN_HEIGHT, WIDTH } from '../constants/tokens';
+import { Logo, Row, StyledText } from '../components/common';
+import { GAP, WIDTH } from '../constants/tokens';
 import { RoutesContext, useMenu } from '../hooks/common/useMenu';
 import { usePalette } from '../hooks/common/usePalette';
 import { groupBy } from '../rules/collections';
-import { RouteCount } from './RouteCount';
 import { getTabRoutes } from './routes';
+import { CompactSideBarLink, SideBarLink } from './SideBarLinks';
 
-function SideBarLink({ route, isCurrent, onPress }) {
-  const { tones } = usePalette();
-  const color = isCurrent ? 'brand' : 'second';
-  return (
-    <Tappable
-      aria-current={isCurrent ? 'page' : undefined}
-      onPress={onPress}
-      style={[styles.link, isCurrent && { backgroundColor: tones.brand.fill }]}
-    >
-      <Icon name={isCurrent ? route.icon : `${route.icon}-outline`} color={color} />
-      <StyledText variant="bodyStrong" color={color} style={styles.linkText}>
-        {route.title}
-      </StyledText>
-      <RouteCount route={route} />
-    </Tappable>
-  );
+/** The link for the topmost screen in the stack that has one, or whose `parentName` has one. */
+function findCurrentName(state, routes, links) {
+  const linkNames = state.routes
+    .map(({ name }) => routes.find((route) => route.name === name)?.parentName ?? name)
+    .filter((name) => links.some((link) => link.name === name));
+  return linkNames.at(-1) ?? getFocusedRouteNameFromRoute(state.routes[0]);
 }
 
-export function SideBar({ state, navigation }) {
+export function SideBar({ state, navigation, onNavigate }) {
   const { surface, edge } = usePalette();
-  const tabRoutes = getTabRoutes(useContext(RoutesContext));
-  const controlRoutes = useMenu('control');
+  const routes = useContext(RoutesContext);
+  const tabRoutes = getTabRoutes(routes);
+  const controlRoutes = useMenu('control').filter((route) => !route.parentName);
+  const currentName = findCurrentName(state, routes, controlRoutes) ?? tabRoutes[0].name;
 
-  // The topmost screen in the stack that has a link, so a detail screen highlights its list.
-  const currentName =
-    state.routes.findLast(({ name }) => controlRoutes.some((route) => route.name === name))?.name ??
-    getFocusedRouteNameFromRoute(state.routes[0]) ??
-    tabRoutes[0].name;
+  // An admin's personal tabs share one row at the bottom, so that the control menu fits.
+  const compactRoutes =
+    controlRoutes.length > 0 ? tabRoutes.filter(({ name }) => name !== 'ControlHome') : [];
 
-  function openRoute(route) {
-    const [name, params] = route.getNavigateArgs({});
-    navigation.navigate(name, params, { pop: true });
+  function renderLinks(Link, linkRoutes) {
+    return linkRoutes.map((route) => (
+      <Link
+        key={route.name}
+        route={route}
+        isCurrent={route.name === currentName}
+        onPress={() => {
+          const [name, params] = route.getNavigateArgs({});
+          navigation.navigate(name, params, { pop: true });
+          onNavigate();
+        }}
+      />
+    ));
   }
-
-  const renderLink = (route) => (
-    <SideBarLink
-      key={route.name}
-      route={route}
-      isCurrent={route.name === currentName}
-      onPress={() => openRoute(route)}
-    />
-  );
 
   return (
     <SafeAreaView
@@ -66,32 +57,32 @@ export function SideBar({ state, navigation }) {
             Tabard
           </StyledText>
         </Row>
-        {tabRoutes.map(renderLink)}
-        {[...groupBy(controlRoutes, (route) => route.group)].map(([group, routes]) => (
+        {renderLinks(
+          SideBarLink,
+          tabRoutes.filter((route) => !compactRoutes.includes(route)),
+        )}
+        {[...groupBy(controlRoutes, (route) => route.group)].map(([group, groupRoutes]) => (
           <View key={group}>
             <StyledText variant="label" color="faint" style={styles.groupLabel}>
               {group}
             </StyledText>
-            {routes.map(renderLink)}
+            {renderLinks(SideBarLink, groupRoutes)}
           </View>
         ))}
       </ScrollView>
+      {compactRoutes.length > 0 && (
+        <Row gap={null} style={[styles.compactRow, { borderColor: edge }]}>
+          {renderLinks(CompactSideBarLink, compactRoutes)}
+        </Row>
+      )}
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { width: WIDTH.sideBar, borderRightWidth: 1 },
-  content: { paddingHorizontal: GAP.md, paddingBottom: GAP.lg },
-  brand: { paddingVertical: GAP.lg, paddingHorizontal: GAP.xs },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.md,
-    minHeight: MIN_HEIGHT.target,
-    paddingHorizontal: GAP.md,
-    borderRadius: CORNER.well,
-  },
-  linkText: { flex: 1 },
-  groupLabel: { paddingTop: GAP.lg, paddingBottom: GAP.xs, paddingHorizontal: GAP.md },
+  content: { paddingHorizontal: GAP.md, paddingBottom: GAP.xs },
+  brand: { paddingTop: GAP.lg, paddingBottom: GAP.md, paddingHorizontal: GAP.xs },
+  groupLabel: { paddingTop: GAP.sm, paddingBottom: GAP.xs, paddingHorizontal: GAP.md },
+  compactRow: { padding: GAP.xs, borderTopWidth: 1 },
 });

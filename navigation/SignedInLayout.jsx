@@ -1,4 +1,5 @@
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../components/common';
 import { useIsWide } from '../hooks/common/useIsWide';
 import { RoutesContext } from '../hooks/common/useMenu';
@@ -14,10 +15,13 @@ function BackgroundWork({ route }) {
 export function SignedInLayout({ state, navigation, children }) {
   const routes = useContext(RoutesContext);
   const isWide = useIsWide();
+  const contentRef = useRef(null);
+  // Saves a keyboard user from tabbing through the rest of the side bar.
+  const focusContent = () => contentRef.current.focus();
   return (
     <Row flex={1} gap={null} align="stretch">
-      {isWide && <SideBar state={state} navigation={navigation} />}
-      <Column flex={1} gap={null}>
+      {isWide && <SideBar state={state} navigation={navigation} onNavigate={focusContent} />}
+      <Column ref={contentRef} tabIndex={-1} flex={1} gap={null} style={styles.content}>
         {children}
       </Column>
       {routes.map((route) => (
@@ -26,3 +30,5 @@ export function SignedInLayout({ state, navigation, children }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ content: { outlineStyle: 'solid', outlineWidth: 0 } });

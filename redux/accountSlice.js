@@ -5,7 +5,6 @@ const initialState = {
   current: null,
   // { message, unsentCount }, shown on the sign-in screen.
   signOutNotice: null,
-  selectedEventId: null,
 };
 
 export const accountSlice = createSlice({
@@ -14,8 +13,7 @@ export const accountSlice = createSlice({
   reducers: {
     setAccount: (state, { payload }) => ({ ...initialState, current: payload }),
     clearAccount: (state, { payload }) => ({ ...initialState, signOutNotice: payload }),
-    setSelectedEventId: (state, { payload }) => ({ ...state, selectedEventId: payload }),
   },
 });
 
-export const { setAccount, clearAccount, setSelectedEventId } = accountSlice.actions;
+export const { setAccount, clearAccount } = accountSlice.actions;

@@ -1,4 +1,5 @@
 import { groupBy } from '../rules/collections';
+import { LEADER_ROLES } from '../rules/roles';
 import { formatDate, formatInterval, getLondonDate, getLondonTime, toMillis } from '../rules/time';
 import { createSearchMatcher, formatCount, joinParts } from './text';
 import { showToast } from './toast';
@@ -8,6 +9,8 @@ const REOPENED_REASON_LABELS = {
   unavailable: 'unavailable',
   deactivated: 'no longer active',
 };
+
+export const canLeadTeam = (user) => user.active && LEADER_ROLES.includes(user.role);
 
 export const isUpcomingEvent = ({ date, end }, now) =>
   date >= getLondonDate(now) || (Boolean(end) && toMillis(end) > now);

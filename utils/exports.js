@@ -2,7 +2,7 @@ import { EXPORT_KINDS, formatIssueTime } from '../rules/exports';
 import { formatDateWithYear } from '../rules/time';
 import { formatCount } from './text';
 
-export const formatEntryCount = (count) => formatCount(count, 'entry', 'entries');
+const formatEntryCount = (count) => formatCount(count, 'entry', 'entries');
 
 export const describeSeal = ({ entryCount, sealedAt }) =>
   `${formatEntryCount(entryCount)} sealed on ${formatIssueTime(sealedAt)}.`;

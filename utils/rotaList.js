@@ -21,15 +21,15 @@ export const countRowsByState = (rows) =>
 const compareRows = (a, b) => ((a.start === b.start ? a.id < b.id : a.start < b.start) ? -1 : 1);
 
 /** Returns `{ post, postRows, rows }` per matching post. `postRows` ignores the row filters. */
-function filterPosts({ rows, postsById }, { searchText, state, teamId, zoneId, postId }) {
+function filterPosts({ rows, postsById }, { searchText, status, teamId, zoneId, postId }) {
   const matchesSearch = createSearchMatcher(searchText);
   const rowsByPost = groupBy(rows, (row) => row.postId);
   const isMatchingRow = (row) =>
-    (!state || STATE_PREDICATES[state](row)) &&
+    (!status || STATE_PREDICATES[status](row)) &&
     (!teamId || row.teamId === teamId) &&
     matchesSearch(row.name, row.postName, row.person?.tabardNumber);
   const isListedWhenEmpty = (post) =>
-    !post.archived && !state && !teamId && matchesSearch(post.name);
+    !post.archived && !status && !teamId && matchesSearch(post.name);
 
   return [...postsById.values()]
     .filter((post) => (!zoneId || post.zoneId === zoneId) && (!postId || post.id === postId))

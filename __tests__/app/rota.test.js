@@ -144,7 +144,7 @@ test('an unedited time in the repeated autumn hour keeps its instant', async () 
   await launchRota({
     shift: { start: '2027-10-30T21:00:00.000Z', end: '2027-10-31T01:30:00.000Z' },
   });
-  await pressByRole('checkbox', /^Open slot/);
+  await pressByRole('checkbox', /^Open slot ·/);
   await pressButton('Change times');
   await pressButton('Apply');
   expect(screen.queryByText(/^(Apply|1 unsaved change)$/)).toBeNull();

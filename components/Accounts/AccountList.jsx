@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette';
-import { Column, EmptyMessage, PanelSegment, VirtualList } from '../common';
+import { Column, PanelSegment, VirtualList } from '../common';
+import { NoMatchesMessage } from '../FilterBar';
 import { AccountListItem, AccountTableHeader, AccountTableRow } from './AccountRow';
 
 // The window width at which the table fits between the side bar and the detail column.
@@ -32,13 +33,7 @@ export function AccountList({ users, filters, selectedUser, onSelect, onClearFil
         ref={listRef}
         data={users}
         renderItem={renderItem}
-        empty={
-          <EmptyMessage
-            icon="search"
-            title="Nobody matches"
-            action={{ label: 'Clear filters', tone: 'brand', onPress: onClearFilters }}
-          />
-        }
+        empty={<NoMatchesMessage onClear={onClearFilters} />}
       />
     </Column>
   );

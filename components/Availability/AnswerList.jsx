@@ -11,40 +11,32 @@ import {
   Chip,
   Column,
   EmptyMessage,
-  Figures,
   IconButton,
   ListItem,
   Notice,
   PanelSegment,
   Portrait,
   Row,
-  SearchField,
   StyledText,
   VirtualList,
 } from '../common';
+import { FilterBar, FilterFigures } from '../FilterBar';
 
 function AnswerListHeader({ availability }) {
-  const { countRows, stateFilter, closedReason, remindedAt, reminder } = availability;
+  const { countRows, filters, updateFilters, closedReason, remindedAt, reminder } = availability;
   const unansweredCount = countRows('unanswered');
   const figures = Object.entries(ANSWER_CHIPS).map(([state, { label, tone }]) => ({
     label,
     tone,
     value: countRows(state),
-    isSelected: state === stateFilter,
-    onPress: () => availability.toggleStateFilter(state),
+    status: state,
   }));
 
   return (
     <Column style={styles.header}>
       <Notice tone="neutral" icon="lock-closed" message={closedReason} />
-      <Figures figures={figures} />
-      <Row gap="sm" wraps>
-        <SearchField
-          label="Search name or tabard"
-          value={availability.searchText}
-          onChange={availability.setSearchText}
-          style={styles.search}
-        />
+      <FilterFigures figures={figures} filters={filters} onChange={updateFilters} />
+      <FilterBar searchLabel="Search name or tabard" filters={filters} onChange={updateFilters}>
         {!closedReason && unansweredCount > 0 && (
           <Button
             label={`Remind ${formatCount(unansweredCount, 'person', 'people')}`}
@@ -52,7 +44,7 @@ function AnswerListHeader({ availability }) {
             onPress={() => reminder.setIsConfirming(true)}
           />
         )}
-      </Row>
+      </FilterBar>
       {remindedAt && (
         <StyledText variant="support" color="second">
           Last reminded {formatDateTime(remindedAt)}
@@ -122,5 +114,4 @@ export function AnswerList({ availability }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: GAP.md },
-  search: { flexGrow: 1, flexBasis: 300 },
 });

@@ -1,18 +1,11 @@
-import { Figures } from '../common';
+import { FilterFigures } from '../FilterBar';
 
-const FIGURES = [
-  { status: 'urgent', label: 'Urgent', tone: 'danger' },
-  { status: 'open', label: 'Open', tone: 'caution' },
-  { status: 'acknowledged', label: 'Acknowledged', tone: 'info' },
-];
-
-/** `inbox` is the result of useConcernInbox. Pressing a figure filters by it. */
+/** `inbox` is the result of useConcernInbox. */
 export function InboxFigures({ inbox: { counts, filters, updateFilters } }) {
-  const figures = FIGURES.map(({ status, ...figure }) => ({
-    ...figure,
-    value: counts[status],
-    isSelected: filters.status === status,
-    onPress: () => updateFilters({ status: filters.status === status ? null : status }),
-  }));
-  return <Figures figures={figures} />;
+  const figures = [
+    { status: 'urgent', label: 'Urgent', value: counts.urgent, tone: 'danger' },
+    { status: 'open', label: 'Open', value: counts.open, tone: 'caution' },
+    { status: 'acknowledged', label: 'Acknowledged', value: counts.acknowledged, tone: 'info' },
+  ];
+  return <FilterFigures figures={figures} filters={filters} onChange={updateFilters} />;
 }

@@ -1,50 +1,23 @@
-import { StyleSheet } from 'react-native';
 import { CONCERN_STATUS_LABELS } from '../../rules/concerns';
-import { FilterButton, Row, SearchField } from '../common';
+import { FilterBar } from '../FilterBar';
 
 const STATUS_OPTIONS = Object.entries({ urgent: 'Urgent', ...CONCERN_STATUS_LABELS }).map(
   ([value, label]) => ({ value, label }),
 );
 
 /** `inbox` is the result of useConcernInbox. */
-export function InboxFilters({ inbox, style }) {
-  const { filters, updateFilters, categoryOptions, floorOptions } = inbox;
-  const getFilterProps = (name) => ({
-    value: filters[name],
-    onChange: (value) => updateFilters({ [name]: value }),
-  });
-
+export function InboxFilters({ inbox: { filters, updateFilters, categoryOptions, floorOptions } }) {
+  const choices = [
+    { name: 'status', label: 'Status', allLabel: 'Any status', options: STATUS_OPTIONS },
+    { name: 'category', label: 'Category', allLabel: 'All categories', options: categoryOptions },
+    { name: 'floorLabel', label: 'Floor', allLabel: 'All floors', options: floorOptions },
+  ];
   return (
-    <Row gap="sm" wraps style={style}>
-      <SearchField
-        label="Search concerns"
-        style={styles.search}
-        {...getFilterProps('searchText')}
-      />
-      <FilterButton
-        label="Status"
-        allLabel="Any status"
-        options={STATUS_OPTIONS}
-        {...getFilterProps('status')}
-      />
-      <FilterButton
-        label="Category"
-        allLabel="All categories"
-        options={categoryOptions}
-        {...getFilterProps('category')}
-      />
-      {floorOptions.length > 1 && (
-        <FilterButton
-          label="Floor"
-          allLabel="All floors"
-          options={floorOptions}
-          {...getFilterProps('floorLabel')}
-        />
-      )}
-    </Row>
+    <FilterBar
+      searchLabel="Search concerns"
+      choices={choices}
+      filters={filters}
+      onChange={updateFilters}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 280 },
-});

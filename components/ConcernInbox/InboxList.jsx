@@ -3,7 +3,8 @@ import { GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatAge, getCategoryIcon, getConcernTone } from '../../utils/concerns';
 import { joinParts } from '../../utils/text';
-import { EmptyMessage, ListItem, PanelSegment, Row, StyledText, VirtualList } from '../common';
+import { ListItem, PanelSegment, Row, StyledText, VirtualList } from '../common';
+import { NoMatchesMessage } from '../FilterBar';
 import { ConcernChips } from '../Concern';
 
 function InboxRow({ concern, now, isSelected, onPress }) {
@@ -44,12 +45,11 @@ function InboxRow({ concern, now, isSelected, onPress }) {
 /** `inbox` is the result of useConcernInbox. */
 export function InboxList({ inbox, header }) {
   const { concerns, selectedConcern, selectConcern, clearFilters, now } = inbox;
-  const clearAction = { label: 'Clear filters', tone: 'brand', onPress: clearFilters };
   return (
     <VirtualList
       data={concerns}
       header={header}
-      empty={<EmptyMessage icon="search" title="No concerns match" action={clearAction} />}
+      empty={<NoMatchesMessage title="No concerns match" onClear={clearFilters} />}
       renderItem={({ item, index }) => (
         <PanelSegment isFirst={index === 0} isLast={index === concerns.length - 1}>
           <InboxRow

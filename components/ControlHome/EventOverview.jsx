@@ -3,7 +3,7 @@ import { describeEventSchedule } from '../../utils/eventPlanning';
 import { Button, Figures, Panel, Row } from '../common';
 
 const buildAttendanceFigures = ({ arrived = 0, expected = 0, late = 0, open = 0 }) => [
-  { label: 'Arrived', value: arrived, tone: 'good' },
+  { label: 'On post', value: arrived, tone: 'good' },
   { label: 'Expected', value: expected },
   { label: 'Late', value: late, tone: 'danger' },
   { label: 'Open slots', value: open, tone: 'caution' },
@@ -11,7 +11,7 @@ const buildAttendanceFigures = ({ arrived = 0, expected = 0, late = 0, open = 0 
 
 const buildStaffingFigures = ({ shiftCount = 0, filledCount = 0 }) => [
   { label: 'Needed', value: shiftCount },
-  { label: 'Booked', value: filledCount, tone: 'good' },
+  { label: 'Filled', value: filledCount, tone: 'good' },
   { label: 'Open slots', value: shiftCount - filledCount, tone: 'caution' },
 ];
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { useNow } from '../../hooks/common/useNow';
 import { usePalette } from '../../hooks/common/usePalette';
-import { formatDate } from '../../rules/time';
+import { formatDate, getLondonDate } from '../../rules/time';
 import { joinParts } from '../../utils/text';
 import { Button, Icon, SelectSheet, StyledText, Tappable } from '../common';
 
@@ -22,6 +23,8 @@ export function EventSelector({ selection, style }) {
   const { surface, fieldEdge } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   const eventName = event?.name ?? 'Choose an event';
+  const now = useNow(60_000);
+  const isThisYear = event?.date.slice(0, 4) === getLondonDate(now).slice(0, 4);
 
   return (
     <>
@@ -31,12 +34,12 @@ export function EventSelector({ selection, style }) {
         style={[styles.button, { backgroundColor: surface, borderColor: fieldEdge }, style]}
       >
         <Icon name="calendar-outline" />
-        <StyledText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <StyledText variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {eventName}
         </StyledText>
         {event && (
           <StyledText variant="support" color="second">
-            {formatDate(event.date)}
+            {formatDate(event.date, isThisYear ? 'EEE d MMM' : 'd MMM yyyy')}
           </StyledText>
         )}
         <Icon name="chevron-down" size={16} />
@@ -63,11 +66,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.sm,
-    maxWidth: 480,
     minHeight: MIN_HEIGHT.button,
     paddingHorizontal: GAP.lg,
     borderRadius: CORNER.field,
     borderWidth: 1,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,7 +16,10 @@ export function NoEventMessage() {
           : 'Events appear here once control has added them.'
       }
       action={
-        canCreateEvent && { label: 'Go to Events', onPress: () => navigation.navigate('Events') }
+        canCreateEvent && {
+          label: 'Open Events & Posts',
+          onPress: () => navigation.navigate('Events'),
+        }
       }
     />
   );

@@ -1,2 +1,2 @@
+export { EventPage } from './EventPage';
 export { EventSelector } from './EventSelector';
-export { NoEventMessage } from './NoEventMessage';

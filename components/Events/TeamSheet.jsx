@@ -1,15 +1,17 @@
 import { ENTITY_TYPES } from '../../constants/entityTypes';
+import { useTeamLeaders } from '../../hooks/control/useTeamLeaders';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { teamSchema } from '../../rules/schemas/events';
 import { toOptions } from '../../utils/text';
 import { FormSheet, SelectField, TextField } from '../common';
 import { ArchiveButton } from '../Setup';
 
-export function TeamSheet({ team, leaders, onClose }) {
+export function TeamSheet({ team, onClose }) {
+  const leaders = useTeamLeaders();
   const form = useRecordForm({
     ...ENTITY_TYPES.team,
     schema: teamSchema,
-    initialValues: team,
+    initialValues: { name: '', captainId: null, ...team },
     onSaved: onClose,
   });
   return (

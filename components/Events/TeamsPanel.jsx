@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
-import { LEADER_ROLES } from '../../rules/roles';
-import { describeStaffing } from '../../utils/eventPlanning';
+import { canLeadTeam, describeStaffing } from '../../utils/eventPlanning';
 import { joinParts } from '../../utils/text';
 import { excludeArchived, listArchivedItems } from '../../utils/venues';
 import { Button, Chip, ListItem, Panel } from '../common';
 import { ArchivedItems } from '../Setup';
 import { TeamSheet } from './TeamSheet';
 
-const canLeadTeam = (user) => user.active && LEADER_ROLES.includes(user.role);
-
 export function TeamsPanel({ event, users }) {
   const [editedTeam, setEditedTeam] = useState(null);
   const teams = excludeArchived(event.teams);
-  const addTeam = () => setEditedTeam({ eventId: event.id, name: '', captainId: null });
+  const addTeam = () => setEditedTeam({ eventId: event.id });
 
   function renderTeam(team) {
     const captain = users.find(({ id }) => id === team.captainId);
@@ -45,13 +42,7 @@ export function TeamsPanel({ event, users }) {
         {teams.map(renderTeam)}
       </Panel>
       <ArchivedItems items={listArchivedItems(ENTITY_TYPES.team, event.teams)} />
-      {editedTeam && (
-        <TeamSheet
-          team={editedTeam}
-          leaders={users.filter(canLeadTeam)}
-          onClose={() => setEditedTeam(null)}
-        />
-      )}
+      {editedTeam && <TeamSheet team={editedTeam} onClose={() => setEditedTeam(null)} />}
     </>
   );
 }

@@ -1,16 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { LICENCE_FILTERS } from '../../utils/licenceList';
-import {
-  Column,
-  EmptyMessage,
-  Figures,
-  FilterButton,
-  PanelSegment,
-  Row,
-  SearchField,
-  VirtualList,
-} from '../common';
+import { Column, PanelSegment, VirtualList } from '../common';
+import { FilterBar, FilterFigures, NoMatchesMessage } from '../FilterBar';
 import { LicenceRow } from './LicenceRow';
 
 function LicenceFilters({ licences: { counts, filters, updateFilters, typeOptions } }) {
@@ -18,27 +10,19 @@ function LicenceFilters({ licences: { counts, filters, updateFilters, typeOption
     label,
     tone,
     value: counts[status],
-    isSelected: filters.status === status,
-    onPress: () => updateFilters({ status: filters.status === status ? null : status }),
+    status,
   }));
+  const choices = [{ name: 'typeId', label: 'Type', allLabel: 'All types', options: typeOptions }];
   return (
     <Column style={styles.filters}>
-      <Figures figures={figures} />
-      <Row gap="sm" wraps>
-        <SearchField
-          label="Name or number"
-          value={filters.searchText}
-          onChange={(searchText) => updateFilters({ searchText })}
-          style={styles.search}
-        />
-        <FilterButton
-          label="Type"
-          allLabel="All types"
-          options={typeOptions}
-          value={filters.typeId}
-          onChange={(typeId) => updateFilters({ typeId })}
-        />
-      </Row>
+      <FilterFigures figures={figures} filters={filters} onChange={updateFilters} />
+      <FilterBar
+        searchLabel="Search name or number"
+        isCompact
+        choices={choices}
+        filters={filters}
+        onChange={updateFilters}
+      />
     </Column>
   );
 }
@@ -50,13 +34,7 @@ export function LicenceList({ licences }) {
     <VirtualList
       data={rows}
       header={<LicenceFilters licences={licences} />}
-      empty={
-        <EmptyMessage
-          icon="search"
-          title="Nobody matches"
-          action={{ label: 'Clear filters', tone: 'brand', onPress: clearFilters }}
-        />
-      }
+      empty={<NoMatchesMessage onClear={clearFilters} />}
       renderItem={({ item, index }) => (
         <PanelSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           <LicenceRow row={item} today={today} onPress={() => selectRow(item)} />
@@ -68,5 +46,4 @@ export function LicenceList({ licences }) {
 
 const styles = StyleSheet.create({
   filters: { paddingBottom: GAP.md },
-  search: { flexGrow: 1, flexBasis: 220 },
 });

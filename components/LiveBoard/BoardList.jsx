@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { getRowStatus } from '../../utils/board';
-import { EmptyMessage, PanelSegment, Row, StyledText, VirtualList } from '../common';
+import { PanelSegment, Row, StyledText, VirtualList } from '../common';
+import { NoMatchesMessage } from '../FilterBar';
 import { BoardFilters } from './BoardFilters';
 import { BoardRow } from './BoardRow';
 
@@ -34,13 +35,12 @@ export function BoardList({ board, now, ...rowProps }) {
       </PanelSegment>
     );
   }
-  const clearAction = { label: 'Clear filters', tone: 'brand', onPress: board.clearFilters };
   return (
     <VirtualList
       data={board.listItems}
       renderItem={renderItem}
       header={<BoardFilters board={board} />}
-      empty={<EmptyMessage icon="search" title="Nobody matches" action={clearAction} />}
+      empty={<NoMatchesMessage onClear={board.clearFilters} />}
     />
   );
 }

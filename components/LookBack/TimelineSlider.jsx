@@ -55,8 +55,8 @@ export function TimelineSlider({ timeline, valueMs, onChange, style }) {
           role="slider"
           aria-label="Timeline"
           aria-valuemin={0}
-          aria-valuemax={(endMs - startMs) / MINUTE_MS}
-          aria-valuenow={(thumbMs - startMs) / MINUTE_MS}
+          aria-valuemax={Math.round((endMs - startMs) / MINUTE_MS)}
+          aria-valuenow={Math.round((thumbMs - startMs) / MINUTE_MS)}
           aria-valuetext={formatDateTime(valueMs)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           tabIndex={0}

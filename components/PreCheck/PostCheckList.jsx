@@ -4,17 +4,8 @@ import { useIsWide } from '../../hooks/common/useIsWide';
 import { formatTimeRelativeTo } from '../../rules/time';
 import { POST_CHECK_STATES } from '../../utils/preChecks';
 import { formatCount, joinParts } from '../../utils/text';
-import {
-  Chip,
-  Column,
-  EmptyMessage,
-  Figures,
-  ListItem,
-  Panel,
-  SearchField,
-  StyledText,
-  VirtualList,
-} from '../common';
+import { Chip, Column, ListItem, Panel, StyledText, VirtualList } from '../common';
+import { FilterBar, FilterFigures, NoMatchesMessage } from '../FilterBar';
 
 function describeChecks({ checks, state }, now) {
   if (checks.length === 0) return 'Nobody has checked it yet';
@@ -36,7 +27,7 @@ function PostCheckRow({ post, now, onPress }) {
       icon={icon}
       tone={tone}
       title={post.postName}
-      subtitle={joinParts(post.zoneName, post.critical && 'Critical post')}
+      subtitle={joinParts(post.zoneName, post.critical && 'Critical')}
       trailing={<Chip label={chipLabel} tone={tone} />}
       onPress={checks.length > 0 ? onPress : undefined}
     >
@@ -49,13 +40,12 @@ function PostCheckRow({ post, now, onPress }) {
 
 /** `status` is the result of usePreCheckStatus. */
 export function PostCheckList({ status }) {
-  const { allPosts, posts, now, stateFilter, setStateFilter, searchText, setSearchText } = status;
+  const { allPosts, posts, now, filters, updateFilters, clearFilters } = status;
   const columnCount = useIsWide() ? 2 : 1;
   const figures = ['issues', 'not_done', 'done'].map((state) => ({
     ...POST_CHECK_STATES[state],
     value: allPosts.filter((post) => post.state === state).length,
-    isSelected: stateFilter === state,
-    onPress: () => setStateFilter(stateFilter === state ? null : state),
+    status: state,
   }));
 
   return (
@@ -65,11 +55,15 @@ export function PostCheckList({ status }) {
         numColumns={columnCount}
         header={
           <Column style={styles.header}>
-            <Figures figures={figures} />
-            <SearchField label="Search post or zone" value={searchText} onChange={setSearchText} />
+            <FilterFigures figures={figures} filters={filters} onChange={updateFilters} />
+            <FilterBar
+              searchLabel="Search post or zone"
+              filters={filters}
+              onChange={updateFilters}
+            />
           </Column>
         }
-        empty={<EmptyMessage icon="search" title="No posts match" message="Try another filter." />}
+        empty={<NoMatchesMessage title="No posts match" onClear={clearFilters} />}
         renderItem={({ item }) => (
           <Panel isList style={styles.post}>
             <PostCheckRow post={item} now={now} onPress={() => status.setSelectedPostId(item.id)} />

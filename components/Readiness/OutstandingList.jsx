@@ -1,18 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
+import { useFilters } from '../../hooks/control/useFilters';
 import { groupOutstandingItems } from '../../utils/readiness';
-import {
-  Column,
-  EmptyMessage,
-  Figures,
-  Heading,
-  ListItem,
-  PanelSegment,
-  VirtualList,
-} from '../common';
+import { Column, EmptyMessage, Heading, ListItem, PanelSegment, VirtualList } from '../common';
+import { FilterFigures } from '../FilterBar';
 
 const flattenSection = (section) => [
   { type: 'heading', key: section.type, section },
@@ -28,14 +21,14 @@ const flattenSection = (section) => [
 /** `items` come from listOutstandingItems. Pressing a figure shows only that section. */
 export function OutstandingList({ eventId, items, header }) {
   const navigation = useNavigation();
-  const [selectedType, setSelectedType] = useState(null);
+  const { filters, updateFilters } = useFilters();
+  const selectedType = filters.status;
   const sections = groupOutstandingItems(items);
   const figures = sections.map(({ type, label, tone, items: sectionItems }) => ({
     label,
     tone,
     value: sectionItems.length,
-    isSelected: type === selectedType,
-    onPress: () => setSelectedType(type === selectedType ? null : type),
+    status: type,
   }));
   const figureRows = useIsWide() ? [figures] : [figures.slice(0, 2), figures.slice(2)];
   const listItems = sections
@@ -74,7 +67,12 @@ export function OutstandingList({ eventId, items, header }) {
         <Column>
           {header}
           {figureRows.map((rowFigures) => (
-            <Figures key={rowFigures[0].label} figures={rowFigures} />
+            <FilterFigures
+              filters={filters}
+              onChange={updateFilters}
+              key={rowFigures[0].label}
+              figures={rowFigures}
+            />
           ))}
         </Column>
       }

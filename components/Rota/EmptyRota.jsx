@@ -6,7 +6,7 @@ import { EmptyMessage } from '../common';
 export function EmptyRota({ rota: { event, postsById }, onOpenSheet }) {
   const navigation = useNavigation();
   const openVenue = () => navigation.navigate('VenueDetail', { venueId: event.venueId });
-  const openEvent = () => navigation.navigate('EventDetail', { eventId: event.id });
+  const addTeam = () => onOpenSheet({ name: 'team', team: { eventId: event.id } });
 
   if (event.cancelled) {
     return <EmptyMessage icon="close-circle-outline" title="This event is cancelled" />;
@@ -27,7 +27,7 @@ export function EmptyRota({ rota: { event, postsById }, onOpenSheet }) {
         icon="people-outline"
         title="This event has no teams yet"
         message="Each shift belongs to a team with a captain. Add one first."
-        action={{ label: 'Open the event', onPress: openEvent }}
+        action={{ label: 'Add team', icon: 'add', onPress: addTeam }}
       />
     );
   }

@@ -1,13 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { useIsWide } from '../../hooks/common/useIsWide';
 import { toOptions } from '../../utils/text';
-import { Button, Column, Figures, FilterButton, Row, SearchField } from '../common';
-
-const STATE_FIGURES = [
-  { state: 'filled', label: 'Filled', tone: 'good' },
-  { state: 'open', label: 'Open', tone: 'caution' },
-  { state: 'warning', label: 'To check', tone: 'danger' },
-];
+import { Button, Column } from '../common';
+import { FilterBar, FilterFigures } from '../FilterBar';
 
 function listZoneOptions(postsById) {
   const namesById = new Map([...postsById.values()].map((post) => [post.zoneId, post.zoneName]));
@@ -17,46 +10,32 @@ function listZoneOptions(postsById) {
 /** `list` is the result of useRotaList. */
 export function RotaFilters({ rota, list }) {
   const { counts, filters, filteredPostName, updateFilters, clearFilters } = list;
-  const isWide = useIsWide();
-  const getFilterProps = (name) => ({
-    value: filters[name],
-    onChange: (value) => updateFilters({ [name]: value }),
-  });
-  const stateFigures = STATE_FIGURES.map(({ state, ...figure }) => ({
-    ...figure,
-    value: counts[state],
-    isSelected: filters.state === state,
-    onPress: () => updateFilters({ state: filters.state === state ? null : state }),
-  }));
+  const figures = [
+    { label: 'Needed', value: counts.needed },
+    { status: 'filled', label: 'Filled', value: counts.filled, tone: 'good' },
+    { status: 'open', label: 'Open slots', value: counts.open, tone: 'caution' },
+    { status: 'warning', label: 'To check', value: counts.warning, tone: 'danger' },
+  ];
+  const zoneOptions = listZoneOptions(rota.postsById);
+  const choices = [
+    { name: 'teamId', label: 'Team', allLabel: 'All teams', options: toOptions(rota.event.teams) },
+    { name: 'zoneId', label: 'Zone', allLabel: 'All zones', options: zoneOptions },
+  ];
 
   return (
     <Column>
-      <Figures figures={[{ label: 'Needed', value: counts.needed }, ...stateFigures]} />
-      <Row gap="sm" wraps>
-        <SearchField
-          label="Search name, post or tabard"
-          {...(!isWide && { placeholder: 'Search' })}
-          style={styles.search}
-          {...getFilterProps('searchText')}
-        />
-        <FilterButton
-          label="Team"
-          allLabel="All teams"
-          options={toOptions(rota.event.teams)}
-          {...getFilterProps('teamId')}
-        />
-        <FilterButton
-          label="Zone"
-          allLabel="All zones"
-          options={listZoneOptions(rota.postsById)}
-          {...getFilterProps('zoneId')}
-        />
+      <FilterFigures figures={figures} filters={filters} onChange={updateFilters} />
+      <FilterBar
+        searchLabel="Search name, post or tabard"
+        isCompact
+        choices={choices}
+        filters={filters}
+        onChange={updateFilters}
+      >
         {Boolean(filteredPostName) && (
           <Button label="Show all posts" icon="close" tone="brand" onPress={clearFilters} />
         )}
-      </Row>
+      </FilterBar>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 130 } });

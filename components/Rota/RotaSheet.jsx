@@ -1,3 +1,4 @@
+import { TeamSheet } from '../Events';
 import { AssignSheet, ReplaceSheet } from './AssignSheets';
 import { FillSheet } from './FillSheet';
 import { DiscardSheet, SaveSheet } from './SaveSheets';
@@ -13,6 +14,7 @@ const SHEET_COMPONENTS = {
   replace: ReplaceSheet,
   retime: RetimeSheet,
   save: SaveSheet,
+  team: TeamSheet,
   unseen: UnseenSheet,
 };
 

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useRotaList } from '../../hooks/control/useRotaList';
-import { Column, EmptyMessage, VirtualList } from '../common';
+import { Column, VirtualList } from '../common';
+import { NoMatchesMessage } from '../FilterBar';
 import { EmptyRota } from './EmptyRota';
 import { getTileColumnCount, PostSlots } from './PostSlots';
 import { SaveBar, SelectionBar } from './RotaActionBars';
@@ -44,13 +45,7 @@ export function RotaWorkspace({ rotaState, selection, sheet, onOpenSheet, onClos
       <RotaNotices rotaState={rotaState} selection={selection} onOpenSheet={onOpenSheet} />
     </Column>
   );
-  const noMatchesMessage = (
-    <EmptyMessage
-      icon="search"
-      title="No slots match"
-      action={{ label: 'Clear filters', tone: 'brand', onPress: list.clearFilters }}
-    />
-  );
+  const noMatchesMessage = <NoMatchesMessage title="No slots match" onClear={list.clearFilters} />;
 
   return (
     <Column flex={1} gap={null}>

@@ -4,10 +4,12 @@ import { isAdmin } from '../../rules/roles';
 import { getLondonDate } from '../../rules/time';
 import { eventAvailabilityQuery } from '../../services/api/availability';
 import { usersQuery } from '../../services/api/users';
+import { findNextUnlockedEvent } from '../../utils/events';
 import { createSearchMatcher } from '../../utils/text';
 import { useAsyncTask } from '../common/useAsyncTask';
-import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
+import { useEventQuery } from '../control/useEventQuery';
+import { useFilters } from '../control/useFilters';
 import { useSelectedEvent } from '../control/useSelectedEvent';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 import { useSubmitAction } from '../data/useSubmitAction';
@@ -40,17 +42,15 @@ function useReminder(event) {
 
 export function useEventAvailability() {
   const now = useNow(60_000);
-  const selection = useSelectedEvent();
+  const selection = useSelectedEvent({
+    group: 'planning',
+    findPreferredEvent: findNextUnlockedEvent,
+  });
   const { event } = selection;
   const users = useServerQuery(usersQuery);
-  const answers = useServerQuery(
-    eventAvailabilityQuery,
-    { eventId: event?.id },
-    { enabled: Boolean(event) },
-  );
-  const [stateFilter, setStateFilter] = useState(null);
-  const [searchText, setSearchText] = useState('');
-  const debouncedSearchText = useDebouncedValue(searchText);
+  const answers = useEventQuery(eventAvailabilityQuery, selection);
+  const { appliedFilters, ...filterState } = useFilters(selection.event?.id);
+  const { status, searchText } = appliedFilters;
 
   const allRows = useMemo(
     () => buildAnswerRows(users.data?.items, answers.data?.items),
@@ -58,20 +58,17 @@ export function useEventAvailability() {
   );
   const rowsByState = useMemo(() => groupBy(allRows, (row) => row.state), [allRows]);
   const rows = useMemo(() => {
-    const matchesSearch = createSearchMatcher(debouncedSearchText);
-    const stateRows = stateFilter ? (rowsByState.get(stateFilter) ?? []) : allRows;
+    const matchesSearch = createSearchMatcher(searchText);
+    const stateRows = status ? (rowsByState.get(status) ?? []) : allRows;
     return stateRows.filter((row) => matchesSearch(row.name, row.tabardNumber));
-  }, [allRows, rowsByState, stateFilter, debouncedSearchText]);
+  }, [allRows, rowsByState, status, searchText]);
 
   return {
-    query: event ? combineQueries(users, answers) : selection.query,
+    query: combineQueries(users, answers),
     selection,
     rows,
     countRows: (state) => rowsByState.get(state)?.length ?? 0,
-    stateFilter,
-    toggleStateFilter: (state) => setStateFilter(state === stateFilter ? null : state),
-    searchText,
-    setSearchText,
+    ...filterState,
     closedReason: event && getClosedReason(event, now),
     remindedAt: answers.data?.remindedAt,
     reminder: useReminder(event),

@@ -4,11 +4,9 @@ import { licencesQuery } from '../../services/api/certificates';
 import { certificateTypesQuery } from '../../services/api/certificateTypes';
 import { buildLicenceRows, LICENCE_FILTERS } from '../../utils/licenceList';
 import { createSearchMatcher, toOptions } from '../../utils/text';
-import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
+import { useFilters } from '../control/useFilters';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
-
-const NO_FILTERS = { searchText: '', status: null, typeId: null };
 
 /** `counts` follow the search and type filters, and `rows` also the status filter. */
 function filterRows(allRows, { searchText, status, typeId }) {
@@ -28,18 +26,16 @@ function filterRows(allRows, { searchText, status, typeId }) {
 export function useLicences() {
   const holders = useServerQuery(licencesQuery);
   const types = useServerQuery(certificateTypesQuery, {}, { pollMs: licencesQuery.pollMs });
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const { appliedFilters, ...filterState } = useFilters();
   const [selectedRow, selectRow] = useState(null);
-  const searchText = useDebouncedValue(filters.searchText);
-  const { status, typeId } = filters;
 
   const allRows = useMemo(
     () => buildLicenceRows(holders.data?.items, types.data?.items),
     [holders.data, types.data],
   );
   const { rows, counts } = useMemo(
-    () => filterRows(allRows, { searchText, status, typeId }),
-    [allRows, searchText, status, typeId],
+    () => filterRows(allRows, appliedFilters),
+    [allRows, appliedFilters],
   );
 
   return {
@@ -49,9 +45,7 @@ export function useLicences() {
     rows,
     counts,
     typeOptions: toOptions((types.data?.items ?? []).filter((type) => !type.archived)),
-    filters,
-    updateFilters: (changes) => setFilters({ ...filters, ...changes }),
-    clearFilters: () => setFilters(NO_FILTERS),
+    ...filterState,
     selectedRow,
     selectRow,
   };

@@ -1,18 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { compareText, getDistinctValues, groupBy } from '../../rules/collections';
 import { isAdmin } from '../../rules/roles';
 import { eventConcernsQuery } from '../../services/api/concerns';
 import { compareByPriority, filterConcerns, isUrgentAndUnresolved } from '../../utils/concerns';
-import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useIsWide } from '../common/useIsWide';
 import { useNow } from '../common/useNow';
+import { useEventQuery } from '../control/useEventQuery';
+import { useFilters } from '../control/useFilters';
 import { useSelectedEvent } from '../control/useSelectedEvent';
 import { useCurrentUser } from '../data/useCurrentUser';
-import { useServerQuery } from '../data/useServerQuery';
 import { useOpenConcerns } from './useOpenConcerns';
-
-const NO_FILTERS = { searchText: '', status: null, category: null, floorLabel: null };
 
 const listOptions = (concerns, field) =>
   getDistinctValues(concerns.map((concern) => concern[field]))
@@ -45,16 +43,14 @@ export function useConcernInbox() {
   const isWide = useIsWide();
   const selection = useSelectedEvent();
   const eventId = selection.event?.id;
-  const query = useServerQuery(eventConcernsQuery, { eventId }, { enabled: Boolean(eventId) });
+  const query = useEventQuery(eventConcernsQuery, selection);
   const items = query.data?.items;
   const summary = useMemo(() => summariseConcerns(items ?? []), [items]);
 
-  const [filtersByEvent, setFiltersByEvent] = useState({});
-  const filters = filtersByEvent[eventId] ?? NO_FILTERS;
-  const searchText = useDebouncedValue(filters.searchText);
+  const { appliedFilters, ...filterState } = useFilters(eventId);
   const concerns = useMemo(
-    () => filterConcerns(summary.allConcerns, { ...filters, searchText }),
-    [summary, filters, searchText],
+    () => filterConcerns(summary.allConcerns, appliedFilters),
+    [summary, appliedFilters],
   );
 
   // Pins the first concern in the URL, so that a new arrival cannot replace the one being answered.
@@ -76,7 +72,7 @@ export function useConcernInbox() {
 
   return {
     ...summary,
-    query: eventId ? query : selection.query,
+    query,
     selection: { ...selection, selectEvent },
     otherEvents: useOtherEvents(eventId),
     canLogRadioCall: isAdmin(useCurrentUser()),
@@ -85,8 +81,6 @@ export function useConcernInbox() {
     concerns,
     selectedConcern: isWide ? summary.allConcerns.find(({ id }) => id === concernId) : undefined,
     selectConcern,
-    filters,
-    updateFilters: (changes) => setFiltersByEvent({ [eventId]: { ...filters, ...changes } }),
-    clearFilters: () => setFiltersByEvent({}),
+    ...filterState,
   };
 }

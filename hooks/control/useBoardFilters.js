@@ -2,10 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { compareText } from '../../rules/collections';
 import { buildPostListItems, countRowsByStatus, getRowKey, getRowStatus } from '../../utils/board';
 import { createSearchMatcher } from '../../utils/text';
-import { useDebouncedValue } from '../common/useDebouncedValue';
-
-const FILTER_DEBOUNCE_MS = 100;
-const NO_FILTERS = { searchText: '', status: null, teamId: null, zoneId: null };
+import { useFilters } from './useFilters';
 
 /** The booked post, and any other at which the user checked in while offline. */
 const listPostNames = (row) => [
@@ -45,24 +42,19 @@ function summariseRows(rows, now) {
 
 /** Totals, filters and the selected row of a board. `rows` is undefined while loading. */
 export function useBoardFilters(eventId, rows, now) {
-  const [filtersByEvent, setFiltersByEvent] = useState({});
+  const { appliedFilters, ...filterState } = useFilters(eventId);
   const [selectedKey, setSelectedKey] = useState(null);
-  const filters = filtersByEvent[eventId] ?? NO_FILTERS;
-  // Not useDeferredValue: FlashList mutates its layout while rendering, so an interruption breaks it.
-  const debouncedFilters = useDebouncedValue(filters, FILTER_DEBOUNCE_MS);
   const selectRow = useCallback((row) => setSelectedKey(getRowKey(row)), []);
   const summary = useMemo(() => summariseRows(rows ?? [], now), [rows, now]);
   const listItems = useMemo(
-    () => buildPostListItems(filterRows(rows ?? [], debouncedFilters, now)),
-    [rows, debouncedFilters, now],
+    () => buildPostListItems(filterRows(rows ?? [], appliedFilters, now)),
+    [rows, appliedFilters, now],
   );
 
   return {
     ...summary,
     listItems,
-    filters,
-    updateFilters: (changes) => setFiltersByEvent({ [eventId]: { ...filters, ...changes } }),
-    clearFilters: () => setFiltersByEvent({}),
+    ...filterState,
     selectedRow: selectedKey && rows?.find((row) => getRowKey(row) === selectedKey),
     selectRow,
     deselectRow: () => setSelectedKey(null),

@@ -3,22 +3,22 @@ import {
   describeReportFile,
   evidenceSummaryQuery,
 } from '../../services/api/exports';
-import { useServerQuery } from '../data/useServerQuery';
+import { findLastStartedEvent } from '../../utils/events';
+import { useEventQuery } from './useEventQuery';
 import { useExportDownload } from './useExportDownload';
 import { useSelectedEvent } from './useSelectedEvent';
 
 export function useEvidenceExport() {
-  const selection = useSelectedEvent();
+  const selection = useSelectedEvent({
+    group: 'evidence',
+    findPreferredEvent: findLastStartedEvent,
+  });
   const { event } = selection;
-  const query = useServerQuery(
-    evidenceSummaryQuery,
-    { eventId: event?.id },
-    { enabled: Boolean(event) },
-  );
+  const query = useEventQuery(evidenceSummaryQuery, selection);
 
   return {
     selection,
-    query: event ? query : selection.query,
+    query,
     summary: query.data,
     evidenceDownload: useExportDownload(event && describeEvidenceFile(event), query.refetch),
     reportDownload: useExportDownload(event && describeReportFile(event), query.refetch),

@@ -14,7 +14,7 @@ export function useHeadcountOverview() {
   const { query, zones } = useZoneHeadcounts(selection.event, { pollMs: OVERVIEW_POLL_MS });
   const countZones = (level) => zones.filter((zone) => zone.occupancy?.level === level).length;
   return {
-    query: selection.event ? query : selection.query,
+    query,
     selection,
     now: useNow(),
     zones: [...zones].sort((a, b) => Number(isOverCapacity(b)) - Number(isOverCapacity(a))),
@@ -24,8 +24,10 @@ export function useHeadcountOverview() {
   };
 }
 
-/** Summarises the current or next event. */
-export function useHeadcountOverviewSummary() {
+/** Summarises the event with `eventId`, or else the current or next event. */
+export function useHeadcountOverviewSummary({ eventId }) {
   const events = useServerQuery(eventsQuery).data?.items ?? [];
-  return useOverCapacitySummary(findDefaultEvent(events, useNow(60_000)));
+  const now = useNow(60_000);
+  const event = eventId ? events.find(({ id }) => id === eventId) : findDefaultEvent(events, now);
+  return useOverCapacitySummary(event);
 }

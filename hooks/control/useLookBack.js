@@ -4,23 +4,23 @@ import { toSlotGroups } from '../../rules/coverage';
 import { instantField } from '../../rules/schemas/fields';
 import { MINUTE_MS, toIso, toMillis } from '../../rules/time';
 import { boardQuery, pastBoardQuery } from '../../services/api/board';
+import { findLastStartedEvent } from '../../utils/events';
 import { buildTimeline, floorToMinute } from '../../utils/lookBack';
 import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useNow } from '../common/useNow';
 import { useServerQuery } from '../data/useServerQuery';
 import { useBoardFilters } from './useBoardFilters';
+import { useEventQuery } from './useEventQuery';
 import { useSelectedEvent } from './useSelectedEvent';
 
 /** The selected event, and its current board `rows`, from which the timeline is drawn. */
 export function useLookBack() {
   const navigation = useNavigation();
-  const selection = useSelectedEvent();
-  const eventId = selection.event?.id;
-  const query = useServerQuery(
-    boardQuery,
-    { eventId },
-    { enabled: Boolean(eventId), pollMs: MINUTE_MS },
-  );
+  const selection = useSelectedEvent({
+    group: 'evidence',
+    findPreferredEvent: findLastStartedEvent,
+  });
+  const query = useEventQuery(boardQuery, selection, { pollMs: MINUTE_MS });
 
   function selectEvent(newEventId) {
     navigation.setParams({ at: undefined });
@@ -28,7 +28,7 @@ export function useLookBack() {
   }
 
   return {
-    query: eventId ? query : selection.query,
+    query,
     selection: { ...selection, selectEvent },
     rows: query.data?.items,
   };

@@ -3,15 +3,15 @@ import { listOutstandingItems, listUnfinishedRows } from '../../rules/readiness'
 import { boardQuery } from '../../services/api/board';
 import { readinessQuery } from '../../services/api/readiness';
 import { useNow } from '../common/useNow';
-import { combineQueries, useServerQuery } from '../data/useServerQuery';
+import { combineQueries } from '../data/useServerQuery';
+import { useEventQuery } from './useEventQuery';
 import { useSelectedEvent } from './useSelectedEvent';
 
 export function useReadiness() {
   const now = useNow();
   const selection = useSelectedEvent();
-  const eventId = selection.event?.id;
-  const board = useServerQuery(boardQuery, { eventId }, { enabled: Boolean(eventId) });
-  const readiness = useServerQuery(readinessQuery, { eventId }, { enabled: Boolean(eventId) });
+  const board = useEventQuery(boardQuery, selection);
+  const readiness = useEventQuery(readinessQuery, selection);
   const rows = board.data?.items;
   const facts = readiness.data;
   const items = useMemo(
@@ -22,7 +22,7 @@ export function useReadiness() {
   const [itemsToSign, setItemsToSign] = useState(null);
 
   return {
-    query: eventId ? combineQueries(board, readiness) : selection.query,
+    query: combineQueries(board, readiness),
     selection,
     now,
     items,

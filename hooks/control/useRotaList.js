@@ -1,9 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { buildRotaListItems, countRowsByState } from '../../utils/rotaList';
-import { useDebouncedValue } from '../common/useDebouncedValue';
+import { useFilters } from './useFilters';
 
-const NO_FILTERS = { searchText: '', state: null, teamId: null, zoneId: null };
 const NO_SELECTION = new Set();
 
 // A queued shift's next version is unknown until the server answers, so it cannot be edited.
@@ -39,12 +38,10 @@ export function useRotaList(rota, chunkSize) {
   const paramPostId = useRoute().params?.postId;
   const post = rota.postsById.get(paramPostId);
   const postId = post?.id;
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const { state, teamId, zoneId } = filters;
-  const searchText = useDebouncedValue(filters.searchText);
+  const { filters, appliedFilters, updateFilters, clearFilters } = useFilters();
   const listItems = useMemo(
-    () => buildRotaListItems(rota, { searchText, state, teamId, zoneId, postId }, chunkSize),
-    [rota, searchText, state, teamId, zoneId, postId, chunkSize],
+    () => buildRotaListItems(rota, { ...appliedFilters, postId }, chunkSize),
+    [rota, appliedFilters, postId, chunkSize],
   );
 
   return {
@@ -53,9 +50,9 @@ export function useRotaList(rota, chunkSize) {
     counts: useMemo(() => countRowsByState(rota.rows), [rota]),
     filters,
     filteredPostName: post?.name,
-    updateFilters: (changes) => setFilters({ ...filters, ...changes }),
+    updateFilters,
     clearFilters() {
-      setFilters(NO_FILTERS);
+      clearFilters();
       navigation.setParams({ postId: undefined });
     },
   };

@@ -1,24 +1,34 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { setSelectedEventId } from '../../redux/accountSlice';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { indexById } from '../../rules/collections';
+import { getLondonDate } from '../../rules/time';
 import { eventHistoryQuery, eventsQuery } from '../../services/api/events';
 import { findDefaultEvent } from '../../utils/events';
 import { useNow } from '../common/useNow';
+import { useDraft } from '../data/useDraft';
 import { useServerQuery } from '../data/useServerQuery';
 
+/** The id of the event last selected in `group`. It expires at midnight, London time. */
+function useGroupEventId(group, now) {
+  const [selection, setSelection] = useDraft(`selectedEvent.${group}`);
+  const date = getLondonDate(now);
+  return [
+    selection?.date === date ? selection.eventId : undefined,
+    (eventId) => setSelection({ eventId, date }),
+  ];
+}
+
 /**
- * The event that a screen shows: its `eventId` param, otherwise the last one that the user
- * selected, otherwise the current or next event. Pass the result to EventSelector.
+ * The event that a screen shows: its `eventId` param, otherwise today's selection in `group`,
+ * otherwise `findPreferredEvent(events, now)`, otherwise the current or next event. Groups keep the
+ * Live Board on today's event while a later rota is edited. Pass the result to EventSelector.
  */
-export function useSelectedEvent() {
+export function useSelectedEvent({ group = 'live', findPreferredEvent } = {}) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const now = useNow(60_000);
   const paramEventId = useRoute().params?.eventId;
-  const lastSelectedId = useSelector((state) => state.account.selectedEventId);
-  const requestedId = paramEventId ?? lastSelectedId;
+  const [groupEventId, setGroupEventId] = useGroupEventId(group, now);
+  const requestedId = paramEventId ?? groupEventId;
 
   const [isHistoryRequested, setIsHistoryRequested] = useState(false);
   const recentQuery = useServerQuery(eventsQuery);
@@ -29,7 +39,9 @@ export function useSelectedEvent() {
   const historyQuery = useServerQuery(eventHistoryQuery, {}, { enabled: includesHistory });
 
   const eventsById = indexById([...(historyQuery.data?.items ?? []), ...recentEvents]);
-  const event = requestedId ? eventsById.get(requestedId) : findDefaultEvent(recentEvents, now);
+  const defaultEvent =
+    findPreferredEvent?.(recentEvents, now) ?? findDefaultEvent(recentEvents, now);
+  const event = requestedId ? eventsById.get(requestedId) : defaultEvent;
 
   // Pins the default in the URL, so that the screen does not switch events as time passes.
   const eventId = event?.id;
@@ -37,16 +49,19 @@ export function useSelectedEvent() {
     if (eventId && !paramEventId) navigation.setParams({ eventId });
   }, [eventId, paramEventId, navigation]);
 
-  function selectEvent(newEventId) {
-    dispatch(setSelectedEventId(newEventId));
-    navigation.setParams({ eventId: newEventId });
-  }
+  // An event that a link opened counts as selected. A default does not.
+  const storeSelection = useEffectEvent(() => {
+    if (eventId !== (groupEventId ?? defaultEvent?.id)) setGroupEventId(eventId);
+  });
+  useEffect(() => {
+    if (eventId) storeSelection();
+  }, [eventId]);
 
   return {
     query: isHistoric ? historyQuery : recentQuery,
     event,
     events: [...eventsById.values()],
-    selectEvent,
+    selectEvent: (newEventId) => navigation.setParams({ eventId: newEventId }),
     loadHistory: includesHistory ? null : () => setIsHistoryRequested(true),
   };
 }

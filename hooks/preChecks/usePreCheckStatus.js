@@ -3,33 +3,31 @@ import { eventPreChecksQuery, preCheckQuery } from '../../services/api/preChecks
 import { listPostChecks } from '../../utils/preChecks';
 import { createSearchMatcher } from '../../utils/text';
 import { useNow } from '../common/useNow';
+import { useEventQuery } from '../control/useEventQuery';
+import { useFilters } from '../control/useFilters';
 import { useSelectedEvent } from '../control/useSelectedEvent';
 import { useServerQuery } from '../data/useServerQuery';
 
 export function usePreCheckStatus() {
   const selection = useSelectedEvent();
-  const eventId = selection.event?.id;
-  const query = useServerQuery(eventPreChecksQuery, { eventId }, { enabled: Boolean(eventId) });
+  const query = useEventQuery(eventPreChecksQuery, selection);
   const allPosts = useMemo(() => (query.data ? listPostChecks(query.data) : []), [query.data]);
 
-  const [stateFilter, setStateFilter] = useState(null);
-  const [searchText, setSearchText] = useState('');
+  const { appliedFilters, ...filterState } = useFilters(selection.event?.id);
+  const { status, searchText } = appliedFilters;
   const [selectedPostId, setSelectedPostId] = useState(null);
   const matchesSearch = createSearchMatcher(searchText);
 
   return {
-    query: eventId ? query : selection.query,
+    query,
     selection,
     now: useNow(),
     allPosts,
     posts: allPosts.filter(
       ({ state, postName, zoneName, floorLabel }) =>
-        (!stateFilter || state === stateFilter) && matchesSearch(postName, zoneName, floorLabel),
+        (!status || state === status) && matchesSearch(postName, zoneName, floorLabel),
     ),
-    stateFilter,
-    setStateFilter,
-    searchText,
-    setSearchText,
+    ...filterState,
     selectedPost: allPosts.find(({ postId }) => postId === selectedPostId),
     setSelectedPostId,
   };

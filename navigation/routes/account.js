@@ -56,6 +56,7 @@ export const accountRoutes = [
     path: 'control/accounts/:userId',
     title: 'Account',
     component: AccountDetail,
+    parentName: 'Accounts',
     roles: ADMIN_ROLES,
   },
   {
@@ -63,6 +64,7 @@ export const accountRoutes = [
     path: 'control/import-staff',
     title: 'Import staff',
     component: StaffImport,
+    parentName: 'Accounts',
     roles: ADMIN_ROLES,
   },
 ];

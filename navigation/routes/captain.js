@@ -86,7 +86,8 @@ export const captainRoutes = [
     component: HeadcountOverview,
     roles: ADMIN_ROLES,
     icon: 'stats-chart',
-    menus: { control: { group: 'On the day', order: 160, description: 'How full each zone is' } },
+    description: 'How full each zone is',
+    menus: { control: { group: 'On the day', order: 160 }, event: { order: 50 } },
     useSummary: useHeadcountOverviewSummary,
   },
   {
@@ -94,6 +95,7 @@ export const captainRoutes = [
     path: 'control/captain-tools',
     title: 'Captain’s tools',
     component: CaptainTools,
+    parentName: 'LiveBoard',
     roles: ADMIN_ROLES,
     icon: 'megaphone',
     menus: {

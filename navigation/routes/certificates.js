@@ -36,6 +36,7 @@ export const certificateRoutes = [
     path: 'control/licences/add',
     title: 'Add a certificate',
     component: AddStaffCertificate,
+    parentName: 'Licences',
     roles: ADMIN_ROLES,
   },
 ];

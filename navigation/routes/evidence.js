@@ -11,7 +11,7 @@ export const evidenceRoutes = [
     component: EvidenceExport,
     roles: ADMIN_ROLES,
     icon: 'download',
-    description: 'The event’s record, as a CSV or a report',
+    description: 'The record as a CSV or PDF',
     menus: { control: { group: 'Evidence', order: 420 }, event: { order: 90 } },
   },
   {
@@ -29,9 +29,10 @@ export const evidenceRoutes = [
     path: 'control/check-export',
     title: 'Check an export',
     component: ExportCheck,
+    parentName: 'EvidenceExport',
     roles: ADMIN_ROLES,
     icon: 'shield-checkmark',
-    description: 'Whether a file or record has been altered',
+    description: 'Whether it has been altered',
     menus: { control: { group: 'Evidence', order: 440 } },
   },
 ];

@@ -5,15 +5,13 @@ import { EventDetail } from '../../screens/control/EventDetail';
 import { EventsAndPosts } from '../../screens/control/EventsAndPosts';
 import { VenueDetail } from '../../screens/control/VenueDetail';
 
-const roles = ADMIN_ROLES;
-
 export const setupRoutes = [
   {
     name: 'ControlHome',
     path: 'control',
     title: 'Control',
     component: ControlHome,
-    roles,
+    roles: ADMIN_ROLES,
     icon: 'radio',
     tab: { label: 'Control', order: 40 },
   },
@@ -22,9 +20,9 @@ export const setupRoutes = [
     path: 'control/events',
     title: 'Events & Posts',
     component: EventsAndPosts,
-    roles,
+    roles: ADMIN_ROLES,
     icon: 'business',
-    description: 'Events, venues, plans, posts and checklists',
+    description: 'Venues, plans and checklists',
     menus: { control: { group: 'Planning', order: 210 } },
   },
   {
@@ -32,21 +30,24 @@ export const setupRoutes = [
     path: 'control/events/:eventId',
     title: 'Event',
     component: EventDetail,
-    roles,
+    parentName: 'Events',
+    roles: ADMIN_ROLES,
   },
   {
     name: 'VenueDetail',
     path: 'control/venues/:venueId',
     title: 'Venue',
     component: VenueDetail,
-    roles,
+    parentName: 'Events',
+    roles: ADMIN_ROLES,
   },
   {
     name: 'CertificateTypes',
     path: 'control/certificate-types',
     title: 'Certificate types',
     component: CertificateTypes,
-    roles,
+    parentName: 'Licences',
+    roles: ADMIN_ROLES,
     icon: 'school',
     description: 'What people must hold, and for how long',
     menus: { control: { group: 'People', order: 390 } },

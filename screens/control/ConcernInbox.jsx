@@ -1,13 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import {
-  Button,
-  Column,
-  EmptyMessage,
-  LoadingRows,
-  Page,
-  QueryBoundary,
-  Row,
-} from '../../components/common';
+import { Button, Column, EmptyMessage, Row } from '../../components/common';
 import { ConcernDetails } from '../../components/Concern';
 import {
   InboxFigures,
@@ -15,12 +7,11 @@ import {
   InboxList,
   OtherEventsButton,
 } from '../../components/ConcernInbox';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { EventPage } from '../../components/EventSelector';
 import { GAP } from '../../constants/tokens';
 import { useConcernInbox } from '../../hooks/concerns/useConcernInbox';
 
 function InboxContent({ inbox }) {
-  if (!inbox.selection.event) return <NoEventMessage />;
   if (inbox.allConcerns.length === 0) {
     return (
       <EmptyMessage
@@ -73,25 +64,26 @@ export function ConcernInbox({ navigation }) {
     />
   );
 
+  const renderInbox = () => (
+    <>
+      <OtherEventsButton events={inbox.otherEvents} onSelect={selection.selectEvent} />
+      {inbox.isWide && inbox.allConcerns.length > 0 && <InboxFilters inbox={inbox} />}
+      <InboxContent inbox={inbox} />
+    </>
+  );
+
   return (
-    <Page title="Concern Inbox" actions={radioButton} isFullWidth scrolls={false}>
-      <Row gap="sm" wraps>
-        <EventSelector selection={selection} style={styles.eventSelector} />
-        <OtherEventsButton events={inbox.otherEvents} onSelect={selection.selectEvent} />
-        {inbox.isWide && inbox.allConcerns.length > 0 && (
-          <InboxFilters inbox={inbox} style={styles.wideFilters} />
-        )}
-      </Row>
-      <QueryBoundary query={inbox.query} placeholder={<LoadingRows headerHeight={76} />}>
-        {() => <InboxContent inbox={inbox} />}
-      </QueryBoundary>
-    </Page>
+    <EventPage
+      title="Concern Inbox"
+      actions={radioButton}
+      selection={selection}
+      query={inbox.query}
+      renderEvent={renderInbox}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  eventSelector: { flexGrow: 1, flexBasis: 280 },
-  wideFilters: { flexGrow: 1, flexBasis: 620 },
   listHeader: { paddingBottom: GAP.md },
   details: { paddingBottom: GAP.section },
 });

@@ -1,15 +1,26 @@
-import { MenuTiles, Page } from '../../components/common';
-import { EventOverview, GetStartedPanel } from '../../components/ControlHome';
+import { LoadingRows, MenuTiles, Page, QueryBoundary } from '../../components/common';
+import {
+  ConcernNotificationNotice,
+  EventOverview,
+  GetStartedPanel,
+  UpcomingEvents,
+} from '../../components/ControlHome';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useControlHome } from '../../hooks/control/useControlHome';
 
 export function ControlHome() {
-  const { orgName, progress, event, isToday, statusCounts } = useControlHome();
+  const { query, orgName, progress, event, isToday, statusCounts, laterEvents } = useControlHome();
   const isWide = useIsWide();
   return (
     <Page title="Control" subtitle={orgName} isFullWidth>
       {progress && <GetStartedPanel progress={progress} />}
-      {event && <EventOverview event={event} isToday={isToday} statusCounts={statusCounts} />}
+      <QueryBoundary query={query} placeholder={<LoadingRows rowCount={3} />}>
+        {() =>
+          event && <EventOverview event={event} isToday={isToday} statusCounts={statusCounts} />
+        }
+      </QueryBoundary>
+      {isWide && isToday && <ConcernNotificationNotice />}
+      {isWide && laterEvents.length > 0 && <UpcomingEvents events={laterEvents} />}
       <MenuTiles menuName="control" hasWideTiles={isWide} />
     </Page>
   );

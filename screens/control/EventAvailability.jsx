@@ -1,6 +1,6 @@
 import { AnswerList } from '../../components/Availability';
-import { ConfirmSheet, LoadingRows, Page, QueryBoundary } from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { ConfirmSheet } from '../../components/common';
+import { EventPage } from '../../components/EventSelector';
 import { useEventAvailability } from '../../hooks/availability/useEventAvailability';
 import { formatCount } from '../../utils/text';
 
@@ -9,11 +9,13 @@ export function EventAvailability() {
   const { query, selection, reminder, countRows } = availability;
 
   return (
-    <Page title="Who’s available" isFullWidth scrolls={false}>
-      <EventSelector selection={selection} />
-      <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={76} />}>
-        {() => (selection.event ? <AnswerList availability={availability} /> : <NoEventMessage />)}
-      </QueryBoundary>
+    <EventPage
+      title="Who’s available"
+      selection={selection}
+      query={query}
+      renderEvent={() => <AnswerList availability={availability} />}
+    >
+      {' '}
       {reminder.isConfirming && (
         <ConfirmSheet
           title={`Remind ${formatCount(countRows('unanswered'), 'person', 'people')}?`}
@@ -25,6 +27,6 @@ export function EventAvailability() {
           onCancel={() => reminder.setIsConfirming(false)}
         />
       )}
-    </Page>
+    </EventPage>
   );
 }

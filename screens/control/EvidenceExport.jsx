@@ -1,5 +1,5 @@
-import { Figures, Grid, Page, QueryBoundary } from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { Figures, Grid } from '../../components/common';
+import { EventPage } from '../../components/EventSelector';
 import { ExportHistory, ExportOption, SealPanel } from '../../components/Exports';
 import { useEvidenceExport } from '../../hooks/control/useEvidenceExport';
 import { EXPORT_KINDS } from '../../rules/exports';
@@ -8,7 +8,6 @@ export function EvidenceExport({ navigation }) {
   const { selection, query, summary, evidenceDownload, reportDownload } = useEvidenceExport();
 
   function renderExports() {
-    if (!selection.event) return <NoEventMessage />;
     const figures = [
       { label: 'Entries', value: summary.entryCount },
       { label: 'Pre-checks', value: summary.preCheckCount },
@@ -40,9 +39,12 @@ export function EvidenceExport({ navigation }) {
   }
 
   return (
-    <Page title="Evidence Export" isFullWidth>
-      <EventSelector selection={selection} />
-      <QueryBoundary query={query}>{renderExports}</QueryBoundary>
-    </Page>
+    <EventPage
+      title="Evidence Export"
+      scrolls
+      selection={selection}
+      query={query}
+      renderEvent={renderExports}
+    />
   );
 }

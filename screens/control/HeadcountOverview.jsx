@@ -1,12 +1,5 @@
-import {
-  EmptyMessage,
-  Figures,
-  Grid,
-  LoadingRows,
-  Page,
-  QueryBoundary,
-} from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { EmptyMessage, Figures, Grid } from '../../components/common';
+import { EventPage } from '../../components/EventSelector';
 import { ZoneOccupancy } from '../../components/Headcount';
 import { useHeadcountOverview } from '../../hooks/control/useHeadcountOverview';
 
@@ -14,10 +7,8 @@ const MIN_ZONE_WIDTH = 320;
 
 export function HeadcountOverview({ navigation }) {
   const overview = useHeadcountOverview();
-  const { event } = overview.selection;
 
-  function renderZones() {
-    if (!event) return <NoEventMessage />;
+  function renderZones(event) {
     if (overview.zones.length === 0) {
       const openVenue = () => navigation.navigate('VenueDetail', { venueId: event.venueId });
       return (
@@ -54,11 +45,12 @@ export function HeadcountOverview({ navigation }) {
   }
 
   return (
-    <Page title="Headcounts" isFullWidth>
-      <EventSelector selection={overview.selection} />
-      <QueryBoundary query={overview.query} placeholder={<LoadingRows headerHeight={76} />}>
-        {renderZones}
-      </QueryBoundary>
-    </Page>
+    <EventPage
+      title="Headcounts"
+      scrolls
+      selection={overview.selection}
+      query={overview.query}
+      renderEvent={renderZones}
+    />
   );
 }

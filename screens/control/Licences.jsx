@@ -1,9 +1,11 @@
 import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
 import { LicenceList, ReviewSheet } from '../../components/Licences';
 import { useLicences } from '../../hooks/certificates/useLicences';
+import { useIsWide } from '../../hooks/common/useIsWide';
 
 export function Licences({ navigation }) {
   const licences = useLicences();
+  const isWide = useIsWide();
   const { selectedRow, selectRow } = licences;
 
   function openForm(params) {
@@ -22,13 +24,20 @@ export function Licences({ navigation }) {
     );
   }
 
+  const actions = (
+    <>
+      <Button
+        label={isWide ? 'Certificate types' : 'Types'}
+        tone="brand"
+        size="small"
+        onPress={() => navigation.navigate('CertificateTypes')}
+      />
+      <Button label="Add" icon="add" size="small" onPress={openForm} />
+    </>
+  );
+
   return (
-    <Page
-      title="Licences"
-      actions={<Button label="Add" icon="add" size="small" onPress={openForm} />}
-      isFullWidth
-      scrolls={false}
-    >
+    <Page title="Licences" actions={actions} isFullWidth scrolls={false}>
       <QueryBoundary query={licences.query} placeholder={<LoadingRows headerHeight={76} />}>
         {renderList}
       </QueryBoundary>

@@ -1,5 +1,5 @@
-import { Button, Column, LoadingRows, Page, QueryBoundary, Row } from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { Button, Column, Row } from '../../components/common';
+import { EventPage } from '../../components/EventSelector';
 import { AttendanceSheet, BoardList, NoShiftsMessage } from '../../components/LiveBoard';
 import { LiveMap } from '../../components/StaffingMap';
 import { useIsWide } from '../../hooks/common/useIsWide';
@@ -10,12 +10,10 @@ export function LiveBoard() {
   const { query, selection, now, board, isMapHidden, toggleMap } = useLiveBoard();
   const fitsTableAndMap = useFitsTableAndPane();
   const isWide = useIsWide();
-  const { event } = selection;
   const showsMap = isWide && !isMapHidden;
   const isTable = showsMap ? fitsTableAndMap : isWide;
 
-  function renderBoard() {
-    if (!event) return <NoEventMessage />;
+  function renderBoard(event) {
     if (board.rowCount === 0) return <NoShiftsMessage eventId={event.id} />;
     return (
       <Row flex={1} gap="lg" align="stretch">
@@ -31,7 +29,7 @@ export function LiveBoard() {
     );
   }
 
-  const mapButton = isWide && (
+  const mapButton = isWide && board.rowCount > 0 && (
     <Button
       label={showsMap ? 'Hide map' : 'Show map'}
       icon="map-outline"
@@ -41,14 +39,17 @@ export function LiveBoard() {
     />
   );
   return (
-    <Page title="Live Board" actions={mapButton} isFullWidth scrolls={false}>
-      <EventSelector selection={selection} />
-      <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={76} />}>
-        {renderBoard}
-      </QueryBoundary>
+    <EventPage
+      title="Live Board"
+      actions={mapButton}
+      selection={selection}
+      query={query}
+      renderEvent={renderBoard}
+    >
+      {' '}
       {board.selectedRow && (
         <AttendanceSheet row={board.selectedRow} now={now} onClose={board.deselectRow} />
       )}
-    </Page>
+    </EventPage>
   );
 }

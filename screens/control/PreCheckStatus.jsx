@@ -1,5 +1,5 @@
-import { EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { EmptyMessage } from '../../components/common';
+import { EventPage } from '../../components/EventSelector';
 import { PostCheckList, PostCheckSheet } from '../../components/PreCheck';
 import { usePreCheckStatus } from '../../hooks/preChecks/usePreCheckStatus';
 
@@ -14,7 +14,6 @@ export function PreCheckStatus({ navigation }) {
   }
 
   function renderPosts() {
-    if (!selection.event) return <NoEventMessage />;
     if (status.allPosts.length > 0) return <PostCheckList status={status} />;
     return (
       <EmptyMessage
@@ -26,14 +25,16 @@ export function PreCheckStatus({ navigation }) {
   }
 
   return (
-    <Page title="Pre-checks" isFullWidth scrolls={false}>
-      <EventSelector selection={selection} />
-      <QueryBoundary query={status.query} placeholder={<LoadingRows headerHeight={76} />}>
-        {renderPosts}
-      </QueryBoundary>
+    <EventPage
+      title="Pre-checks"
+      selection={selection}
+      query={status.query}
+      renderEvent={renderPosts}
+    >
+      {' '}
       {selectedPost && (
         <PostCheckSheet post={selectedPost} onOpenConcern={openConcern} onClose={closeSheet} />
       )}
-    </Page>
+    </EventPage>
   );
 }

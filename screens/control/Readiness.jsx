@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
-import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { Button, EmptyMessage } from '../../components/common';
+import { EventPage } from '../../components/EventSelector';
 import { NoShiftsMessage } from '../../components/LiveBoard';
 import { OutstandingList, SignOffList, SignOffSheet } from '../../components/Readiness';
 import { useIsWide } from '../../hooks/common/useIsWide';
@@ -13,7 +13,6 @@ export function Readiness() {
   const { event } = selection;
 
   function renderContent() {
-    if (!event) return <NoEventMessage />;
     if (!readiness.hasShifts) return <NoShiftsMessage eventId={event.id} />;
     const signOffList = <SignOffList signOffs={signOffs} now={readiness.now} />;
     if (canSignOff)
@@ -42,20 +41,18 @@ export function Readiness() {
     />
   );
   return (
-    <Page
+    <EventPage
       title="Ready to open?"
       actions={isWide && signOffButton}
       footer={!isWide && signOffButton}
-      isFullWidth
-      scrolls={false}
+      selection={selection}
+      query={readiness.query}
+      renderEvent={renderContent}
     >
-      <EventSelector selection={selection} />
-      <QueryBoundary query={readiness.query} placeholder={<LoadingRows headerHeight={76} />}>
-        {renderContent}
-      </QueryBoundary>
+      {' '}
       {itemsToSign && (
         <SignOffSheet event={event} items={itemsToSign} onClose={readiness.finishSignOff} />
       )}
-    </Page>
+    </EventPage>
   );
 }

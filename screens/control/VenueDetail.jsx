@@ -27,6 +27,7 @@ export function VenueDetail({ route }) {
           icon="layers-outline"
           title="No floors yet"
           message="Add a floor, even if there is only one. Each floor has its own plan."
+          action={{ label: 'Add floor', icon: 'add', onPress: detail.addFloor }}
         />
         <ArchivedItems items={listArchivedVenueItems(venue)} />
       </ScrollView>
@@ -40,7 +41,9 @@ export function VenueDetail({ route }) {
         icon="create-outline"
         onPress={() => detail.openEditor({ venue })}
       />
-      <Button label="Add floor" size="small" onPress={detail.addFloor} />
+      {detail.floor && (
+        <Button label="Add floor" tone="brand" size="small" onPress={detail.addFloor} />
+      )}
     </>
   );
 

@@ -1,5 +1,5 @@
 import { EmptyMessage, Page, QueryBoundary } from '../../components/common';
-import { EventSelector, NoEventMessage } from '../../components/EventSelector';
+import { EventPage } from '../../components/EventSelector';
 import { LiveMap } from '../../components/StaffingMap';
 import { useSelectedEvent } from '../../hooks/control/useSelectedEvent';
 import { useCurrentUser } from '../../hooks/data/useCurrentUser';
@@ -8,14 +8,12 @@ import { isAdmin } from '../../rules/roles';
 
 function SelectedEventMap() {
   const selection = useSelectedEvent();
-  const { query, event } = selection;
   return (
-    <Page title="Venue Map" isFullWidth scrolls={false}>
-      <EventSelector selection={selection} />
-      <QueryBoundary query={query}>
-        {() => (event ? <LiveMap event={event} hasPostList /> : <NoEventMessage />)}
-      </QueryBoundary>
-    </Page>
+    <EventPage
+      title="Venue Map"
+      selection={selection}
+      renderEvent={(event) => <LiveMap event={event} hasPostList />}
+    />
   );
 }
 

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+import { addDaysToDate, HOUR_MS } from '../../rules/time';
+import { pressButton, pressByRole, server } from '../../test-utils/app/appDriver';
+import { launchControlScreen, storeStaffedEvent } from '../../test-utils/app/boardFixtures';
+
+const getEventSelector = () => screen.getByRole('button', { name: /^Event:/ });
+
+async function selectEvent(name) {
+  await pressButton(/^Event:/);
+  await pressByRole('radio', new RegExp(name));
+}
+
+async function switchScreen(title) {
+  await pressButton('Back');
+  await pressButton(title);
+}
+
+beforeEach(() => {
+  const { event } = storeStaffedEvent();
+  const buildEvent = (name, dayOffset, rotaLocked) => ({
+    ...event,
+    id: randomUUID(),
+    name,
+    date: addDaysToDate(event.date, dayOffset),
+    start: null,
+    end: null,
+    rotaLocked,
+  });
+  event.rotaLocked = true;
+  server.state.events.push(buildEvent('Cup tie', 3, true), buildEvent('Summer fete', 10, false));
+});
+
+test('Who’s available opens on the next unlocked event', async () => {
+  await launchControlScreen('Who’s available');
+  expect(getEventSelector()).toHaveAccessibleName('Event: Summer fete');
+});
+
+test('a selected event carries over to another screen in the same group', async () => {
+  await launchControlScreen('Live Board');
+  await selectEvent('Cup tie');
+  await switchScreen('Ready to open?');
+  expect(getEventSelector()).toHaveAccessibleName('Event: Cup tie');
+});
+
+test('planning a later event leaves the Live Board on today’s', async () => {
+  await launchControlScreen('Who’s available');
+  await selectEvent('Cup tie');
+  await switchScreen('Live Board');
+  expect(getEventSelector()).toHaveAccessibleName('Event: Town v Rovers');
+});
+
+test('a selection expires at the end of the day', async () => {
+  await launchControlScreen('Live Board');
+  await selectEvent('Summer fete');
+  jest.setSystemTime(Date.now() + 24 * HOUR_MS);
+  await switchScreen('Live Board');
+  expect(getEventSelector()).toHaveAccessibleName('Event: Cup tie');
+});

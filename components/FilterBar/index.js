@@ -1,0 +1,3 @@
+export { FilterBar } from './FilterBar';
+export { FilterFigures } from './FilterFigures';
+export { NoMatchesMessage } from './NoMatchesMessage';
