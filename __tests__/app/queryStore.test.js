@@ -78,6 +78,12 @@ test('My Shifts is stored when larger active results fill the cache', async () =
   expect(await isStored(myShiftsQuery)).toBe(true);
 });
 
+test('an oversized result removes the stale copy', async () => {
+  await fetchQuery(venuesQuery);
+  await fetchQuery(venuesQuery, {}, { ...buildResponse(), jsonLength: 1_000_000 });
+  expect(await isStored(venuesQuery)).toBe(false);
+});
+
 describe('after a write fails on a full device', () => {
   beforeEach(async () => {
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));

@@ -38,7 +38,8 @@ function parseResponse({ status, headers, data }, isBinary) {
   const result = { status, headers, serverTime };
   if (status === 304) return result;
   if (isBinary && status === 200) return { ...result, body: new Uint8Array(data) };
-  return { ...result, body: JSON.parse(isBinary ? new TextDecoder().decode(data) : data) };
+  const json = isBinary ? new TextDecoder().decode(data) : data;
+  return { ...result, body: JSON.parse(json), jsonLength: json.length };
 }
 
 /**

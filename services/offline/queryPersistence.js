@@ -72,12 +72,17 @@ export function createQueryPersistence({ storage, keyPrefix, queryClient }) {
     return false;
   }
 
-  async function persistQuery(queryKey, data) {
+  /** `bodyLength` is the response's length, if known. An oversized one is not serialised. */
+  async function persistQuery(queryKey, data, bodyLength = 0) {
     const storageKey = getStorageKey(queryKey);
     const savedAtMs = Date.now();
-    const json = JSON.stringify({ version: CACHE_VERSION, queryKey, data, savedAtMs });
+    const json =
+      bodyLength > MAX_ENTRY_LENGTH
+        ? null
+        : JSON.stringify({ version: CACHE_VERSION, queryKey, data, savedAtMs });
     index.delete(storageKey);
-    const hasSpace = json.length <= MAX_ENTRY_LENGTH && (await reserveSpace(json.length));
+    const hasSpace =
+      json !== null && json.length <= MAX_ENTRY_LENGTH && (await reserveSpace(json.length));
     const entry = { queryKey, length: hasSpace ? json.length : 0, savedAtMs: 0 };
     index.set(storageKey, entry);
     if (hasSpace && !isCleared) await storage.setItem(storageKey, json);

@@ -18,8 +18,8 @@ export const applyActions = (body, actions, kinds, [queryName, args]) =>
 export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onStorageChange }) {
   const queryClient = new QueryClient({ defaultOptions: DEFAULT_OPTIONS });
   const persistence = createQueryPersistence({ storage, keyPrefix, queryClient });
-  const persistQuery = (queryKey, data) =>
-    persistence.persistQuery(queryKey, data).then(
+  const persistQuery = (...args) =>
+    persistence.persistQuery(...args).then(
       () => onStorageChange({ isStorageFull: false }),
       () => onStorageChange({ isStorageFull: true }),
     );
@@ -35,7 +35,7 @@ export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onSto
         ? { etag: response.headers.etag ?? null, body: response.body }
         : cached;
       const needsWrite = isPersisted && (isModified || persistence.isRenewalDue(queryKey));
-      if (needsWrite && !signal.aborted) persistQuery(queryKey, data);
+      if (needsWrite && !signal.aborted) persistQuery(queryKey, data, response.jsonLength);
       return data;
     }
     return {
