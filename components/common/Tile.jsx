@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { Chip } from './Chip';
 import { IconWell } from './Icon';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { Panel } from './Panel';
 import { StyledText } from './StyledText';
 import { Tappable } from './Tappable';
@@ -12,10 +12,7 @@ export function Tile({ icon, title, description, count, tone = 'danger', onPress
   return (
     <Tappable onPress={onPress} style={styles.stretched}>
       <Panel style={[styles.stretched, styles.tile]}>
-        <Row justify="space-between" align="flex-start">
-          <IconWell icon={icon} />
-          {count > 0 && <Chip label={String(count)} tone={tone} />}
-        </Row>
+        <IconWell icon={icon} />
         <Column gap={null}>
           <StyledText variant="bodyStrong">{title}</StyledText>
           {Boolean(description) && (
@@ -24,6 +21,12 @@ export function Tile({ icon, title, description, count, tone = 'danger', onPress
             </StyledText>
           )}
         </Column>
+        {/* Last, so that the accessible name starts with the title. */}
+        {count > 0 && (
+          <Column style={styles.count}>
+            <Chip label={String(count)} tone={tone} />
+          </Column>
+        )}
       </Panel>
     </Tappable>
   );
@@ -32,4 +35,5 @@ export function Tile({ icon, title, description, count, tone = 'danger', onPress
 const styles = StyleSheet.create({
   stretched: { flexGrow: 1 },
   tile: { gap: GAP.md },
+  count: { position: 'absolute', top: GAP.lg, right: GAP.lg },
 });
