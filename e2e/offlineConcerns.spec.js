@@ -1,4 +1,5 @@
 import { getButton, getText, pressButton } from './support/actions.js';
+import { installVirtualCamera } from './support/captainSteps.js';
 import {
   fillReport,
   listConcerns,
@@ -97,6 +98,8 @@ test('twenty photos queued offline survive a restart and all land', async ({
 }) => {
   test.slow();
   const { page } = await openReportForm({ openApp, liveEvent });
+  // Chromium's fake camera is slow to start at full resolution, twenty times over.
+  await installVirtualCamera(page);
   await goOffline(page);
   for (let reportNumber = 1; reportNumber <= 20; reportNumber += 1) {
     await takePhoto(page);
