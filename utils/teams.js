@@ -10,7 +10,7 @@ import { formatTabardNumber } from './users';
 
 export const getIntervalKey = (row) => `${row.start} ${row.end}`;
 
-export const isBookedRow = (row) => Boolean(row.userId) && !row.removed;
+const isBookedRow = (row) => Boolean(row.userId) && !row.removed;
 export const canMarkArrived = (row) => isBookedRow(row) && row.status !== 'arrived';
 
 /** The tabard number, then the recorded times or, before any, the booked ones. */
@@ -75,7 +75,7 @@ export function findUndoableEntry(row) {
   return entry && !isBadgeAction(entry) && !entry.flags.includes('correction') ? entry : null;
 }
 
-/** One item for each person booked in `rows`, in name order. `briefedAt` is their first sitting. */
+/** One item for each person booked in `rows`, unbriefed first. `briefedAt` is their first sitting. */
 export function listBriefingMembers(rows, briefings) {
   const briefedAtByUser = new Map();
   for (const { attendeeIds, at } of briefings) {
@@ -90,7 +90,7 @@ export function listBriefingMembers(rows, briefings) {
       const briefedAt = briefedAtByUser.get(id) ?? null;
       return { id, name, photoUrl, tabardNumber, postName, hasArrived, briefedAt };
     })
-    .sort(compareByName);
+    .sort((a, b) => Number(!b.briefedAt) - Number(!a.briefedAt) || compareByName(a, b));
 }
 
 export const isAwaitingBriefing = (member) => member.hasArrived && !member.briefedAt;

@@ -117,6 +117,17 @@ test('Late appears 10 minutes after the start with no network', async () => {
   expect(getRow('Asha Patel')).toHaveTextContent(/Late/);
 });
 
+test('a post leaves the list when a poll no longer has its shifts', async () => {
+  const [keptRow] = await openTeam([
+    buildTeamRow('Asha Patel'),
+    buildTeamRow('Ben Hughes', { postId: 'gate-1', postName: 'Gate 1' }),
+  ]);
+  server.state.boardRows = [keptRow];
+  await advanceTime(16_000);
+  expect(screen.queryByText('Gate 1')).toBeNull();
+  expect(getRow('Asha Patel')).toBeVisible();
+});
+
 describe('the Not arrived filter', () => {
   test('hides those who have arrived', async () => {
     await openTeam();

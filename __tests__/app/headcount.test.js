@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, server, setConnected } from '../../test-utils/app/appDriver';
-import { launchAsCaptain, openCaptainTool } from '../../test-utils/app/captainDriver';
+import {
+  advanceTime,
+  pressButton,
+  restartApp,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
+import { buildTeamRow, launchAsCaptain, openCaptainTool } from '../../test-utils/app/captainDriver';
 
 const getSavedCounts = () => server.getWrites('POST /headcounts').map(({ count }) => count);
 
@@ -8,9 +14,21 @@ async function pressDigits(digits) {
   for (const digit of digits) await pressButton(digit);
 }
 
+let zone;
 beforeEach(async () => {
-  await launchAsCaptain([]);
+  ({ zone } = await launchAsCaptain([]));
   await openCaptainTool('Headcount');
+});
+
+test('the zone of the captain’s posts is selected among several', async () => {
+  server.state.venues[0].floors[0].zones.unshift({ ...zone, id: 'east', name: 'East Terrace' });
+  server.state.boardRows = [buildTeamRow('Asha Patel', { zoneId: zone.id })];
+  await advanceTime(2000);
+  await restartApp();
+  await openCaptainTool('Headcount');
+
+  await pressButton('Zone: North Stand');
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
 });
 
 test('a count of zero is saved', async () => {

@@ -1,10 +1,12 @@
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { formatTimeRelativeTo } from '../../rules/time';
 import { joinParts } from '../../utils/text';
 import { formatTabardNumber } from '../../utils/users';
-import { EmptyMessage, PanelSegment, Portrait, VirtualList } from '../common';
+import { EmptyMessage, KeyedList, PanelSegment, Portrait } from '../common';
 import { BriefingSetup } from './BriefingSetup';
 import { CheckboxItem } from './CheckboxItem';
+
+const BriefingContext = createContext(null);
 
 function describeMemberStatus({ briefedAt, hasArrived }, now) {
   if (briefedAt) return `Briefed ${formatTimeRelativeTo(briefedAt, now)}`;
@@ -31,36 +33,40 @@ const AttendeeRow = memo(function AttendeeRow({
   );
 });
 
-/** `briefing` is the result of useBriefing. */
-export function AttendeeList({ briefing }) {
-  const members = [
-    ...briefing.members.filter((member) => !member.briefedAt),
-    ...briefing.members.filter((member) => member.briefedAt),
-  ];
-
-  const renderMember = ({ item: member, index }) => (
+function AttendeeCell({ index }) {
+  const { members, now, attendeeIds, toggleAttendee } = useContext(BriefingContext);
+  return (
     <AttendeeRow
-      member={member}
-      now={briefing.now}
-      isChecked={briefing.attendeeIds.includes(member.id)}
+      member={members[index]}
+      now={now}
+      isChecked={attendeeIds.includes(members[index].id)}
       isFirst={index === 0}
       isLast={index === members.length - 1}
-      onToggle={briefing.toggleAttendee}
+      onToggle={toggleAttendee}
     />
   );
+}
 
+function ListHeader() {
+  return <BriefingSetup briefing={useContext(BriefingContext)} />;
+}
+
+/** `briefing` is the result of useBriefing. */
+export function AttendeeList({ briefing }) {
   return (
-    <VirtualList
-      data={members}
-      renderItem={renderMember}
-      header={<BriefingSetup briefing={briefing} />}
-      empty={
-        <EmptyMessage
-          icon="people-outline"
-          title="Choose a team"
-          message="Its stewards appear here, ready to tick."
-        />
-      }
-    />
+    <BriefingContext value={briefing}>
+      <KeyedList
+        data={briefing.members.map(({ id }) => ({ key: id }))}
+        renderItem={({ index }) => <AttendeeCell index={index} />}
+        header={<ListHeader />}
+        empty={
+          <EmptyMessage
+            icon="people-outline"
+            title="Choose a team"
+            message="Its stewards appear here, ready to tick."
+          />
+        }
+      />
+    </BriefingContext>
   );
 }

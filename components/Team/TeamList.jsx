@@ -1,19 +1,18 @@
-import { createContext, memo, useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { getRowStatus } from '../../utils/board';
 import { countRows } from '../../utils/teams';
-import { Button, EmptyMessage, VirtualList } from '../common';
+import { Button, EmptyMessage, KeyedList } from '../common';
 import { TeamFilters } from './TeamFilters';
 import { TeamPostHeading } from './TeamPostHeading';
 import { TeamRow } from './TeamRow';
 
-// Cells read their data from this context, so a mark does not re-render and re-measure the list.
 const TeamContext = createContext(null);
 
 function PostCell({ postId }) {
   const team = useContext(TeamContext);
-  const postRows = team.rowsByPost.get(postId);
+  const postRows = team.filters.rowsByPost.get(postId);
   const shiftRows = postRows.filter((row) => !row.removed);
   return (
     <TeamPostHeading
@@ -76,27 +75,17 @@ function renderCell({ item: { type, key, isFirst, isLast } }) {
   return <RowCell rowKey={key} isFirst={isFirst} isLast={isLast} />;
 }
 
-const haveSameKeys = (previous, next) =>
-  previous.items.length === next.items.length &&
-  previous.items.every((item, index) => item.key === next.items[index].key);
-
-const CellList = memo(function CellList({ items }) {
-  return (
-    <VirtualList
-      data={items}
-      renderItem={renderCell}
-      header={<ListHeader />}
-      footer={<ReleaseButton />}
-      empty={<NoMatchesMessage />}
-    />
-  );
-}, haveSameKeys);
-
 /** `team` is the result of useTeam. */
 export function TeamList({ team }) {
   return (
     <TeamContext value={team}>
-      <CellList items={team.filters.listItems} />
+      <KeyedList
+        data={team.filters.listItems}
+        renderItem={renderCell}
+        header={<ListHeader />}
+        footer={<ReleaseButton />}
+        empty={<NoMatchesMessage />}
+      />
     </TeamContext>
   );
 }

@@ -5,6 +5,7 @@ import { usePalette } from '../../hooks/common/usePalette';
 import { FLAG_LABELS, STATUS_LABELS } from '../../rules/attendance';
 import { isLapsed } from '../../rules/licences';
 import { formatInterval } from '../../rules/time';
+import { getRowKey } from '../../utils/board';
 import { canMarkArrived, describeRowTimes } from '../../utils/teams';
 import { STATUS_TONES } from '../../utils/tones';
 import {
@@ -30,10 +31,10 @@ const STATUS_ICONS = {
   left: 'arrow-forward-circle',
 };
 
-function NameButton({ name, onPress }) {
+const NameButton = memo(function NameButton({ name, rowKey, onOpen }) {
   const { fieldEdge } = usePalette();
   return (
-    <Tappable onPress={onPress} style={styles.nameTarget}>
+    <Tappable onPress={() => onOpen(rowKey)} style={styles.nameTarget}>
       <View style={[styles.nameOutline, { borderColor: fieldEdge }]}>
         <StyledText variant="bodyStrong" style={styles.name}>
           {name}
@@ -42,7 +43,7 @@ function NameButton({ name, onPress }) {
       </View>
     </Tappable>
   );
-}
+});
 
 function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
   const { tones } = usePalette();
@@ -67,7 +68,7 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
     >
       <Portrait name={row.name} photoUrl={row.photoUrl} size={48} />
       <Column flex={1} gap={null} align="flex-start" style={styles.details}>
-        <NameButton name={row.name} onPress={() => onOpen(row)} />
+        <NameButton name={row.name} rowKey={getRowKey(row)} onOpen={onOpen} />
         <StyledText variant="support" color="second" isNumeric>
           {describeRowTimes(row)}
         </StyledText>

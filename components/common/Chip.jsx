@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { Icon } from './Icon';
 import { StyledText } from './StyledText';
 
-export function Chip({ label, tone = 'neutral', icon }) {
+export const Chip = memo(function Chip({ label, tone = 'neutral', icon }) {
   const { fill } = usePalette().tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
@@ -14,7 +15,7 @@ export function Chip({ label, tone = 'neutral', icon }) {
       </StyledText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 
 /** A decorative Ionicon. `color` is as for StyledText. */
-export function Icon({ name, size = 20, color = 'second' }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'second' }) {
   const { text, tones } = usePalette();
   return (
     <Ionicons
@@ -14,7 +15,7 @@ export function Icon({ name, size = 20, color = 'second' }) {
       color={text[color] ?? tones[color]?.ink ?? color}
     />
   );
-}
+});
 
 export function IconWell({ icon, tone = 'brand', size = 40 }) {
   const { tones } = usePalette();

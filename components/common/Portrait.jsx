@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
@@ -23,7 +24,7 @@ function PortraitImage({ fileId }) {
 }
 
 /** The user's photo, or their initials until it is available. */
-export function Portrait({ name, photoUrl, size = 40, tone = 'brand' }) {
+export const Portrait = memo(function Portrait({ name, photoUrl, size = 40, tone = 'brand' }) {
   const { fill } = usePalette().tones[tone];
   return (
     <View
@@ -41,7 +42,7 @@ export function Portrait({ name, photoUrl, size = 40, tone = 'brand' }) {
       {photoUrl && <PortraitImage fileId={getFileId(photoUrl)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   portrait: {

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { TEXT_STYLES } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 
 /** `color` is a text colour (strong, second, faint), a tone name or a literal colour. */
-export function StyledText({
+export const StyledText = memo(function StyledText({
   variant = 'body',
   color = 'strong',
   isCentred,
@@ -25,7 +26,7 @@ export function StyledText({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,

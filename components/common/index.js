@@ -9,6 +9,7 @@ export { Figures } from './Figures';
 export { FormSheet } from './FormSheet';
 export { Heading } from './Heading';
 export { Icon, IconWell } from './Icon';
+export { KeyedList } from './KeyedList';
 export { Column, Grid, Row } from './Layout';
 export { ListItem } from './ListItem';
 export { LoadingRows } from './LoadingRows';

@@ -32,11 +32,13 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   const updateDraft = (changes) => setDraft({ ...draft, ...changes });
 
   const teams = useMemo(() => listTeams(rows).filter((team) => team.memberCount > 0), [rows]);
+  // A string, because each tick stores a new array, which would rebuild every member.
+  const requestedIdList = draft.teamIds?.join() ?? initialTeamIds;
   const teamIds = useMemo(() => {
-    const requestedIds = draft.teamIds ?? initialTeamIds.split(',');
+    const requestedIds = requestedIdList.split(',');
     const selectsAll = teams.length === 1 || requestedIds.includes(ALL_TEAMS);
     return getIds(teams).filter((id) => selectsAll || requestedIds.includes(id));
-  }, [teams, draft.teamIds, initialTeamIds]);
+  }, [teams, requestedIdList]);
   const members = useMemo(() => {
     const teamRows = rows.filter((row) => teamIds.includes(row.teamId));
     return listBriefingMembers(teamRows, sittings);

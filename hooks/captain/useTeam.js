@@ -1,6 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { isInCheckInWindow } from '../../rules/attendance';
-import { groupBy } from '../../rules/collections';
 import { absencesQuery } from '../../services/api/absences';
 import { eventPreChecksQuery } from '../../services/api/preChecks';
 import { getRowKey } from '../../utils/board';
@@ -30,8 +29,6 @@ export function useTeam({ eventId, teamId }) {
   const [openRowKey, setOpenRowKey] = useState(null);
   const [isReleasing, setIsReleasing] = useState(false);
 
-  const { scopedRows } = filters;
-  const rowsByPost = useMemo(() => groupBy(scopedRows, (row) => row.postId), [scopedRows]);
   const rowByKey = useMemo(() => new Map(rows.map((row) => [getRowKey(row), row])), [rows]);
   const latestPreCheckByPost = new Map(preChecks.map((preCheck) => [preCheck.postId, preCheck]));
 
@@ -45,12 +42,11 @@ export function useTeam({ eventId, teamId }) {
     hasRows: rows.length > 0,
     filters,
     rowByKey,
-    rowsByPost,
     latestPreCheckByPost,
     findAbsence: (row) => absences.find((absence) => getRowKey(absence) === getRowKey(row)),
     markArrived,
     openRow: rowByKey.get(openRowKey),
-    showRow: useCallback((row) => setOpenRowKey(getRowKey(row)), []),
+    showRow: setOpenRowKey,
     closeRow: () => setOpenRowKey(null),
     // An admin's unfiltered list is the whole event, which is never released as one team.
     isWholeEvent: leadsEveryTeam && !filters.team && filters.teams.length > 1,

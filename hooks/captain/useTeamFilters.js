@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { groupBy } from '../../rules/collections';
 import { buildPostListItems, getRowKey } from '../../utils/board';
 import {
   compareRows,
@@ -27,19 +28,21 @@ export function useTeamFilters(rows, now, teamId) {
     const scopedRows = interval
       ? teamRows.filter((row) => getIntervalKey(row) === interval.key)
       : teamRows;
-    return { teams, team, intervals, interval, scopedRows, counts: countRows(scopedRows, now) };
+    const rowsByPost = groupBy(scopedRows, (row) => row.postId);
+    const counts = countRows(scopedRows, now);
+    return { teams, team, intervals, interval, scopedRows, rowsByPost, counts };
   }, [rows, teamId, intervalKey, now]);
-  const { scopedRows } = scoped;
+  const { rowsByPost } = scoped;
 
   const listItems = useMemo(() => {
     const matchesSearch = createSearchMatcher(searchText);
     const matchesStatus = (row) =>
       ROW_FILTERS[status.filterName](row, now) || status.retainedKeys.has(getRowKey(row));
-    const listedRows = scopedRows.filter(
-      (row) => matchesStatus(row) && matchesSearch(row.name, row.postName, row.tabardNumber),
-    );
-    return buildPostListItems(listedRows.sort(compareRows));
-  }, [scopedRows, searchText, status, now]);
+    const isListed = (row) =>
+      matchesStatus(row) && matchesSearch(row.name, row.postName, row.tabardNumber);
+    const listPostRows = (postRows) => postRows.filter(isListed).sort(compareRows);
+    return buildPostListItems([...rowsByPost.values()].flatMap(listPostRows));
+  }, [rowsByPost, searchText, status, now]);
 
   // Rows that match now stay listed once marked, so the list never moves under a thumb.
   function selectStatusFilter(filterName) {
