@@ -1,18 +1,20 @@
-import { execFileSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { createApiAgent } from '../../dev/server/apiAgent.js';
 import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { ALTERED_RECORD_WARNING } from '../../rules/exports.js';
+import { createApp } from '../../server/app.js';
 import { openDatabase } from '../../server/db/connection.js';
 import { computeRecordDigests } from '../../server/features/record/digest.js';
 import { verifySeals } from '../../server/features/record/seals.js';
 import { computeSha256 } from '../../server/hashing.js';
+import { backUpAndRestore } from '../../test-utils/server/backup.js';
 import {
   appendEntryCopies,
   createExportFixture,
   findSeal,
   tamperWithEntries,
 } from '../../test-utils/server/exportFixture.js';
-import { toEventInstant } from '../../test-utils/server/fixtures.js';
+import { createSolidImage, toEventInstant } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
 const server = setUpTestServer();
@@ -185,21 +187,45 @@ describe('a seal still verifies', () => {
     });
     expect(seals).toMatchObject([{ isMatch: true }]);
   });
+});
 
-  test('after pg_dump and a restore', async () => {
-    const { event } = await createExportedEvent();
-    const { settings, log } = server.services;
-    const dump = execFileSync('pg_dump', [settings.databaseUrl], { maxBuffer: Infinity });
-    const restored = await createTemporaryDatabase();
-    try {
-      execFileSync('psql', ['--quiet', '--set=ON_ERROR_STOP=1', restored.url], { input: dump });
-      const db = await openDatabase(restored.url, log);
-      const { seals } = await verifySeals(db, event.id).finally(() => db.destroy());
-      expect(seals).toMatchObject([{ isMatch: true }]);
-    } finally {
-      await restored.drop();
-    }
+describe('a restored backup', () => {
+  let original, photo, database, db, restoredAdmin;
+
+  beforeAll(async () => {
+    original = await createExportedEvent();
+    photo = await original.steward.ok.uploadFile(await createSolidImage(40, 30).jpeg().toBuffer());
+    const { settings, log, getTime } = server.services;
+    database = await createTemporaryDatabase();
+    await backUpAndRestore(settings.databaseUrl, database.url);
+    db = await openDatabase(database.url, log);
+    restoredAdmin = createApiAgent(createApp({ ...server.services, db }), {
+      token: original.admin.token,
+      getTime,
+    });
   });
+
+  afterAll(async () => {
+    await db?.destroy();
+    await database?.drop();
+  });
+
+  test.each([
+    ['evidence', () => `/events/${original.event.id}/evidence.csv`],
+    ['files', () => `/files/${photo.id}`],
+  ])('gives the same %s', async (description, getPath) => {
+    const { body } = await restoredAdmin.get(getPath()).responseType('blob');
+    expect(body).toEqual(await original.downloadFile(getPath()));
+  });
+
+  test('recognises an earlier export, and its seals are valid', async () => {
+    const { record } = await restoredAdmin.ok.get(
+      `/exports/check?sha256=${computeSha256(original.bytes)}`,
+    );
+    expect(record).toMatchObject({ isIntact: true, sealCount: 1 });
+  });
+
+  test('is still append-only', () => expect(db('entries').delete()).rejects.toThrow('append-only'));
 });
 
 test('the digest has its documented form, on which existing seals depend', async () => {
