@@ -98,6 +98,35 @@ test('a certificate added after booking counts for someone who has not arrived',
   expect((await getPastBoard(fixture, '15:00')).items).toMatchObject([{ licenceState: 'valid' }]);
 });
 
+describe('for someone who had not arrived, the answer is unchanged by', () => {
+  let fixture, certificatePath;
+
+  beforeEach(async () => {
+    fixture = await createEventFixture(server);
+    const { id: typeId } = await createRequiredType(fixture);
+    await fixture.saveShift();
+    const input = { typeId, issuedOn: '2027-01-10' };
+    const { id } = await postAt('14:00', fixture.steward, '/certificates', input);
+    certificatePath = `/certificates/${id}`;
+  });
+
+  const reviewAt = (time, review) =>
+    postAt(time, fixture.admin, `${certificatePath}/review`, { review, note: 'Seen' });
+
+  test('removing their certificate', async () => {
+    const pastBoard = await getPastBoard(fixture, '15:00');
+    await postAt('16:00', fixture.steward, `${certificatePath}/remove`);
+    expect(await getPastBoard(fixture, '15:00')).toEqual(pastBoard);
+  });
+
+  test('rejecting their checked certificate', async () => {
+    await reviewAt('14:30', 'checked');
+    const pastBoard = await getPastBoard(fixture, '15:00');
+    await reviewAt('16:00', 'rejected');
+    expect(await getPastBoard(fixture, '15:00')).toEqual(pastBoard);
+  });
+});
+
 test('a concern is listed with its status from its report until it is resolved', async () => {
   const fixture = await createEventFixture(server);
   const { admin, steward, event, floor } = fixture;

@@ -5,11 +5,7 @@ import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { prepareStatement } from '../../db/statements.js';
 import { ApiError } from '../../http/errors.js';
-import { buildWorksEventSql } from '../events/access.js';
-
-const selectWorksEvent = prepareStatement(
-  `select ${buildWorksEventSql(':eventId')} as "worksEvent"`,
-);
+import { isWorkingEvent } from '../events/access.js';
 
 // A shift that `:userId` can mark has its own row, so their device can apply queued marks to it.
 const selectSlotGroups = prepareStatement(`
@@ -34,12 +30,11 @@ const selectAssigneeAttendance = prepareStatement(`
 export async function getCoverage(context) {
   const { db, actor, params } = context;
   const event = await getOrgRow(context, 'events', params.id);
-  const bindings = { eventId: event.id, userId: actor.id };
-  const [{ worksEvent }] = await selectWorksEvent(db, bindings);
-  if (!worksEvent && !isAdmin(actor)) {
+  if (!isAdmin(actor) && !(await isWorkingEvent(context, event.id))) {
     throw new ApiError('forbidden', 'You aren’t booked on this event.');
   }
 
+  const bindings = { eventId: event.id, userId: actor.id };
   const [groups, [{ entries }]] = await Promise.all([
     selectSlotGroups(db, bindings),
     selectAssigneeAttendance(db, bindings),

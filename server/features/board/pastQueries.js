@@ -39,11 +39,17 @@ const prepareSnapshotQuery = (idColumn, detailKey) =>
 export const selectPastUsers = prepareSnapshotQuery('userId', 'user');
 export const selectPastLocations = prepareSnapshotQuery('postId', 'location');
 
+const CERTIFICATE_COLUMNS_SQL = 'id, "userId", "typeId", number, "issuedOn", "expiresOn", review';
+
 export const selectPastCertificates = prepareStatement(`
-  select id, "userId", "typeId", number, "issuedOn", "expiresOn",
-    case when "reviewedAt" <= :at then review else 'unchecked' end as review
-  from certificates
-  where "userId" in (select unnest(cast(:userIds as uuid[]))) and "createdAt" <= :at`);
+  select distinct on (id) ${CERTIFICATE_COLUMNS_SQL}
+  from (
+    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", "versionNumber"
+    from certificate_versions where "supersededAt" > :at
+    union all
+    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", cast(null as bigint) from certificates) versions
+  where "userId" in (select unnest(cast(:userIds as uuid[]))) and "createdAt" <= :at
+  order by id, "versionNumber" nulls last`);
 
 export const selectPastBriefings = prepareStatement(`
   select "userId", min("occurredAt") as "briefedAt"

@@ -1,4 +1,20 @@
-import { prepareStatement } from '../../db/statements.js';
+import { prepareBulkInsert, prepareStatement } from '../../db/statements.js';
+
+const insertVersions = prepareBulkInsert('certificate_versions', [
+  'id',
+  'userId',
+  'typeId',
+  'number',
+  'issuedOn',
+  'expiresOn',
+  'review',
+  'createdAt',
+  'supersededAt',
+]);
+
+/** Call before changing or deleting `certificate`, so that past boards keep their answer. */
+export const saveCertificateVersion = ({ db, now }, certificate) =>
+  insertVersions(db, [{ ...certificate, supersededAt: now }]);
 
 /** The events whose record holds a licence snapshot that names `:certificateId`. */
 export const selectRelyingEvents = prepareStatement(`

@@ -3,7 +3,7 @@ import { ApiError } from '../../http/errors.js';
 import { raiseAlerts } from '../alerts/service.js';
 import { appendEntries } from '../record/append.js';
 import { snapshotUser } from '../record/snapshots.js';
-import { selectRelyingEvents } from './queries.js';
+import { saveCertificateVersion, selectRelyingEvents } from './queries.js';
 import { serialiseCertificate } from './serialise.js';
 
 /** Notes the rejection in each event that relied on `certificate`, and alerts its holder. */
@@ -37,6 +37,7 @@ export async function reviewCertificate(context) {
     throw new ApiError('rule_violation', message);
   }
 
+  await saveCertificateVersion(context, stored);
   const certificate = await updateOrgRow(context, 'certificates', stored.id, {
     review: input.review,
     reviewNote: input.note,

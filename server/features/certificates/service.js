@@ -5,7 +5,7 @@ import { getLondonDate } from '../../../rules/time.js';
 import { getOrgRow, insertOrgRow } from '../../db/orgScope.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
-import { selectRelyingEvents } from './queries.js';
+import { saveCertificateVersion, selectRelyingEvents } from './queries.js';
 import { serialiseCertificate } from './serialise.js';
 
 async function listCertificates({ db, now }, userId) {
@@ -45,9 +45,8 @@ export async function createCertificate(context) {
 /** Deletes the caller's own certificate, unless control has reviewed it or a record names it. */
 export async function removeCertificate(context) {
   const { db, actor, params } = context;
-  const { id, userId, review } = await getOrgRow(context, 'certificates', params.id, {
-    lock: true,
-  });
+  const certificate = await getOrgRow(context, 'certificates', params.id, { lock: true });
+  const { id, userId, review } = certificate;
   if (userId !== actor.id) throw new ApiError('not_found', 'That certificate can’t be found.');
 
   const relyingEvents = await selectRelyingEvents(db, { userId, certificateId: id });
@@ -56,6 +55,7 @@ export async function removeCertificate(context) {
       'This certificate is already on record. If it is wrong, ask control to reject it.';
     throw new ApiError('rule_violation', message);
   }
+  await saveCertificateVersion(context, certificate);
   await db('certificates').where({ id }).delete();
   context.invalidateTopics(['licences']);
   return { id };
