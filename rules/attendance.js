@@ -43,6 +43,9 @@ const LATE_AFTER_MINUTES = 10;
 // Shifts routinely overrun, so a check-out counts as missing only after this grace period.
 const CHECK_OUT_GRACE_MS = 2 * HOUR_MS;
 
+/** Attendance belongs to a shift and the person named in it. */
+export const getAssignmentKey = ({ shiftId, userId }) => `${shiftId} ${userId}`;
+
 export const isArrival = (entry) => STATUS_BY_ACTION[entry.action] === 'arrived';
 export const isBadgeAction = (entry) => BADGE_ACTIONS.includes(entry.action);
 

@@ -22,7 +22,7 @@ export const CONCERN_STATUS_LABELS = {
   withdrawn: 'Withdrawn',
 };
 
-export const UNRESOLVED_STATUSES = ['open', 'acknowledged'];
+const UNRESOLVED_STATUSES = ['open', 'acknowledged'];
 
 /** By the last path segment of the route that performs the transition. */
 export const CONCERN_TRANSITIONS = {

@@ -21,7 +21,7 @@ export const toSlotGroups = (rows) =>
     .map((row) => ({ ...row, neededCount: 1, presentCount: Number(isPresent(row)) }));
 
 /** One post's running shifts or, if none is running, those whose check-in window has opened. */
-export function getDueShifts(postShifts, now) {
+function getDueShifts(postShifts, now) {
   const nowMs = toMillis(now);
   const unfinishedShifts = postShifts.filter((shift) => nowMs < toMillis(shift.end));
   const runningShifts = unfinishedShifts.filter((shift) => toMillis(shift.start) <= nowMs);

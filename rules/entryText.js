@@ -1,6 +1,8 @@
 import { ACTION_LABELS } from './attendance.js';
+import { exceedsCapacity } from './headcounts.js';
 import { formatNumber } from './schemas/fields.js';
-import { formatDateTime, formatDateWithYear, formatInterval, getLondonTime } from './time.js';
+import { formatShiftTimes } from './shiftText.js';
+import { formatDateWithYear, formatInterval } from './time.js';
 
 const REFUSED_ACTION_LABELS = { check_in: 'Check-in refused', check_out: 'Check-out refused' };
 const CORRECTED_ACTION_LABELS = {
@@ -17,7 +19,6 @@ export const CONCERN_SOURCE_LABELS = {
 
 const endSentence = (text) => (/[.!?]$/.test(text) ? text : `${text}.`);
 const joinSentences = (...sentences) => sentences.filter(Boolean).map(endSentence).join(' ');
-const formatShiftTimes = ({ start, end }) => `${formatDateTime(start)}–${getLondonTime(end)}`;
 
 function describeEventChange({ name, date, before }) {
   const current = `${name}, ${formatDateWithYear(date)}`;
@@ -62,8 +63,8 @@ function describeConcern({ concern, note }, action) {
 const describeHeadcount = ({ zoneName, count, capacity }) =>
   joinSentences(
     `${formatNumber(count)} in ${zoneName}`,
-    capacity > 0 && `Capacity ${formatNumber(capacity)}`,
-    capacity > 0 && count > capacity && 'Over capacity',
+    `Capacity ${formatNumber(capacity)}`,
+    exceedsCapacity({ count, capacity }) && 'Over capacity',
   );
 
 function describeSignOff({ reason, outstanding }) {

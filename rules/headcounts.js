@@ -3,6 +3,8 @@ import { toMillis } from './time.js';
 
 const NEAR_CAPACITY_FRACTION = 0.9;
 
+export const exceedsCapacity = ({ count, capacity }) => count > capacity;
+
 /** `level` is "over", "near" or "under". `percent` is null when `capacity` is 0. */
 export function computeOccupancy({ count, capacity }) {
   const excessCount = Math.max(0, count - capacity);

@@ -131,3 +131,14 @@ test('an event with no entries has a report that says so', async () => {
     'No shifts were booked.',
   );
 });
+
+test('a count just over capacity is reported with the percentage that the captain saw', async () => {
+  const fixture = await createExportFixture(server);
+  const { captain, event, zone } = fixture;
+  await captain.ok.postFieldWrite('/headcounts', {
+    eventId: event.id,
+    zoneId: zone.id,
+    count: 501,
+  });
+  expect(await getReportText(fixture)).toContain('501 500 101%, over capacity');
+});

@@ -10,7 +10,7 @@ import {
   uuidField,
 } from './fields.js';
 
-export const MAX_COPIES = 60;
+const MAX_COPIES = 60;
 
 const eventDateField = dateField.required('Choose the date.');
 // The London time at which the earliest shift should start. Blank leaves the times unchanged.

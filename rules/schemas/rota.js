@@ -1,10 +1,11 @@
 import { LIMITS } from '../limits.js';
-import { buildInterval, getDurationMs, HOUR_MS } from '../time.js';
+import { getDurationMs, HOUR_MS } from '../time.js';
 import {
   booleanField,
   createArrayField,
   createIntegerField,
   createObjectSchema,
+  createUniqueKeyTest,
   dateField,
   formatNumber,
   instantField,
@@ -12,6 +13,7 @@ import {
   uuidField,
   versionField,
 } from './fields.js';
+import { isSkippedBoundary, SKIPPED_TIME_MESSAGE } from './localTimes.js';
 
 // The length of the day on which British Summer Time ends.
 const MAX_SHIFT_DURATION_MS = 25 * HOUR_MS;
@@ -42,31 +44,19 @@ const shiftSchema = createObjectSchema({
   cancelled: booleanField.default(false),
 });
 
-const hasUniqueIds = (shifts) => new Set(shifts.map((shift) => shift?.id)).size === shifts.length;
-
 export const rotaSchema = createObjectSchema({
-  shifts: createArrayField(shiftSchema, LIMITS.shiftsPerSave).required('shifts is required.').test({
-    name: 'unique',
-    message: 'shifts must not contain the same id twice.',
-    skipAbsent: true,
-    test: hasUniqueIds,
-  }),
-});
-
-const localIntervalSchema = createObjectSchema({
-  date: dateField.required(),
-  startTime: timeField.required(),
-  endTime: timeField.required(),
+  shifts: createArrayField(shiftSchema, LIMITS.shiftsPerSave)
+    .required('shifts is required.')
+    .test(createUniqueKeyTest('id')),
 });
 
 /** A time field that rejects the spring DST gap. `boundary` is "start" or "end". */
 const createBoundaryTimeField = (boundary) =>
   timeField.test(
     'exists',
-    'That time doesn’t exist: the clocks go forward that night.',
+    SKIPPED_TIME_MESSAGE,
     (time, { parent }) =>
-      !localIntervalSchema.isValidSync(parent) ||
-      buildInterval(parent.date, parent.startTime, parent.endTime)[boundary] !== null,
+      !isSkippedBoundary(parent.date, parent.startTime, parent.endTime, boundary),
   );
 
 /** A shift's times as entered in a form: a London date and two local times. */

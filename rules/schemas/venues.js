@@ -10,9 +10,7 @@ import {
 } from './fields.js';
 
 /** A fraction of the plan's width or height. */
-export const planCoordinateField = createNumberField(0, 1).required(
-  'Tap the plan to place the pin.',
-);
+const planCoordinateField = createNumberField(0, 1).required('Tap the plan to place the pin.');
 
 export const venueSchema = createObjectSchema({
   name: nameField.required('Enter the venue’s name.'),

@@ -1,8 +1,7 @@
+import { getAssignmentKey } from '../../../rules/attendance.js';
 import { groupBy } from '../../../rules/collections.js';
 import { deriveShiftOutcome } from '../../../rules/hours.js';
 import { formatTimeRelativeTo, getStartOfDay, toMillis } from '../../../rules/time.js';
-
-const getAssignmentKey = ({ shiftId, userId }) => `${shiftId} ${userId}`;
 
 /** Whether `booking`, its user's last entry in `shiftHistory`, still stood when the shift ended. */
 function isBookingInForce(booking, shiftHistory) {

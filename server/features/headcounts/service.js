@@ -1,4 +1,4 @@
-import { computeOccupancy } from '../../../rules/headcounts.js';
+import { exceedsCapacity } from '../../../rules/headcounts.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
@@ -31,7 +31,7 @@ const serialiseHeadcount = (entry) => ({
   userName: entry.actorName,
   count: entry.detail.count,
   capacity: entry.detail.capacity,
-  overCapacity: computeOccupancy(entry.detail).level === 'over',
+  overCapacity: exceedsCapacity(entry.detail),
   at: entry.occurredAt,
   deviceAt: entry.deviceAt,
   receivedAt: entry.receivedAt,

@@ -1,4 +1,5 @@
 import { compareText, getDistinctValues, groupBy } from '../../../../rules/collections.js';
+import { computeOccupancy, exceedsCapacity } from '../../../../rules/headcounts.js';
 import { formatNumber } from '../../../../rules/schemas/fields.js';
 import { drawHeading, drawParagraph, ensureSpace } from '../pdf/document.js';
 import { drawTable } from '../pdf/table.js';
@@ -16,7 +17,7 @@ const HEADCOUNT_COLUMNS = {
 export const listIssues = (preCheck) =>
   preCheck.detail.results.filter(({ result }) => result === 'Issue');
 
-export const isOverCapacity = ({ detail: { count, capacity } }) => capacity > 0 && count > capacity;
+export const isOverCapacity = (headcount) => exceedsCapacity(headcount.detail);
 
 export function listUnbriefedNames({ arrivals, briefedUserIds }) {
   const unbriefed = arrivals.filter(({ userId }) => !briefedUserIds.has(userId));
@@ -87,16 +88,17 @@ export async function drawPreChecks(doc, { listEntries, formatTime }) {
 
 function buildHeadcountRow(headcount, formatTime) {
   const { zoneName, floorLabel, count, capacity } = headcount.detail;
-  const percentage = capacity > 0 && `${Math.round((count / capacity) * 100)}%`;
+  const { percent } = computeOccupancy(headcount.detail);
+  const percentage = percent !== null && `${percent}%`;
   return {
     group: `${zoneName} · ${floorLabel}`,
     cells: [
       formatTime(headcount.occurredAt),
       headcount.actorName,
       formatNumber(count),
-      capacity > 0 ? formatNumber(capacity) : 'Not set',
+      formatNumber(capacity),
       isOverCapacity(headcount)
-        ? { text: `${percentage}, over capacity`, colour: 'danger' }
+        ? { text: percentage ? `${percentage}, over capacity` : 'Over capacity', colour: 'danger' }
         : percentage,
     ],
   };
