@@ -65,6 +65,12 @@ describe('with a record larger than the socket buffers', () => {
     expect(await listExports(fixture.event)).toEqual([]);
   });
 
+  test('an abandoned download is not logged as a failure', async () => {
+    (await openDownload(fixture)).destroy();
+    await waitForIdlePool();
+    expect(server.logLines).toEqual([]);
+  });
+
   test('the report is refused with its limit', async () => {
     const { status, body } = await fixture.admin.get(`/events/${fixture.event.id}/report.pdf`);
     expect([status, body.error.message]).toEqual([413, expect.stringContaining('50,000 entries')]);

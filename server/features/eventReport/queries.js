@@ -8,16 +8,16 @@ export async function countEntries(db, boundary) {
   return count;
 }
 
-/** Loads the entries within `boundary` in number order. Batching keeps the event loop responsive. */
-export async function loadEntries(db, boundary) {
-  const entries = [];
-  let batch;
+/** The entries within `boundary`, in number order, as JSON arrays that are cheap to pass to a worker. */
+export async function loadEntryBatches(db, boundary) {
+  const batches = [];
+  let entries = [];
   do {
-    batch = await queryEntries(db, boundary)
+    entries = await queryEntries(db, boundary)
       .where('number', '>', entries.at(-1)?.number ?? 0)
       .orderBy('number')
       .limit(BATCH_SIZE);
-    entries.push(...batch);
-  } while (batch.length === BATCH_SIZE);
-  return entries;
+    batches.push(JSON.stringify(entries));
+  } while (entries.length === BATCH_SIZE);
+  return batches;
 }

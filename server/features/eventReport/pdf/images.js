@@ -1,26 +1,18 @@
-import sharp from 'sharp';
 import { DEFAULT_PLAN_SIZE } from '../../../../rules/plans.js';
-import { getOrgRow } from '../../../db/orgScope.js';
 import { applyTextStyle, COLOURS } from './document.js';
 
-const MAX_EDGE_PX = { photo: 1000, plan: 1600 };
 const GRID_CELL_COUNT = 10;
 
 /** Returns `loadImage(fileId)`, which embeds each file once. It resolves to null if there is no image. */
-export function createImageLoader(context, doc) {
+export function createImageLoader(doc, loadBytes) {
   const imagesById = new Map();
-
-  async function openImage(fileId) {
-    const { kind, bytes } = await getOrgRow(context, 'files', fileId);
-    if (!bytes) return null;
-    const edgePx = MAX_EDGE_PX[kind];
-    const image = sharp(bytes).resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });
-    return doc.openImage(await image.jpeg().toBuffer());
-  }
 
   return async function loadImage(fileId) {
     if (!fileId) return null;
-    if (!imagesById.has(fileId)) imagesById.set(fileId, await openImage(fileId));
+    if (!imagesById.has(fileId)) {
+      const bytes = await loadBytes(fileId);
+      imagesById.set(fileId, bytes && doc.openImage(bytes));
+    }
     return imagesById.get(fileId);
   };
 }

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   applyTextStyle,
   COLOURS,
@@ -53,7 +52,7 @@ function drawRow(doc, { lines, height }, fill) {
  * `group` titles a run of rows, and `notes` are lines of any length below the row. Headings and
  * group titles repeat on each page, which PDFKit's own tables do not support.
  */
-export async function drawTable(doc, columns, rows) {
+export function drawTable(doc, columns, rows) {
   const weights = Object.values(columns);
   const headings = Object.keys(columns).map((text) => ({
     text,
@@ -79,7 +78,5 @@ export async function drawTable(doc, columns, rows) {
       drawParagraph(doc, text, { ...style, indent: NOTE_INDENT, spaceAfter: PADDING });
     }
     drawRule(doc);
-    // Text layout is slow, and would otherwise block check-ins for seconds.
-    await yieldToEventLoop();
   }
 }

@@ -33,7 +33,7 @@ function drawTitledText(doc, title, text) {
   drawParagraph(doc, text, { variant: 'cell', spaceAfter: 0 });
 }
 
-export async function drawBriefings(doc, report) {
+export function drawBriefings(doc, report) {
   const { listEntries, formatTime } = report;
   const attendeesByBriefing = groupBy(listEntries('briefed'), (entry) => entry.subjectId);
   const rows = listEntries('briefing').map(({ subjectId, occurredAt, actorName, detail }) => ({
@@ -48,7 +48,7 @@ export async function drawBriefings(doc, report) {
     ),
   }));
   drawHeading(doc, 'Briefings', rows.length === 0 && 'No briefing was recorded.');
-  await drawTable(doc, BRIEFING_COLUMNS, rows);
+  drawTable(doc, BRIEFING_COLUMNS, rows);
 
   const unbriefedNames = listUnbriefedNames(report);
   if (rows.length > 0 && unbriefedNames.length > 0) {
@@ -58,7 +58,7 @@ export async function drawBriefings(doc, report) {
 
 const formatChecklist = ({ detail }) => detail.results.map(({ text }) => `•  ${text}`).join('\n');
 
-export async function drawPreChecks(doc, { listEntries, formatTime }) {
+export function drawPreChecks(doc, { listEntries, formatTime }) {
   const preChecks = listEntries('pre_check');
   const checklists = getDistinctValues(preChecks.map(formatChecklist));
   const rows = preChecks.map((preCheck) => {
@@ -80,7 +80,7 @@ export async function drawPreChecks(doc, { listEntries, formatTime }) {
     };
   });
   drawHeading(doc, 'Pre-checks', rows.length === 0 && 'No pre-check was recorded.');
-  await drawTable(doc, PRE_CHECK_COLUMNS, rows);
+  drawTable(doc, PRE_CHECK_COLUMNS, rows);
   for (const [index, checklist] of checklists.entries()) {
     drawTitledText(doc, `Checklist ${index + 1}, as worded at the time`, checklist);
   }
@@ -104,10 +104,10 @@ function buildHeadcountRow(headcount, formatTime) {
   };
 }
 
-export async function drawHeadcounts(doc, { listEntries, formatTime }) {
+export function drawHeadcounts(doc, { listEntries, formatTime }) {
   const rows = listEntries('headcount')
     .map((headcount) => buildHeadcountRow(headcount, formatTime))
     .sort((a, b) => compareText(a.group, b.group));
   drawHeading(doc, 'Headcounts', rows.length === 0 && 'No headcount was recorded.');
-  await drawTable(doc, HEADCOUNT_COLUMNS, rows);
+  drawTable(doc, HEADCOUNT_COLUMNS, rows);
 }

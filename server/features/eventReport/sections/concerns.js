@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { groupBy } from '../../../../rules/collections.js';
 import { CONCERN_SOURCE_LABELS, describeEntry } from '../../../../rules/entryText.js';
 import { formatReference, listEntryNotes } from '../../record/labels.js';
@@ -98,6 +97,5 @@ export async function drawConcerns(doc, report) {
     doc.y += SPACING;
     drawConcernText(doc, concern, index + 1, report.formatTime);
     await drawConcernImages(doc, concern.report.detail.concern, report.loadImage);
-    await yieldToEventLoop();
   }
 }

@@ -14,7 +14,7 @@ const AMENDMENT_COLUMNS = {
   'Recorded by': 22,
 };
 
-export async function drawLicenceExceptions(doc, { arrivals, listEntries, formatTime }) {
+export function drawLicenceExceptions(doc, { arrivals, listEntries, formatTime }) {
   const rows = arrivals
     .filter(({ licence }) => isLapsed(licence.state))
     .sort((a, b) => compareText(a.user.name, b.user.name))
@@ -32,7 +32,7 @@ export async function drawLicenceExceptions(doc, { arrivals, listEntries, format
     'Licence exceptions',
     `${subject} arrived with a required licence expired, rejected or missing.`,
   );
-  await drawTable(doc, LICENCE_COLUMNS, rows);
+  drawTable(doc, LICENCE_COLUMNS, rows);
 
   for (const entry of listEntries('licence_note')) {
     const { actorName, occurredAt, detail } = entry;
@@ -44,7 +44,7 @@ export async function drawLicenceExceptions(doc, { arrivals, listEntries, format
   }
 }
 
-export async function drawAmendments(doc, { listEntries, formatTime }) {
+export function drawAmendments(doc, { listEntries, formatTime }) {
   const entries = listEntries('attendance', 'refused');
   const entriesById = indexById(entries);
 
@@ -72,5 +72,5 @@ export async function drawAmendments(doc, { listEntries, formatTime }) {
     )
     .map(buildRow);
   drawHeading(doc, 'Corrections and refused actions', rows.length === 0 && 'There were none.');
-  await drawTable(doc, AMENDMENT_COLUMNS, rows);
+  drawTable(doc, AMENDMENT_COLUMNS, rows);
 }

@@ -87,7 +87,7 @@ function buildAssignmentRows(assignment, { briefedUserIds, rejectedCertificateId
 const describePost = ({ postName, zoneName, floorLabel, critical }) =>
   `${postName} · ${zoneName} · ${floorLabel}${critical ? ' · Critical post' : ''}`;
 
-export async function drawStaffing(doc, report) {
+export function drawStaffing(doc, report) {
   const rows = report.assignments
     .flatMap((assignment) => buildAssignmentRows(assignment, report))
     .map((row) => ({ ...row, group: describePost(row.location) }))
@@ -97,5 +97,5 @@ export async function drawStaffing(doc, report) {
       ? 'Licences are as recorded on arrival, or at booking for anyone who did not arrive.'
       : 'No shifts were booked.';
   drawHeading(doc, 'Staffing by post', description);
-  await drawTable(doc, COLUMNS, rows);
+  drawTable(doc, COLUMNS, rows);
 }
