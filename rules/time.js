@@ -17,21 +17,26 @@ export const toMillis = (instant) =>
   typeof instant === 'string' ? Date.parse(instant) : Number(instant);
 export const toIso = (instant) => new Date(instant).toISOString();
 
-// Memoised because Intl is slow. London's UTC offset changes only on the hour.
-const offsetByHour = new Map();
+// Memoised because Intl and Date formatting are slow. London's UTC offset changes only on the hour.
+const londonHours = new Map();
 
-export function getLondonOffsetMs(instant) {
-  const hour = Math.floor(toMillis(instant) / HOUR_MS);
-  if (!offsetByHour.has(hour)) {
-    offsetByHour.set(hour, tzOffset(TIME_ZONE, new Date(hour * HOUR_MS)) * MINUTE_MS);
+function getLondonHour(instant) {
+  const hourMs = Math.floor(toMillis(instant) / HOUR_MS) * HOUR_MS;
+  if (!londonHours.has(hourMs)) {
+    const offsetMs = tzOffset(TIME_ZONE, new Date(hourMs)) * MINUTE_MS;
+    const [date, hours] = toIso(hourMs + offsetMs).split(/[T:]/);
+    londonHours.set(hourMs, { offsetMs, date, hours });
   }
-  return offsetByHour.get(hour);
+  return londonHours.get(hourMs);
 }
 
-const toLondonIso = (instant) => toIso(toMillis(instant) + getLondonOffsetMs(instant));
+export const getLondonOffsetMs = (instant) => getLondonHour(instant).offsetMs;
+export const getLondonDate = (instant) => getLondonHour(instant).date;
 
-export const getLondonDate = (instant) => toLondonIso(instant).slice(0, 10);
-export const getLondonTime = (instant) => toLondonIso(instant).slice(11, 16);
+export function getLondonTime(instant) {
+  const utcDate = new Date(toMillis(instant));
+  return `${getLondonHour(utcDate).hours}:${String(utcDate.getUTCMinutes()).padStart(2, '0')}`;
+}
 
 /** Returns null for a `time` in the spring DST gap, and the earlier instant in the autumn overlap. */
 export function toInstant(date, time) {
