@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { malformedValueArbitrary } from '../../test-utils/server/malformedValues.js';
 import { createRouteFixture } from '../../test-utils/server/routeTable/fixture.js';
-import { buildValidRequest, ROUTE_TABLE } from '../../test-utils/server/routeTable/index.js';
+import {
+  buildValidRequest,
+  getEndpoint,
+  ROUTE_TABLE,
+  routesByEndpoint,
+} from '../../test-utils/server/routeTable/index.js';
 import { PHONE_APP_SETTINGS } from '../../test-utils/server/routeTable/publicRoutes.js';
 import {
   listFields,
@@ -15,6 +20,7 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 6);
 
 const server = setUpTestServer(PHONE_APP_SETTINGS);
+const rowKeys = Object.keys(ROUTE_TABLE);
 let fixture;
 
 beforeAll(async () => {
@@ -24,14 +30,18 @@ beforeAll(async () => {
 // A 429 would hide the handler from the remaining requests.
 beforeEach(() => server.db('rate_limits').delete());
 
-// The table lists reads last, so they also cover whatever odd values the writes stored.
-test.each(Object.keys(ROUTE_TABLE).map((rowKey, index) => [rowKey, SEED + index]))(
+function acceptsInput(rowKey) {
+  const { schema, path } = routesByEndpoint.get(getEndpoint(rowKey));
+  return Boolean(schema) || path.includes(':');
+}
+
+test.each(rowKeys.filter(acceptsInput).map((rowKey, index) => [rowKey, SEED + index]))(
   '%s never returns 5xx for a malformed value (seed %i)',
   async (rowKey, seed) => {
     const validRequest = await buildValidRequest(rowKey, fixture);
-    const { params, input, envelope } = validRequest;
+    const { route, params, input, envelope } = validRequest;
     const paths = [
-      ['input'],
+      ...(route.schema ? [['input']] : []),
       ...listFields({ params, input, envelope })
         .map(({ path }) => path)
         .filter((path) => path.length > 1),
@@ -47,6 +57,14 @@ test.each(Object.keys(ROUTE_TABLE).map((rowKey, index) => [rowKey, SEED + index]
       fc.asyncProperty(fc.constantFrom(...paths), malformedValueArbitrary, expectNoServerError),
       { seed, numRuns: paths.length * RUNS_PER_FIELD, unbiased: true },
     );
+  },
+);
+
+test.each(rowKeys.filter((rowKey) => rowKey.startsWith('GET')))(
+  '%s succeeds with the unusual values that those writes stored',
+  async (rowKey) => {
+    const { status } = await sendRequest(server, await buildValidRequest(rowKey, fixture));
+    expect(status).toBe(200);
   },
 );
 
