@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { timeField } from '../../rules/schemas/fields.js';
-import { shiftFormSchema } from '../../rules/schemas/rota.js';
+import { slotTimesFormSchema } from '../../rules/schemas/rota.js';
 import { validateSchema } from '../../rules/schemas/validate.js';
 import {
   buildInterval,
@@ -33,7 +33,7 @@ test('an ambiguous local time resolves to its first occurrence', () => {
 
 test('a local time in the DST gap is rejected with the cause', () => {
   const input = { date: '2027-03-27', startTime: '20:00', endTime: '01:30' };
-  expect(validateSchema(shiftFormSchema, input).errors.endTime).toMatch(/clocks go forward/);
+  expect(validateSchema(slotTimesFormSchema, input).errors.endTime).toMatch(/clocks go forward/);
 });
 
 test.each(['9:05', '09.05', '0905', ' 09:05 ', '09:05:00'])('"%s" is parsed as 09:05', (input) => {
