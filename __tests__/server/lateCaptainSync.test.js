@@ -11,6 +11,7 @@ beforeEach(async () => {
 });
 
 const BODY_BUILDERS = {
+  '/attendance': ({ steward }) => ({ shiftId: shift.id, userId: steward.id, action: 'arrived' }),
   '/headcounts': ({ event, zone }) => ({ eventId: event.id, zoneId: zone.id, count: 300 }),
   '/briefings': ({ event, team, steward }) => ({
     eventId: event.id,
@@ -41,6 +42,14 @@ describe.each([
       expect(await getLateSyncStatus(captain, path, time, replaceCaptain)).toBe(expectedStatus);
     },
   );
+
+  test(`its steward changed team gets ${expectedStatus} from /attendance`, async () => {
+    const { admin, captain, event } = fixture;
+    const input = { eventId: event.id, name: 'South', captainId: newCaptain.id };
+    const { id: teamId } = await admin.ok.post('/teams', input);
+    const moveSteward = () => fixture.saveShift({ ...shift, teamId });
+    expect(await getLateSyncStatus(captain, '/attendance', time, moveSteward)).toBe(expectedStatus);
+  });
 
   test(`its author’s only shift was cancelled gets ${expectedStatus} from /headcounts`, async () => {
     const ownShift = await fixture.saveShift({ userId: newCaptain.id });

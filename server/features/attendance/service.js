@@ -3,28 +3,33 @@ import { isLapsed } from '../../../rules/licences.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
+import { wasCaptainOf } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
 import { buildAttendanceEntry } from './entries.js';
 import { normaliseEntry, selectAssignment } from './queries.js';
 
-function assertAuthorised(actor, assignment, input) {
+async function assertAuthorised(context, assignment, input) {
+  const { actor } = context;
   if (isBadgeAction(input)) {
     if (assignment.userId === actor.id && (input.userId ?? actor.id) === actor.id) return;
     throw new ApiError('forbidden', 'A badge only works for its owner’s own shifts.');
   }
-  const isTeamCaptain = actor.role === 'captain' && assignment.team.captainId === actor.id;
+  const isTeamCaptain =
+    actor.role === 'captain' &&
+    (assignment.team.captainId === actor.id || (await wasCaptainOf(context, assignment)));
   if (!isTeamCaptain && !isAdmin(actor)) {
     throw new ApiError('forbidden', 'Only this team’s captain, or control, can mark its stewards.');
   }
 }
 
 /** Authorises `input`, and returns the `assignment` that it refers to with its `entries`. */
-export async function loadAttendance({ db, actor }, input) {
+export async function loadAttendance(context, input) {
+  const { db, actor } = context;
   const userId = isBadgeAction(input) ? actor.id : (input.userId ?? null);
   const { shiftId, postId = null } = input;
   const [assignment] = await selectAssignment(db, { orgId: actor.orgId, shiftId, userId, postId });
   if (!assignment) throw new ApiError('not_found', 'That shift can’t be found.');
-  assertAuthorised(actor, assignment, input);
+  await assertAuthorised(context, assignment, input);
 
   if (userId && assignment.userId !== userId) {
     throw new ApiError('not_found', 'That person has never been booked on this shift.');

@@ -1,10 +1,9 @@
+import { getAssignmentKey } from '../../../rules/attendance.js';
 import { getDistinctValues, groupBy, indexById } from '../../../rules/collections.js';
 import { getLondonDate } from '../../../rules/time.js';
 import { loadLicenceEvaluator } from '../certificates/licenceEvaluator.js';
 import { loadPostLocations } from '../venues/locations.js';
 import { selectEventAttendance, selectTeamAssignments } from './queries.js';
-
-const getAssignmentKey = ({ shiftId, userId }) => `${shiftId} ${userId}`;
 
 /**
  * Returns `{ assignment, location, team, licence, entries }` for each shift of `teams`, including
