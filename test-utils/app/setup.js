@@ -8,6 +8,9 @@ const mockDirectory = join(__dirname, 'nativeMocks');
 for (const fileName of readdirSync(mockDirectory))
   jest.requireActual(join(mockDirectory, fileName));
 
+// Jest raises this to 100, and React's development build captures a stack for each element.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => {
