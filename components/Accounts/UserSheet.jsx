@@ -2,6 +2,7 @@ import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { userSchema } from '../../rules/schemas/users';
 import { ROLE_OPTIONS } from '../../utils/accounts';
 import { FormSheet, Segments, TextField } from '../common';
+import { NameField } from '../Setup';
 
 const NEW_USER = { name: '', email: '', role: 'steward', phone: '', tabardNumber: '' };
 const ROLE_HINTS = {
@@ -16,6 +17,7 @@ export function UserSheet({ user = NEW_USER, onClose }) {
     entityLabel: 'Account',
     schema: userSchema,
     initialValues: user,
+    successMessage: user.id ? 'Account saved' : 'Invitation on its way',
     onSaved: onClose,
   });
   return (
@@ -25,7 +27,7 @@ export function UserSheet({ user = NEW_USER, onClose }) {
       submitLabel={user.id ? 'Save' : 'Send invitation'}
       onClose={onClose}
     >
-      <TextField label="Name" autoCapitalize="words" {...form.getFieldProps('name')} />
+      <NameField form={form} label="Name" autoCapitalize="words" />
       <TextField
         label="Work e-mail"
         inputMode="email"

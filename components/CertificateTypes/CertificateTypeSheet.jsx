@@ -2,7 +2,7 @@ import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { certificateTypeSchema } from '../../rules/schemas/certificates';
 import { FormSheet, SwitchField, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { ArchiveButton, NameField } from '../Setup';
 
 export function CertificateTypeSheet({ type, onClose }) {
   const form = useRecordForm({
@@ -17,7 +17,7 @@ export function CertificateTypeSheet({ type, onClose }) {
       title={type.id ? 'Edit certificate type' : 'New certificate type'}
       onClose={onClose}
     >
-      <TextField label="Type name" placeholder="Fire marshal" {...form.getFieldProps('name')} />
+      <NameField form={form} label="Type name" example="Fire marshal" />
       <TextField
         label="Valid for (months)"
         hint="Leave empty if it never expires. Certificates already added keep their dates."

@@ -4,7 +4,7 @@ import { GAP } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useChecklistForm } from '../../hooks/control/useChecklistForm';
 import { Button, FieldFrame, FormSheet, IconButton, Row, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { ArchiveButton, NameField } from '../Setup';
 
 const SHEET_WIDTH = 680;
 
@@ -19,11 +19,7 @@ export function ChecklistSheet({ template, onClose }) {
       maxWidth={SHEET_WIDTH}
       onClose={onClose}
     >
-      <TextField
-        label="Checklist name"
-        placeholder="Turnstile check"
-        {...form.getFieldProps('name')}
-      />
+      <NameField form={form} label="Checklist name" example="Turnstile check" />
       {form.values.items.map((item, index) => (
         <Row key={item.id} gap={null} align="flex-start">
           <TextField

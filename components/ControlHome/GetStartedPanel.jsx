@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { useVenueRecords } from '../../hooks/control/useSetupRecords';
 import { Chip, ListItem, Panel } from '../common';
 
-const VENUES_DESTINATION = ['Events', { section: 'venues' }];
-
 // `flag` is a field of GET /setup-progress, and `destination` the arguments for `navigate`.
-const STEPS = [
+const buildSteps = (progress, venue) => [
   {
     flag: 'hasVenue',
     icon: 'business-outline',
     title: 'Add your venue',
     subtitle: 'With a plan of each floor',
-    destination: VENUES_DESTINATION,
+    destination: ['Events', { section: 'venues', opensForm: !progress.hasVenue }],
   },
   {
     flag: 'hasPost',
     icon: 'location-outline',
     title: 'Place the posts',
-    subtitle: 'A starter checklist and three certificate types are ready to use',
-    destination: VENUES_DESTINATION,
+    subtitle: 'Tap the plan wherever a steward stands',
+    destination: venue ? ['VenueDetail', { venueId: venue.id }] : ['Events', { section: 'venues' }],
   },
   {
     flag: 'hasStaff',
@@ -31,7 +30,7 @@ const STEPS = [
     icon: 'calendar-outline',
     title: 'Create an event',
     subtitle: 'With its teams and captains',
-    destination: ['Events'],
+    destination: ['Events', { opensForm: !progress.hasEvent }],
   },
   {
     flag: 'hasBooking',
@@ -45,12 +44,14 @@ const STEPS = [
 /** Renders nothing once every step of `progress` is complete. */
 export function GetStartedPanel({ progress }) {
   const navigation = useNavigation();
-  const completedCount = STEPS.filter((step) => progress[step.flag]).length;
-  if (completedCount === STEPS.length) return null;
+  const [venue] = useVenueRecords().activeRecords;
+  const steps = buildSteps(progress, venue);
+  const completedCount = steps.filter((step) => progress[step.flag]).length;
+  if (completedCount === steps.length) return null;
 
   return (
-    <Panel isList title="Get started" subtitle={`${completedCount} of ${STEPS.length} done`}>
-      {STEPS.map(({ flag, icon, title, subtitle, destination }) => (
+    <Panel isList title="Get started" subtitle={`${completedCount} of ${steps.length} done`}>
+      {steps.map(({ flag, icon, title, subtitle, destination }) => (
         <ListItem
           key={flag}
           icon={progress[flag] ? 'checkmark' : icon}

@@ -2,7 +2,8 @@ import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { eventSchema } from '../../rules/schemas/events';
 import { toOptions } from '../../utils/text';
-import { DateField, FormSheet, SelectField, TextField } from '../common';
+import { DateField, FormSheet, SelectField } from '../common';
+import { NameField } from '../Setup';
 
 export function NewEventSheet({ event, venues, onSaved, onClose }) {
   const form = useRecordForm({
@@ -18,7 +19,7 @@ export function NewEventSheet({ event, venues, onSaved, onClose }) {
       subtitle="To reuse a rota, open its event and copy that instead."
       onClose={onClose}
     >
-      <TextField label="Event name" {...form.getFieldProps('name')} />
+      <NameField form={form} label="Event name" />
       <DateField label="Date" {...form.getFieldProps('date')} />
       <SelectField
         label="Venue"

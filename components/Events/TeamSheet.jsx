@@ -3,8 +3,8 @@ import { useTeamLeaders } from '../../hooks/control/useTeamLeaders';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { teamSchema } from '../../rules/schemas/events';
 import { toOptions } from '../../utils/text';
-import { FormSheet, SelectField, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { FormSheet, SelectField } from '../common';
+import { ArchiveButton, NameField } from '../Setup';
 
 export function TeamSheet({ team, onClose }) {
   const leaders = useTeamLeaders();
@@ -16,7 +16,7 @@ export function TeamSheet({ team, onClose }) {
   });
   return (
     <FormSheet form={form} title={team.id ? 'Edit team' : 'New team'} onClose={onClose}>
-      <TextField label="Team name" {...form.getFieldProps('name')} />
+      <NameField form={form} label="Team name" />
       <SelectField
         label="Captain"
         hint="Make someone a captain under Accounts to see them here."

@@ -1,8 +1,8 @@
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { floorSchema } from '../../rules/schemas/venues';
-import { FormSheet, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { FormSheet } from '../common';
+import { ArchiveButton, NameField } from '../Setup';
 
 export function FloorSheet({ floor, onSaved, onClose }) {
   const form = useRecordForm({
@@ -13,11 +13,12 @@ export function FloorSheet({ floor, onSaved, onClose }) {
   });
   return (
     <FormSheet form={form} title={floor.id ? 'Edit floor' : 'New floor'} onClose={onClose}>
-      <TextField
+      <NameField
+        form={form}
+        path="label"
         label="Floor name"
-        placeholder="Ground level"
+        example="Ground level"
         onSubmitEditing={form.submitForm}
-        {...form.getFieldProps('label')}
       />
       <ArchiveButton entityType={ENTITY_TYPES.floor} record={floor} onArchived={onClose} />
     </FormSheet>

@@ -4,8 +4,8 @@ import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { postSchema } from '../../rules/schemas/venues';
 import { toOptions } from '../../utils/text';
 import { excludeArchived } from '../../utils/venues';
-import { Column, FormSheet, Row, SelectField, SwitchField, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { Column, FormSheet, Row, SelectField, SwitchField } from '../common';
+import { ArchiveButton, NameField } from '../Setup';
 import { PostPositionField } from './PostPositionField';
 import { RequiredTypesField } from './RequiredTypesField';
 
@@ -34,12 +34,7 @@ export function PostSheet({ post, venue, checklists, certificateTypes, onClose }
   );
 
   const nameField = (
-    <TextField
-      label="Post name"
-      placeholder="Gate 4"
-      onSubmitEditing={form.submitForm}
-      {...form.getFieldProps('name')}
-    />
+    <NameField form={form} label="Post name" example="Gate 4" onSubmitEditing={form.submitForm} />
   );
   const positionField = <PostPositionField form={form} floor={floor} />;
   const otherFields = (

@@ -1,8 +1,8 @@
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { venueSchema } from '../../rules/schemas/venues';
-import { FormSheet, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { FormSheet } from '../common';
+import { ArchiveButton, NameField } from '../Setup';
 
 export function VenueSheet({ venue, onSaved, onClose }) {
   const form = useRecordForm({
@@ -13,11 +13,7 @@ export function VenueSheet({ venue, onSaved, onClose }) {
   });
   return (
     <FormSheet form={form} title={venue.id ? 'Edit venue' : 'New venue'} onClose={onClose}>
-      <TextField
-        label="Venue name"
-        onSubmitEditing={form.submitForm}
-        {...form.getFieldProps('name')}
-      />
+      <NameField form={form} label="Venue name" onSubmitEditing={form.submitForm} />
       <ArchiveButton entityType={ENTITY_TYPES.venue} record={venue} onArchived={onClose} />
     </FormSheet>
   );

@@ -2,7 +2,7 @@ import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useRecordForm } from '../../hooks/data/useRecordForm';
 import { zoneSchema } from '../../rules/schemas/venues';
 import { FormSheet, TextField } from '../common';
-import { ArchiveButton } from '../Setup';
+import { ArchiveButton, NameField } from '../Setup';
 
 export function ZoneSheet({ zone, onClose }) {
   const form = useRecordForm({
@@ -13,7 +13,7 @@ export function ZoneSheet({ zone, onClose }) {
   });
   return (
     <FormSheet form={form} title={zone.id ? 'Edit zone' : 'New zone'} onClose={onClose}>
-      <TextField label="Zone name" placeholder="North Stand" {...form.getFieldProps('name')} />
+      <NameField form={form} label="Zone name" example="North Stand" />
       <TextField
         label="Capacity"
         hint="A headcount above this shows a warning."

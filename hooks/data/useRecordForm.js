@@ -3,7 +3,15 @@ import { useSchemaForm } from '../common/useSchemaForm';
 import { useSubmitAction } from './useSubmitAction';
 
 /** A form for a `defineSaveAction` kind. It edits if `initialValues` has an `id`, or else creates. */
-export function useRecordForm({ kind, entityLabel, parentKey, schema, initialValues, onSaved }) {
+export function useRecordForm({
+  kind,
+  entityLabel,
+  parentKey,
+  schema,
+  initialValues,
+  successMessage = `${entityLabel} saved`,
+  onSaved,
+}) {
   const submitAction = useSubmitAction();
   // Captured once, because a poll may update the record while the form is open.
   const [record] = useState(initialValues);
@@ -20,7 +28,7 @@ export function useRecordForm({ kind, entityLabel, parentKey, schema, initialVal
   async function saveRecord(values) {
     const { id } = await submitAction(kind, buildPayload(values), {
       summary: { title: `${entityLabel}: ${values.name ?? values.label}` },
-      successMessage: `${entityLabel} saved`,
+      successMessage,
     });
     onSaved(id);
   }

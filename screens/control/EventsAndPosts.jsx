@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChecklistList, ChecklistSheet } from '../../components/Checklists';
 import { Button, Page, Segments } from '../../components/common';
@@ -36,8 +36,14 @@ export function EventsAndPosts({ navigation, route }) {
   const section = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];
   const venues = useVenueRecords().activeRecords;
   // One of `{ event }`, `{ venue }` or `{ checklist }`, holding the form's initial values.
-  const [editor, openEditor] = useState({});
+  const [editor, openEditor] = useState(() =>
+    route.params?.opensForm === true ? section.createEditor(venues) : {},
+  );
   const closeEditor = () => openEditor({});
+  // Keeps the one-off `opensForm` param out of the URL.
+  useEffect(() => {
+    navigation.setParams({ opensForm: undefined });
+  }, [navigation]);
 
   function openEvent(eventId) {
     closeEditor();
