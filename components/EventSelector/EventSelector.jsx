@@ -38,7 +38,7 @@ export function EventSelector({ selection, style }) {
           {eventName}
         </StyledText>
         {event && (
-          <StyledText variant="support" color="second">
+          <StyledText variant="support" color="second" style={styles.date}>
             {formatDate(event.date, isThisYear ? 'EEE d MMM' : 'd MMM yyyy')}
           </StyledText>
         )}
@@ -72,4 +72,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   name: { flexGrow: 1, flexShrink: 1 },
+  date: { flexShrink: 0 },
 });

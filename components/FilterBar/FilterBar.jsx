@@ -13,6 +13,7 @@ export function FilterBar({ searchLabel, choices = [], filters, onChange, isComp
     value: filters[name] ?? null,
     onChange: (value) => onChange({ [name]: value }),
   });
+  const usefulChoices = choices.filter(({ name, options }) => options.length > 1 || filters[name]);
   return (
     <Row gap="sm" wraps>
       <SearchField
@@ -21,11 +22,13 @@ export function FilterBar({ searchLabel, choices = [], filters, onChange, isComp
         style={isCompact ? styles.compactSearch : styles.search}
         {...getFilterProps('searchText')}
       />
-      {choices
-        .filter(({ name, options }) => options.length > 1 || filters[name])
-        .map(({ name, ...choice }) => (
-          <FilterButton key={name} {...choice} {...getFilterProps(name)} />
-        ))}
+      {usefulChoices.length > 0 && (
+        <Row gap="sm" wraps style={styles.choices}>
+          {usefulChoices.map(({ name, ...choice }) => (
+            <FilterButton key={name} {...choice} {...getFilterProps(name)} />
+          ))}
+        </Row>
+      )}
       {children}
     </Row>
   );
@@ -33,5 +36,6 @@ export function FilterBar({ searchLabel, choices = [], filters, onChange, isComp
 
 const styles = StyleSheet.create({
   search: { flexGrow: 1, flexBasis: 280 },
+  choices: { maxWidth: '100%' },
   compactSearch: { flexGrow: 1, flexBasis: 130 },
 });

@@ -18,7 +18,7 @@ function PostHeading({ rows, now }) {
       <StyledText variant="support" color="second" numberOfLines={1} style={styles.zone}>
         {zoneName}
       </StyledText>
-      <StyledText variant="label" color="second" isNumeric>
+      <StyledText variant="label" color="second" isNumeric style={styles.count}>
         {arrivedCount} of {bookedRows.length} on post
       </StyledText>
     </Row>
@@ -47,5 +47,6 @@ export function BoardList({ board, now, ...rowProps }) {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: GAP.lg, paddingBottom: GAP.sm, paddingHorizontal: GAP.xs },
+  count: { flexShrink: 0 },
   zone: { flex: 1 },
 });

@@ -24,6 +24,13 @@ export function PinLayer({ pins, planRect, viewSize, zoom, settledZoom, onPressC
     return { ...buildClusterPin(cluster), onPress };
   }
 
+  /** The width at which a centred title would reach the nearer side of the view, or 0 to hide it. */
+  function getMaxTitleWidth(pin) {
+    if (!pin.title || !hasRoomForTitle(pin, laidOutPins)) return 0;
+    const { x } = toViewPoint(pin, planRect, settledZoom);
+    return 2 * Math.min(x, viewSize.width - x);
+  }
+
   // Upper pins are drawn last, so that the empty top of a touch target covers no other pin.
   const drawnPins = clusterPins(laidOutPins)
     .map(toPin)
@@ -36,7 +43,7 @@ export function PinLayer({ pins, planRect, viewSize, zoom, settledZoom, onPressC
       pin={pin}
       planRect={planRect}
       zoom={zoom}
-      showsTitle={Boolean(pin.title) && hasRoomForTitle(pin, laidOutPins)}
+      maxTitleWidth={getMaxTitleWidth(pin)}
       isFocusable={isVisible(pin)}
     />
   ));

@@ -28,14 +28,14 @@ function PinContent({ pin: { text, icon }, colour }) {
   );
 }
 
-const PinTitle = ({ title }) => (
+const PinTitle = ({ title, maxWidth }) => (
   <View aria-hidden style={styles.titleFrame}>
     <StyledText
       variant="label"
       color={BRAND.navy}
       numberOfLines={1}
       allowFontScaling={false}
-      style={styles.title}
+      style={[styles.title, { maxWidth: Math.min(maxWidth, PIN_TITLE_WIDTH) }]}
     >
       {title}
     </StyledText>
@@ -43,7 +43,7 @@ const PinTitle = ({ title }) => (
 );
 
 /** The tip of the pin is at (`pin.x`, `pin.y`). Its size does not change with `zoom`. */
-export function PlanPin({ pin, planRect, zoom, isFocusable, showsTitle }) {
+export function PlanPin({ pin, planRect, zoom, isFocusable, maxTitleWidth }) {
   const { x, y, label, tone = 'brand', isHighlighted, isInverted, isCluster, onPress } = pin;
   const { fill, ink } = getPinColours(tone);
 
@@ -90,7 +90,7 @@ export function PlanPin({ pin, planRect, zoom, isFocusable, showsTitle }) {
         </View>
         <View style={[styles.tip, { borderTopColor: fill }, isInverted && styles.invertedTip]} />
       </Container>
-      {showsTitle && <PinTitle title={pin.title} />}
+      {maxTitleWidth >= PIN_WIDTH && <PinTitle title={pin.title} maxWidth={maxTitleWidth} />}
     </Animated.View>
   );
 }

@@ -75,5 +75,5 @@ export function StaffingMap({ mapData, hasPostList, onPressConcern, onPressRow }
 const styles = StyleSheet.create({
   map: { paddingBottom: GAP.md },
   plan: { flex: 1 },
-  sideList: { maxWidth: 340 },
+  sideList: { minWidth: 280, maxWidth: 340 },
 });
