@@ -1,3 +1,4 @@
+export { AfterPaint } from './AfterPaint';
 export { AttendanceSheet } from './AttendanceSheet';
 export { BoardList } from './BoardList';
 export { BoardRow } from './BoardRow';

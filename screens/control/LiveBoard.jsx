@@ -1,6 +1,11 @@
 import { Button, Column, Row } from '../../components/common';
 import { EventPage } from '../../components/EventSelector';
-import { AttendanceSheet, BoardList, NoShiftsMessage } from '../../components/LiveBoard';
+import {
+  AfterPaint,
+  AttendanceSheet,
+  BoardList,
+  NoShiftsMessage,
+} from '../../components/LiveBoard';
 import { LiveMap } from '../../components/StaffingMap';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useFitsTableAndPane } from '../../hooks/control/useFitsTableAndPane';
@@ -22,7 +27,9 @@ export function LiveBoard() {
         </Column>
         {showsMap && (
           <Column flex={2}>
-            <LiveMap event={event} onPressRow={board.selectRow} />
+            <AfterPaint>
+              <LiveMap event={event} onPressRow={board.selectRow} />
+            </AfterPaint>
           </Column>
         )}
       </Row>
