@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, useMemo } from 'react';
+import { useContext, useEffect, useMemo } from 'react';
 import { CrashBoundary } from '../components/AppFrame';
 import { RoutesContext } from '../hooks/common/useMenu';
 import { useOpenConcerns } from '../hooks/concerns/useOpenConcerns';
@@ -28,11 +28,14 @@ const renderScreenLayout = ({ navigation, children }) => (
 
 function TabNavigator({ navigation }) {
   const routes = useContext(RoutesContext);
+  const hasControlTab = isAdmin(useCurrentUser());
   // After a deep link or a reload, Back takes an admin to Control.
-  const startsOnControl = isAdmin(useCurrentUser()) && !navigation.isFocused();
+  useEffect(() => {
+    if (hasControlTab && !navigation.isFocused()) navigation.setParams({ screen: 'ControlHome' });
+  }, [hasControlTab, navigation]);
+
   return (
     <Tabs.Navigator
-      initialRouteName={startsOnControl ? 'ControlHome' : 'MyShifts'}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
       tabBar={renderTabBar}
