@@ -15,7 +15,6 @@ export function EventAvailability() {
       query={query}
       renderEvent={() => <AnswerList availability={availability} />}
     >
-      {' '}
       {reminder.isConfirming && (
         <ConfirmSheet
           title={`Remind ${formatCount(countRows('unanswered'), 'person', 'people')}?`}

@@ -53,7 +53,6 @@ export function LiveBoard() {
       query={query}
       renderEvent={renderBoard}
     >
-      {' '}
       {board.selectedRow && (
         <AttendanceSheet row={board.selectedRow} now={now} onClose={board.deselectRow} />
       )}

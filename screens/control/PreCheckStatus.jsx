@@ -31,7 +31,6 @@ export function PreCheckStatus({ navigation }) {
       query={status.query}
       renderEvent={renderPosts}
     >
-      {' '}
       {selectedPost && (
         <PostCheckSheet post={selectedPost} onOpenConcern={openConcern} onClose={closeSheet} />
       )}

@@ -49,7 +49,6 @@ export function Readiness() {
       query={readiness.query}
       renderEvent={renderContent}
     >
-      {' '}
       {itemsToSign && (
         <SignOffSheet event={event} items={itemsToSign} onClose={readiness.finishSignOff} />
       )}
