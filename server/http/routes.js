@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import express from 'express';
 import { fieldWriteEnvelopeSchema, writeEnvelopeSchema } from '../../rules/schemas/envelope.js';
 import { createObjectSchema } from '../../rules/schemas/fields.js';
+import { limitConcurrency } from './concurrency.js';
 import { sendResult } from './responses.js';
 import { computeEtag, ORGANISATION_TOPIC } from './revisions.js';
 import { commitWrite } from './transaction.js';
@@ -35,6 +36,7 @@ export function definePublicRoute(endpoint, options, handler) {
 
 /** A read-only route. With `options.getTopics`, it supports ETag polling: see revisions.js. */
 export function defineReadRoute(endpoint, options, handler) {
+  const runHandler = limitConcurrency(handler);
   return defineRoute(endpoint, options, async (context, request, response) => {
     if (options.getTopics) {
       const etag = computeEtag(context, request.originalUrl);
@@ -43,7 +45,7 @@ export function defineReadRoute(endpoint, options, handler) {
       if (request.headers['if-none-match']?.endsWith(etag)) return response.status(304).end();
     }
     context.input = options.schema ? parseInput(options.schema, request.query) : {};
-    return sendResult(response, await handler(context));
+    return sendResult(response, await runHandler(context));
   });
 }
 
@@ -56,6 +58,7 @@ export function defineWriteRoute(endpoint, options, handler) {
   const { requiresClientId = true, invalidatesOrganisation = true } = options;
   const envelopeSchema = requiresClientId ? writeEnvelopeSchema : EMPTY_SCHEMA;
   const route = { schema: EMPTY_SCHEMA, envelopeSchema, ...options };
+  const commitRouteWrite = limitConcurrency(commitWrite);
 
   return defineRoute(endpoint, route, async (context, request, response) => {
     const { input, envelope, bytes } = await parseWriteRequest(route, request, response);
@@ -67,7 +70,7 @@ export function defineWriteRoute(endpoint, options, handler) {
     // Slow work runs before the transaction, so that it holds no pooled connection.
     if (route.prepare) context.prepared = await route.prepare(context);
     const topics = [invalidatesOrganisation ? ORGANISATION_TOPIC : context.actor.id];
-    response.type('json').send(await commitWrite(context, { requestHash, topics }, handler));
+    response.type('json').send(await commitRouteWrite(context, { requestHash, topics }, handler));
   });
 }
 

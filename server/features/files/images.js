@@ -1,7 +1,7 @@
+import { limitFunction } from 'p-limit';
 import sharp from 'sharp';
 import { LIMITS } from '../../../rules/limits.js';
 import { ApiError } from '../../http/errors.js';
-import { runSerially } from '../../serialQueue.js';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -41,7 +41,7 @@ async function processImage(bytes, { maxEdgePx, preservesPng }) {
 }
 
 // Bounds memory, and leaves libuv's thread pool free for response compression and DNS.
-const processUploadedImage = runSerially(processImage);
+const processUploadedImage = limitFunction(processImage, { concurrency: 1 });
 
 /** `bytes` is a stored photo. Runs inside a transaction, so it does not wait for the upload queue. */
 export const processPortrait = (bytes) => processImage(bytes, { maxEdgePx: LIMITS.portraitEdgePx });

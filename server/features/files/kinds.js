@@ -1,6 +1,6 @@
+import { limitFunction } from 'p-limit';
 import { LIMITS } from '../../../rules/limits.js';
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
-import { runSerially } from '../../serialQueue.js';
 import { processPhoto, processPlan } from './images.js';
 import { processPdf } from './pdfs.js';
 
@@ -11,6 +11,6 @@ export const FILE_KINDS = {
   briefing: {
     roles: ADMIN_ROLES,
     maxBytes: LIMITS.pdfBytes,
-    processUpload: runSerially(processPdf),
+    processUpload: limitFunction(processPdf, { concurrency: 1 }),
   },
 };

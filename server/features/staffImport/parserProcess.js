@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { limitFunction } from 'p-limit';
 import { LIMITS, MEGABYTE } from '../../../rules/limits.js';
 import { formatNumber } from '../../../rules/schemas/fields.js';
 import { SECOND_MS } from '../../../rules/time.js';
 import { ApiError } from '../../http/errors.js';
-import { runSerially } from '../../serialQueue.js';
 
 // Parsing runs in a child process, so it neither blocks the event loop nor exhausts the server's
 // heap. A worker thread is not enough: one oversized allocation there aborts the whole process.
@@ -30,7 +30,7 @@ async function runParser(bytes) {
 }
 
 // Concurrent imports must not multiply the memory limit.
-const runParserSerially = runSerially(runParser);
+const runParserSerially = limitFunction(runParser, { concurrency: 1 });
 
 /** Resolves to `{ records, ignoredColumns, ignoredSheets }` for the .xlsx or CSV file `bytes`. */
 export async function parseStaffFile(bytes) {
