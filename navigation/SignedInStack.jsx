@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, useMemo } from 'react';
 import { CrashBoundary } from '../components/AppFrame';
 import { RoutesContext } from '../hooks/common/useMenu';
-import { useOpenConcerns } from '../hooks/concerns/useOpenConcerns';
+import { useOpenConcerns } from '../hooks/control/useOpenConcerns';
 import { useCurrentUser } from '../hooks/data/useCurrentUser';
 import { isAdmin } from '../rules/roles';
 import { buildLinking } from './linking';

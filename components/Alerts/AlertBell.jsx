@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
-import { useAlertSummary } from '../../hooks/alerts/useAlertList';
+import { useAlertSummary } from '../../hooks/steward/useAlertList';
 import { usePalette } from '../../hooks/common/usePalette';
 import { IconButton, StyledText } from '../common';
 

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/steward/useNotificationPermission';
 import { Button, Notice, Row } from '../common';
 
 const MESSAGES = {

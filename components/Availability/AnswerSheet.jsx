@@ -1,4 +1,4 @@
-import { useAnswerForm } from '../../hooks/availability/useAnswerForm';
+import { useAnswerForm } from '../../hooks/steward/useAnswerForm';
 import { formatDate } from '../../rules/time';
 import { Column, FormSheet, Row, TextField, TimeField } from '../common';
 import { AnswerSegments } from './AnswerSegments';

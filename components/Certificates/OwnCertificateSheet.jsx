@@ -1,4 +1,4 @@
-import { useCertificateRemoval } from '../../hooks/certificates/useMyCertificates';
+import { useCertificateRemoval } from '../../hooks/steward/useMyCertificates';
 import { Button, ConfirmFooter, Sheet } from '../common';
 import { CertificateDetails } from './CertificateDetails';
 

@@ -1,4 +1,4 @@
-import { useConcernAnswer } from '../../hooks/concerns/useConcernAnswer';
+import { useConcernAnswer } from '../../hooks/control/useConcernAnswer';
 import { canTransition, isUnresolved } from '../../rules/concerns';
 import { Button, Column, Notice, Row, TextField } from '../common';
 

@@ -1,4 +1,4 @@
-import { useConcernWithdrawal } from '../../hooks/concerns/useConcernWithdrawal';
+import { useConcernWithdrawal } from '../../hooks/steward/useConcernWithdrawal';
 import { canTransition } from '../../rules/concerns';
 import { Button, ConfirmSheet, Notice } from '../common';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { BRAND, PALETTES } from '../../constants/palettes';
 import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { useNow } from '../../hooks/common/useNow';
-import { useOpenConcerns, useShowConcern } from '../../hooks/concerns/useOpenConcerns';
+import { useOpenConcerns, useShowConcern } from '../../hooks/control/useOpenConcerns';
 import { compareOldestFirst, formatAge, formatConcernHeadline } from '../../utils/concerns';
 import { joinParts } from '../../utils/text';
 import { Column, Icon, StyledText, Tappable } from '../common';

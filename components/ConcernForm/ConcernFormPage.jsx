@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSectionScroll } from '../../hooks/common/useSectionScroll';
-import { useConcernForm } from '../../hooks/concerns/useConcernForm';
+import { useConcernForm } from '../../hooks/steward/useConcernForm';
 import { useIsOnline } from '../../hooks/data/useSyncStatus';
 import {
   Column,

@@ -1,4 +1,4 @@
-import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/steward/useNotificationPermission';
 import { ListItem, Panel } from '../common';
 
 export function ConcernNotificationNotice() {

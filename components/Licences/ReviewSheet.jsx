@@ -1,4 +1,4 @@
-import { useCertificateReview } from '../../hooks/certificates/useCertificateReview';
+import { useCertificateReview } from '../../hooks/control/useCertificateReview';
 import { CertificateDetails } from '../Certificates';
 import {
   Button,

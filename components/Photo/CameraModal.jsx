@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BRAND } from '../../constants/palettes';
 import { CORNER, GAP } from '../../constants/tokens';
-import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
+import { usePhotoCapture } from '../../hooks/common/usePhotoCapture';
 import { Column, Notice, Tappable } from '../common';
 import { DarkModal } from './DarkModal';
 import { TorchButton } from './TorchButton';

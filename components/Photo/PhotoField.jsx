@@ -1,4 +1,4 @@
-import { useCameraAccess } from '../../hooks/photos/useCameraAccess';
+import { useCameraAccess } from '../../hooks/common/useCameraAccess';
 import { Button, Column, FieldFrame, Notice, Row } from '../common';
 import { CameraModal } from './CameraModal';
 import { StoredPhoto } from './StoredPhoto';

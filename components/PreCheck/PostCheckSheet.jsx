@@ -1,4 +1,4 @@
-import { usePreCheckResults } from '../../hooks/preChecks/usePreCheckStatus';
+import { usePreCheckResults } from '../../hooks/control/usePreCheckStatus';
 import { formatDateTime } from '../../rules/time';
 import { getEntryWarnings } from '../../utils/board';
 import { formatPosition } from '../../utils/concerns';

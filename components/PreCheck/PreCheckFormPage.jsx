@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSectionScroll } from '../../hooks/common/useSectionScroll';
-import { usePreCheckForm } from '../../hooks/preChecks/usePreCheckForm';
+import { usePreCheckForm } from '../../hooks/steward/usePreCheckForm';
 import { formatCount, joinParts } from '../../utils/text';
 import { Column, Meter, Page, StyledText, SubmitButton } from '../common';
 import { PreCheckItem } from './PreCheckItem';

@@ -1,4 +1,4 @@
-import { useAvailabilitySummary } from '../../hooks/availability/useMyAvailability';
+import { useAvailabilitySummary } from '../../hooks/steward/useMyAvailability';
 import { ADMIN_ROLES } from '../../rules/roles';
 import { EventAvailability } from '../../screens/control/EventAvailability';
 import { Availability } from '../../screens/steward/Availability';

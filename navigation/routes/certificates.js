@@ -1,4 +1,4 @@
-import { useCertificateSummary } from '../../hooks/certificates/useMyCertificates';
+import { useCertificateSummary } from '../../hooks/steward/useMyCertificates';
 import { ADMIN_ROLES } from '../../rules/roles';
 import { AddStaffCertificate } from '../../screens/control/AddStaffCertificate';
 import { Licences } from '../../screens/control/Licences';

@@ -3,9 +3,9 @@ import {
   useEventConcernSummary,
   usePostCheckSummary,
 } from '../../hooks/captain/useCaptainSummaries';
-import { useNewConcernAlert, useOpenConcernSummary } from '../../hooks/concerns/useOpenConcerns';
-import { useReportPrefetch } from '../../hooks/concerns/useReportDefaults';
-import { usePreCheckStorage, usePreCheckSummary } from '../../hooks/preChecks/usePreCheck';
+import { useNewConcernAlert, useOpenConcernSummary } from '../../hooks/control/useOpenConcerns';
+import { useReportPrefetch } from '../../hooks/steward/useReportDefaults';
+import { usePreCheckStorage, usePreCheckSummary } from '../../hooks/steward/usePreCheck';
 import { ADMIN_ROLES, LEADER_ROLES } from '../../rules/roles';
 import { ConcernInbox } from '../../screens/control/ConcernInbox';
 import { PreCheckStatus } from '../../screens/control/PreCheckStatus';

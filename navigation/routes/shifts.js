@@ -1,5 +1,5 @@
-import { useAlertDelivery } from '../../hooks/alerts/useAlertDelivery';
-import { useAlertSummary } from '../../hooks/alerts/useAlertList';
+import { useAlertDelivery } from '../../hooks/steward/useAlertDelivery';
+import { useAlertSummary } from '../../hooks/steward/useAlertList';
 import { useShiftPrefetch } from '../../hooks/steward/useShiftPrefetch';
 import { Alerts } from '../../screens/steward/Alerts';
 import { Badge } from '../../screens/steward/Badge';

@@ -1,6 +1,6 @@
 import { CertificateFormPage } from '../../components/Certificates';
 import { SelectField } from '../../components/common';
-import { useCertificateForm, useHolderOptions } from '../../hooks/certificates/useCertificateForm';
+import { useCertificateForm, useHolderOptions } from '../../hooks/steward/useCertificateForm';
 
 export function AddStaffCertificate({ route }) {
   const form = useCertificateForm({ ...route.params, requiresPhoto: false });

@@ -9,7 +9,7 @@ import {
 } from '../../components/ConcernInbox';
 import { EventPage } from '../../components/EventSelector';
 import { GAP } from '../../constants/tokens';
-import { useConcernInbox } from '../../hooks/concerns/useConcernInbox';
+import { useConcernInbox } from '../../hooks/control/useConcernInbox';
 
 function InboxContent({ inbox }) {
   if (inbox.allConcerns.length === 0) {

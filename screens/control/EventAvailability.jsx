@@ -1,7 +1,7 @@
 import { AnswerList } from '../../components/Availability';
 import { ConfirmSheet } from '../../components/common';
 import { EventPage } from '../../components/EventSelector';
-import { useEventAvailability } from '../../hooks/availability/useEventAvailability';
+import { useEventAvailability } from '../../hooks/control/useEventAvailability';
 import { formatCount } from '../../utils/text';
 
 export function EventAvailability() {

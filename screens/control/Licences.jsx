@@ -1,6 +1,6 @@
 import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
 import { LicenceList, ReviewSheet } from '../../components/Licences';
-import { useLicences } from '../../hooks/certificates/useLicences';
+import { useLicences } from '../../hooks/control/useLicences';
 import { useIsWide } from '../../hooks/common/useIsWide';
 
 export function Licences({ navigation }) {

@@ -1,7 +1,7 @@
 import { EmptyMessage } from '../../components/common';
 import { EventPage } from '../../components/EventSelector';
 import { PostCheckList, PostCheckSheet } from '../../components/PreCheck';
-import { usePreCheckStatus } from '../../hooks/preChecks/usePreCheckStatus';
+import { usePreCheckStatus } from '../../hooks/control/usePreCheckStatus';
 
 export function PreCheckStatus({ navigation }) {
   const status = usePreCheckStatus();

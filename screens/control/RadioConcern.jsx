@@ -1,5 +1,5 @@
 import { ConcernFormPage } from '../../components/ConcernForm';
-import { useReportDefaults } from '../../hooks/concerns/useReportDefaults';
+import { useReportDefaults } from '../../hooks/steward/useReportDefaults';
 import { NO_PIN } from '../../utils/concernLocation';
 
 export function RadioConcern({ navigation, route }) {

@@ -1,5 +1,5 @@
 import { CertificateFormPage } from '../../components/Certificates';
-import { useCertificateForm } from '../../hooks/certificates/useCertificateForm';
+import { useCertificateForm } from '../../hooks/steward/useCertificateForm';
 import { useCurrentUser } from '../../hooks/data/useCurrentUser';
 
 export function AddCertificate({ route }) {

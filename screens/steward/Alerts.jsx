@@ -1,6 +1,6 @@
 import { AlertDay, PermissionNotice } from '../../components/Alerts';
 import { EmptyMessage, Page, QueryBoundary } from '../../components/common';
-import { useAlertList } from '../../hooks/alerts/useAlertList';
+import { useAlertList } from '../../hooks/steward/useAlertList';
 
 export function Alerts() {
   const { query, now, days, newIds, openAlert } = useAlertList();

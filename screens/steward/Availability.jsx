@@ -1,6 +1,6 @@
 import { AnswerPanel, AnswerSheet, EventCalendar } from '../../components/Availability';
 import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
-import { useMyAvailability } from '../../hooks/availability/useMyAvailability';
+import { useMyAvailability } from '../../hooks/steward/useMyAvailability';
 import { formatDate } from '../../rules/time';
 import { formatCount } from '../../utils/text';
 

@@ -4,7 +4,7 @@ import {
   OwnCertificateSheet,
 } from '../../components/Certificates';
 import { Button, EmptyMessage, Page, Panel, QueryBoundary } from '../../components/common';
-import { useMyCertificates } from '../../hooks/certificates/useMyCertificates';
+import { useMyCertificates } from '../../hooks/steward/useMyCertificates';
 
 export function Certificates({ navigation }) {
   const { query, today, licences, formerCertificates, selectedCertificate, setSelectedId } =

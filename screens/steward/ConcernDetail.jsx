@@ -1,6 +1,6 @@
 import { EmptyMessage, Page, QueryBoundary } from '../../components/common';
 import { ConcernDetails } from '../../components/Concern';
-import { useConcern } from '../../hooks/concerns/useConcern';
+import { useConcern } from '../../hooks/steward/useConcern';
 
 export function ConcernDetail({ route }) {
   const { query, concern } = useConcern(route.params);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyMessage, Page, QueryBoundary, VirtualList } from '../../components/common';
 import { OwnConcernPanel } from '../../components/Concern';
 import { GAP } from '../../constants/tokens';
-import { useMyReports } from '../../hooks/concerns/useMyReports';
+import { useMyReports } from '../../hooks/steward/useMyReports';
 
 export function MyReports({ navigation }) {
   const { query, concerns } = useMyReports();

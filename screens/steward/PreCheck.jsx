@@ -1,7 +1,7 @@
 import { EmptyMessage, Notice, Page, Panel } from '../../components/common';
 import { PreCheckFormPage } from '../../components/PreCheck';
 import { ShiftBoundary } from '../../components/Shift';
-import { usePreCheck } from '../../hooks/preChecks/usePreCheck';
+import { usePreCheck } from '../../hooks/steward/usePreCheck';
 import { formatTimeRelativeTo } from '../../rules/time';
 import { joinParts } from '../../utils/text';
 

@@ -1,7 +1,7 @@
 import { Button, Notice, Page } from '../../components/common';
 import { OwnConcernPanel } from '../../components/Concern';
 import { ConcernFormPage } from '../../components/ConcernForm';
-import { useReportConcern } from '../../hooks/concerns/useReportConcern';
+import { useReportConcern } from '../../hooks/steward/useReportConcern';
 
 export function ReportConcern({ navigation }) {
   const { defaults, submittedConcern, setSubmittedId } = useReportConcern();

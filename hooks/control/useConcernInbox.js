@@ -6,9 +6,9 @@ import { eventConcernsQuery } from '../../services/api/concerns';
 import { compareByPriority, filterConcerns, isUrgentAndUnresolved } from '../../utils/concerns';
 import { useIsWide } from '../common/useIsWide';
 import { useNow } from '../common/useNow';
-import { useEventQuery } from '../control/useEventQuery';
-import { useFilters } from '../control/useFilters';
-import { useSelectedEvent } from '../control/useSelectedEvent';
+import { useEventQuery } from './useEventQuery';
+import { useFilters } from './useFilters';
+import { useSelectedEvent } from './useSelectedEvent';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useOpenConcerns } from './useOpenConcerns';
 

@@ -3,9 +3,9 @@ import { eventPreChecksQuery, preCheckQuery } from '../../services/api/preChecks
 import { listPostChecks } from '../../utils/preChecks';
 import { createSearchMatcher } from '../../utils/text';
 import { useNow } from '../common/useNow';
-import { useEventQuery } from '../control/useEventQuery';
-import { useFilters } from '../control/useFilters';
-import { useSelectedEvent } from '../control/useSelectedEvent';
+import { useEventQuery } from './useEventQuery';
+import { useFilters } from './useFilters';
+import { useSelectedEvent } from './useSelectedEvent';
 import { useServerQuery } from '../data/useServerQuery';
 
 export function usePreCheckStatus() {

@@ -8,7 +8,7 @@ import { useNow } from '../common/useNow';
 import { useDraft } from '../data/useDraft';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 import { useSession } from '../data/useSession';
-import { useOwnShift } from '../steward/useOwnShift';
+import { useOwnShift } from './useOwnShift';
 
 const DRAFT_PREFIX = 'preCheck.';
 

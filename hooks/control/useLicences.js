@@ -5,7 +5,7 @@ import { certificateTypesQuery } from '../../services/api/certificateTypes';
 import { buildLicenceRows, LICENCE_FILTERS } from '../../utils/licenceList';
 import { createSearchMatcher, toOptions } from '../../utils/text';
 import { useNow } from '../common/useNow';
-import { useFilters } from '../control/useFilters';
+import { useFilters } from './useFilters';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 
 /** `counts` follow the search and type filters, and `rows` also the status filter. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { waitForCameraFrames } from '../../services/device/cameraOutput';
 import { capturePhoto } from '../../services/device/photoCapture';
-import { useAsyncTask } from '../common/useAsyncTask';
+import { useAsyncTask } from './useAsyncTask';
 import { useSession } from '../data/useSession';
 
 /** Drives the CameraView in `cameraRef`. `onCaptured(fileId)` runs once the photo is stored. */

@@ -8,9 +8,9 @@ import { findNextUnlockedEvent } from '../../utils/events';
 import { createSearchMatcher } from '../../utils/text';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';
-import { useEventQuery } from '../control/useEventQuery';
-import { useFilters } from '../control/useFilters';
-import { useSelectedEvent } from '../control/useSelectedEvent';
+import { useEventQuery } from './useEventQuery';
+import { useFilters } from './useFilters';
+import { useSelectedEvent } from './useSelectedEvent';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 import { useSubmitAction } from '../data/useSubmitAction';
 
