@@ -48,6 +48,9 @@ const IMPORT_ZONES = [
   ),
 ];
 
+const NON_TEXT_ELEMENT =
+  ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/]))';
+
 const forbidPackages = (files, regex) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex }] }] },
@@ -74,6 +77,18 @@ module.exports = [
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['**/*.jsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NON_TEXT_ELEMENT} > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
+          message: 'A string outside StyledText renders on the web but crashes on phones.',
+        },
+      ],
     },
   },
   forbidPackages(['rules/**'], '^(react|expo|node:|@react|axios|knex|pg$)'),

@@ -22,21 +22,21 @@ export const CONCERN_STATUS_LABELS = {
   withdrawn: 'Withdrawn',
 };
 
-const UNRESOLVED_STATUSES = ['open', 'acknowledged'];
+const ACTIVE_CONCERN_STATUSES = ['open', 'acknowledged'];
 
 /** By the last path segment of the route that performs the transition. */
 export const CONCERN_TRANSITIONS = {
   acknowledge: { from: ['open'], to: 'acknowledged' },
-  resolve: { from: UNRESOLVED_STATUSES, to: 'resolved' },
+  resolve: { from: ACTIVE_CONCERN_STATUSES, to: 'resolved' },
   withdraw: { from: ['open'], to: 'withdrawn' },
 };
 
 // As a fraction of the plan's long edge.
 const MAX_POST_DISTANCE = 0.15;
 
-export const isUnresolved = (concern) => UNRESOLVED_STATUSES.includes(concern.status);
+export const isUnresolved = (concern) => ACTIVE_CONCERN_STATUSES.includes(concern.status);
 
-export const canTransition = (concern, transition) =>
+export const isTransitionAllowed = (concern, transition) =>
   CONCERN_TRANSITIONS[transition].from.includes(concern.status);
 
 /** The user-facing reason why `transition` is no longer possible. */

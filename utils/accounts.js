@@ -1,5 +1,5 @@
 import { ROLE_LABELS } from '../rules/roles';
-import { createSearchMatcher } from './text';
+import { createSearchMatcher } from '../rules/search';
 
 export const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
 

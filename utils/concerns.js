@@ -1,6 +1,7 @@
 import { CONCERN_STATUS_LABELS, isUnresolved, PRE_CHECK_CATEGORY } from '../rules/concerns';
 import { DAY_MS, formatDuration, MINUTE_MS, toMillis } from '../rules/time';
-import { createSearchMatcher, formatCount } from './text';
+import { createSearchMatcher } from '../rules/search';
+import { formatCount } from './text';
 
 const CATEGORY_ICONS = new Map([
   ['Medical', 'medkit-outline'],

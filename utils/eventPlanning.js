@@ -1,7 +1,8 @@
 import { groupBy } from '../rules/collections';
 import { LEADER_ROLES } from '../rules/roles';
 import { formatDate, formatInterval, getLondonDate, getLondonTime, toMillis } from '../rules/time';
-import { createSearchMatcher, formatCount, joinParts } from './text';
+import { createSearchMatcher } from '../rules/search';
+import { formatCount, joinParts } from './text';
 import { showToast } from './toast';
 
 const REOPENED_REASON_LABELS = {

@@ -1,5 +1,5 @@
 import { getDistinctValues, groupBy } from '../rules/collections';
-import { createSearchMatcher } from './text';
+import { createSearchMatcher } from '../rules/search';
 
 const STATE_PREDICATES = {
   needed: (row) => !row.cancelled,

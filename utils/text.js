@@ -1,5 +1,3 @@
-export { createSearchMatcher } from '../rules/search';
-
 /** "1 shift", "2 shifts". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;

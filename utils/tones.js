@@ -1,4 +1,4 @@
-export const STATUS_TONES = {
+export const ATTENDANCE_TONES = {
   expected: 'neutral',
   late: 'danger',
   arrived: 'good',

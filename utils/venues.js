@@ -1,5 +1,5 @@
 import { ENTITY_TYPES } from '../constants/entityTypes';
-import { createSearchMatcher } from './text';
+import { createSearchMatcher } from '../rules/search';
 
 export const excludeArchived = (records) => records.filter((record) => !record.archived);
 

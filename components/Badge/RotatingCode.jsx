@@ -6,7 +6,7 @@ import { CORNER, GAP } from '../../constants/tokens';
 import { useBadgeCode } from '../../hooks/steward/useBadgeCode';
 import { Column, Meter, StyledText } from '../common';
 
-const QR_SIZE = 220;
+const QR_EDGE_LENGTH = 220;
 const MemoisedQrCode = memo(QRCode);
 
 export function RotatingCode() {
@@ -14,7 +14,7 @@ export function RotatingCode() {
   return (
     <Column gap="sm" style={styles.container}>
       <View accessible role="img" aria-label="Badge QR code" style={styles.background}>
-        <MemoisedQrCode value={code} size={QR_SIZE} ecl="L" />
+        <MemoisedQrCode value={code} size={QR_EDGE_LENGTH} ecl="L" />
       </View>
       <Meter label="Time until the code changes" fraction={remainingFraction} />
       <StyledText variant="support" color="second" isCentred isNumeric>

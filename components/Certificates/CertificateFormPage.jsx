@@ -8,7 +8,7 @@ import {
   Panel,
   QueryBoundary,
   SelectField,
-  SubmitButton,
+  FormSubmit,
   SwitchField,
   TextField,
 } from '../common';
@@ -60,7 +60,7 @@ export function CertificateFormPage({ form, children }) {
   // Repeated in the footer because the field itself may be scrolled out of view.
   const errorSummary = invalidFields.length > 0 ? `Check the ${invalidFields.join(', ')}.` : null;
   const footer = (
-    <SubmitButton form={form} label="Save certificate" error={form.formError ?? errorSummary} />
+    <FormSubmit form={form} label="Save certificate" error={form.formError ?? errorSummary} />
   );
 
   return (

@@ -1,11 +1,11 @@
 import { useConcernAnswer } from '../../hooks/control/useConcernAnswer';
-import { canTransition, isUnresolved } from '../../rules/concerns';
+import { isTransitionAllowed, isUnresolved } from '../../rules/concerns';
 import { Button, Column, Notice, Row, TextField } from '../common';
 
 export function AnswerForm({ concern }) {
   const { form, submitAnswer, runningTransition } = useConcernAnswer(concern);
-  const canAcknowledge = canTransition(concern, 'acknowledge');
-  const canResolve = canTransition(concern, 'resolve');
+  const canAcknowledge = isTransitionAllowed(concern, 'acknowledge');
+  const canResolve = isTransitionAllowed(concern, 'resolve');
 
   return (
     <>

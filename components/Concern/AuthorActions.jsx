@@ -1,5 +1,5 @@
 import { useConcernWithdrawal } from '../../hooks/steward/useConcernWithdrawal';
-import { canTransition } from '../../rules/concerns';
+import { isTransitionAllowed } from '../../rules/concerns';
 import { Button, ConfirmSheet, Notice } from '../common';
 
 function getUnsentMessage({ isPending, status, updates }) {
@@ -13,7 +13,7 @@ function getUnsentMessage({ isPending, status, updates }) {
 /** What the author of `concern` sees: a warning while it is unsent, and Withdraw while it is open. */
 export function AuthorActions({ concern }) {
   const { isConfirming, setIsConfirming, withdrawal } = useConcernWithdrawal(concern);
-  const canWithdraw = canTransition(concern, 'withdraw');
+  const canWithdraw = isTransitionAllowed(concern, 'withdraw');
   return (
     <>
       <Notice tone="caution" icon="radio-outline" message={getUnsentMessage(concern)} />

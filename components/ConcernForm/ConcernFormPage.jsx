@@ -9,7 +9,7 @@ import {
   Page,
   Panel,
   QueryBoundary,
-  SubmitButton,
+  FormSubmit,
   SwitchField,
   TextField,
 } from '../common';
@@ -32,7 +32,7 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
   const isFromRadio = source === 'radio';
 
   const footer = (
-    <SubmitButton
+    <FormSubmit
       form={form}
       label={isFromRadio ? 'Log concern' : 'Send report'}
       blockedLabel={!location.floor && 'Choose an event with a plan'}

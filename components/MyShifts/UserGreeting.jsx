@@ -2,7 +2,7 @@ import { getLondonTime } from '../../rules/time';
 import { AlertBell } from '../Alerts';
 import { ListItem, Panel, Portrait } from '../common';
 
-function getGreeting(now) {
+function formatSalutation(now) {
   const time = getLondonTime(now);
   if (time < '12:00') return 'Good morning';
   return time < '18:00' ? 'Good afternoon' : 'Good evening';
@@ -13,7 +13,7 @@ export function UserGreeting({ user, now }) {
     <Panel isList>
       <ListItem
         leading={<Portrait name={user.name} photoUrl={user.photoUrl} size={44} />}
-        title={`${getGreeting(now)}, ${user.name.split(' ')[0]}`}
+        title={`${formatSalutation(now)}, ${user.name.split(' ')[0]}`}
         subtitle={user.orgName}
         trailing={<AlertBell />}
       />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSectionScroll } from '../../hooks/common/useSectionScroll';
 import { usePreCheckForm } from '../../hooks/steward/usePreCheckForm';
 import { formatCount, joinParts } from '../../utils/text';
-import { Column, Meter, Page, StyledText, SubmitButton } from '../common';
+import { Column, Meter, Page, StyledText, FormSubmit } from '../common';
 import { PreCheckItem } from './PreCheckItem';
 
 export function PreCheckFormPage({ title, subtitle, ...formOptions }) {
@@ -21,7 +21,7 @@ export function PreCheckFormPage({ title, subtitle, ...formOptions }) {
         )}
       </StyledText>
       <Meter label="Items checked" fraction={markedCount / results.length} />
-      <SubmitButton form={form} label="Submit" />
+      <FormSubmit form={form} label="Submit" />
     </>
   );
 

@@ -3,7 +3,8 @@ import { useAsyncTask } from '../../hooks/common/useAsyncTask';
 import { useSaveRows } from '../../hooks/control/useRotaSave';
 import { describeSlot } from '../../utils/rotaRows';
 import { rankCandidates } from '../../utils/rotaWarnings';
-import { createSearchMatcher, joinParts } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
+import { joinParts } from '../../utils/text';
 import { describeUserRole } from '../../utils/users';
 import {
   EmptyMessage,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { groupBy } from '../../rules/collections';
-import { createSearchMatcher, formatCount } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
+import { formatCount } from '../../utils/text';
 import { Button, EmptyMessage, FieldFrame, ListItem, SearchField, Sheet } from '../common';
 import { PickerButton } from '../common/FieldFrame';
 import { CheckMark } from './CheckMark';

@@ -1,6 +1,6 @@
 import { getBadgeActionError, getDisplayStatus, STATUS_LABELS } from '../../rules/attendance';
 import { formatAttendanceTimes } from '../../utils/shifts';
-import { STATUS_TONES } from '../../utils/tones';
+import { ATTENDANCE_TONES } from '../../utils/tones';
 import { Column, IconWell, Panel, Row, StyledText } from '../common';
 
 const STATUS_ICONS = {
@@ -24,7 +24,7 @@ export function ShiftStatusPanel({ shift, now }) {
   return (
     <Panel>
       <Row gap="lg">
-        <IconWell icon={STATUS_ICONS[status]} tone={STATUS_TONES[status]} size={56} />
+        <IconWell icon={STATUS_ICONS[status]} tone={ATTENDANCE_TONES[status]} size={56} />
         <Column flex={1} gap={null}>
           <StyledText variant="name">{STATUS_LABELS[status]}</StyledText>
           <StyledText color="second">{describeStatus(shift, now)}</StyledText>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { TEXT_STYLES } from '../../constants/tokens';
 import { CODE_LENGTH } from '../../rules/schemas/auth';
 import { SignedOutPage } from '../AppFrame';
-import { Button, Panel, Row, SubmitButton, TextField } from '../common';
+import { Button, Panel, Row, FormSubmit, TextField } from '../common';
 
 export function CodeStep({ signIn }) {
   const { flow, codeForm, resend, changeCode, restartFlow } = signIn;
@@ -22,7 +22,7 @@ export function CodeStep({ signIn }) {
           {...codeForm.getFieldProps('code')}
           onChange={changeCode}
         />
-        <SubmitButton
+        <FormSubmit
           form={codeForm}
           label="Sign in"
           error={codeForm.formError ?? resend.error?.message}

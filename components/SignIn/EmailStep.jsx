@@ -1,6 +1,6 @@
 import { formatCount } from '../../utils/text';
 import { SignedOutPage } from '../AppFrame';
-import { Button, Column, Notice, Panel, StyledText, SubmitButton, TextField } from '../common';
+import { Button, Column, Notice, Panel, StyledText, FormSubmit, TextField } from '../common';
 
 export function EmailStep({ signIn }) {
   const { emailForm, passkeySignIn, signOutNotice, serverUrl, clearServerUrl } = signIn;
@@ -24,7 +24,7 @@ export function EmailStep({ signIn }) {
           onSubmitEditing={emailForm.submitForm}
           {...emailForm.getFieldProps('email')}
         />
-        <SubmitButton form={emailForm} label="Send me a code" />
+        <FormSubmit form={emailForm} label="Send me a code" />
         {passkeySignIn && (
           <Button
             label="Sign in with a passkey"

@@ -1,12 +1,12 @@
 import { STATUS_LABELS } from '../../rules/attendance';
 import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
-import { LICENCE_TONES, STATUS_TONES } from '../../utils/tones';
+import { LICENCE_TONES, ATTENDANCE_TONES } from '../../utils/tones';
 import { Chip } from '../common';
 
 /** `status` is a display status, or "open" for an unfilled slot. */
 export function AttendanceChip({ status }) {
   if (status === 'open') return <Chip label="Unfilled" tone="caution" />;
-  return <Chip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+  return <Chip label={STATUS_LABELS[status]} tone={ATTENDANCE_TONES[status]} />;
 }
 
 export const AbsenceChip = () => <Chip label="Can’t make it" tone="caution" />;

@@ -7,7 +7,7 @@ import { isLapsed } from '../../rules/licences';
 import { formatInterval } from '../../rules/time';
 import { getRowKey } from '../../utils/board';
 import { canMarkArrived, describeRowTimes } from '../../utils/teams';
-import { STATUS_TONES } from '../../utils/tones';
+import { ATTENDANCE_TONES } from '../../utils/tones';
 import {
   Chip,
   Column,
@@ -85,8 +85,8 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
         onPress={markArrived}
         style={styles.status}
       >
-        <Icon name={STATUS_ICONS[status]} size={34} color={STATUS_TONES[status]} />
-        <StyledText variant="label" color={STATUS_TONES[status]} isCentred>
+        <Icon name={STATUS_ICONS[status]} size={34} color={ATTENDANCE_TONES[status]} />
+        <StyledText variant="label" color={ATTENDANCE_TONES[status]} isCentred>
           {STATUS_LABELS[status]}
         </StyledText>
       </Tappable>

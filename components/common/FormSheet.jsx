@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ConfirmFooter } from './ConfirmFooter';
 import { Sheet } from './Sheet';
-import { SubmitButton } from './SubmitButton';
+import { FormSubmit } from './FormSubmit';
 
 /** A Sheet for a useSchemaForm `form`. It asks before discarding edits. */
 export function FormSheet({ form, submitLabel = 'Save', onClose, children, ...sheetProps }) {
@@ -15,7 +15,7 @@ export function FormSheet({ form, submitLabel = 'Save', onClose, children, ...sh
       onCancel={() => setIsConfirmingDiscard(false)}
     />
   ) : (
-    <SubmitButton form={form} label={submitLabel} />
+    <FormSubmit form={form} label={submitLabel} />
   );
   return (
     <Sheet

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { createSearchMatcher } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
 import { EmptyMessage } from './EmptyMessage';
 import { Icon } from './Icon';
 import { ListItem } from './ListItem';

@@ -27,7 +27,7 @@ export { FilterButton, SelectField } from './SelectField';
 export { SelectSheet } from './SelectSheet';
 export { Sheet } from './Sheet';
 export { StyledText } from './StyledText';
-export { SubmitButton } from './SubmitButton';
+export { FormSubmit } from './FormSubmit';
 export { SwitchField } from './SwitchField';
 export { Tappable } from './Tappable';
 export { TextField } from './TextField';

@@ -5,7 +5,7 @@ import { CODE_LENGTH, codeRequestSchema, codeVerificationSchema } from '../../ru
 import { postPublicRequest } from '../../services/api/auth';
 import { fetchSignInOptions, postAssertion } from '../../services/api/passkeys';
 import { arePasskeysSupported, getPasskeyAssertion } from '../../services/device/authenticator';
-import { createCredentials, writeCredentials } from '../../services/session/credentials';
+import { createCredentials, storeCredentials } from '../../services/session/credentials';
 import { showToast } from '../../utils/toast';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useSchemaForm } from '../common/useSchemaForm';
@@ -39,7 +39,7 @@ export function useSignIn() {
 
   async function completeSignIn({ token, user }) {
     const account = { serverUrl, user };
-    await writeCredentials(account, createCredentials(token));
+    await storeCredentials(account, createCredentials(token));
     dispatch(setAccount(account));
   }
 

@@ -10,7 +10,7 @@ import {
   listTeams,
   ROW_FILTERS,
 } from '../../utils/teams';
-import { createSearchMatcher } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
 
 /** Narrows `rows` by team and shift to `scopedRows`, then by status and search to `listItems`. */
 export function useTeamFilters(rows, now, teamId) {

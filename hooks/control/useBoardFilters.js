@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { compareText } from '../../rules/collections';
 import { buildPostListItems, countRowsByStatus, getRowKey, getRowStatus } from '../../utils/board';
-import { createSearchMatcher } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
 import { useFilters } from './useFilters';
 
 /** The booked post, and any other at which the user checked in while offline. */

@@ -5,7 +5,7 @@ import { getLondonDate } from '../../rules/time';
 import { eventAvailabilityQuery } from '../../services/api/availability';
 import { usersQuery } from '../../services/api/users';
 import { findNextUnlockedEvent } from '../../utils/events';
-import { createSearchMatcher } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';
 import { useEventQuery } from './useEventQuery';

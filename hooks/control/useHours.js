@@ -4,7 +4,7 @@ import { validateSchema } from '../../rules/schemas/validate';
 import { getLondonDate } from '../../rules/time';
 import { describeHoursFile, hoursQuery } from '../../services/api/exports';
 import { listPayPeriods, summariseHours } from '../../utils/hours';
-import { createSearchMatcher } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
 import { useNow } from '../common/useNow';
 import { useServerQuery } from '../data/useServerQuery';
 import { useExportDownload } from './useExportDownload';

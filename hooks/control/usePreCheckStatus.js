@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { eventPreChecksQuery, preCheckQuery } from '../../services/api/preChecks';
 import { listPostChecks } from '../../utils/preChecks';
-import { createSearchMatcher } from '../../utils/text';
+import { createSearchMatcher } from '../../rules/search';
 import { useNow } from '../common/useNow';
 import { useEventQuery } from './useEventQuery';
 import { useFilters } from './useFilters';

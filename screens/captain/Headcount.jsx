@@ -5,7 +5,7 @@ import {
   Panel,
   QueryBoundary,
   SelectField,
-  SubmitButton,
+  FormSubmit,
 } from '../../components/common';
 import { CountDisplay, EarlierCounts, Keypad } from '../../components/Headcount';
 import { useHeadcount } from '../../hooks/captain/useHeadcount';
@@ -59,7 +59,7 @@ export function Headcount({ route }) {
   }
 
   const footer = zones.length > 0 && (
-    <SubmitButton form={form} label="Save headcount" blockedLabel={getBlockedLabel(headcount)} />
+    <FormSubmit form={form} label="Save headcount" blockedLabel={getBlockedLabel(headcount)} />
   );
 
   return (

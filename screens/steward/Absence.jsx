@@ -5,7 +5,7 @@ import {
   Notice,
   Page,
   Panel,
-  SubmitButton,
+  FormSubmit,
   TextField,
 } from '../../components/common';
 import { ShiftBoundary } from '../../components/Shift';
@@ -79,7 +79,7 @@ export function Absence({ route }) {
     );
   }
 
-  const footer = isFormShown && <SubmitButton form={form} label="Tell control" />;
+  const footer = isFormShown && <FormSubmit form={form} label="Tell control" />;
 
   return (
     <Page title="I can’t make it" subtitle={shift?.eventName} footer={footer}>

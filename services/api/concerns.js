@@ -1,4 +1,4 @@
-import { canTransition, CONCERN_TRANSITIONS } from '../../rules/concerns';
+import { isTransitionAllowed, CONCERN_TRANSITIONS } from '../../rules/concerns';
 
 /** The concerns of one event that the user may see, oldest first. */
 export const eventConcernsQuery = {
@@ -48,7 +48,7 @@ function applyTransition({ items }, { payload, record, actor, occurredAt }) {
   const update = { status, note, at: occurredAt, actorName: actor.name, isPending: true };
   return {
     items: items.map((concern) => {
-      if (concern.id !== concernId || !canTransition(concern, transition)) return concern;
+      if (concern.id !== concernId || !isTransitionAllowed(concern, transition)) return concern;
       return record ?? { ...concern, status, updates: [...concern.updates, update] };
     }),
   };

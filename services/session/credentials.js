@@ -24,7 +24,7 @@ export const createCredentials = (token) => ({
   isBadgeKeyQueued: false,
 });
 
-export const writeCredentials = (account, credentials) =>
+export const storeCredentials = (account, credentials) =>
   writeSecret(getSecretKey(account), JSON.stringify(credentials));
 
 /** Resolves to null if none are stored. Rejects if the keychain cannot be read. */

@@ -5,7 +5,7 @@ import {
   deleteCredentials,
   readCredentials,
   subscribeToCredentialsDeletion,
-  writeCredentials,
+  storeCredentials,
 } from './credentials';
 import { loadSessionServices } from './sessionServices';
 
@@ -13,7 +13,7 @@ async function enqueueBadgeKey(account, credentials, outbox) {
   if (credentials.isBadgeKeyQueued) return;
   const { keyId, publicKey } = credentials.badgeKey;
   await outbox.enqueueAction({ clientId: keyId, kind: 'registerBadgeKey', payload: { publicKey } });
-  await writeCredentials(account, { ...credentials, isBadgeKeyQueued: true });
+  await storeCredentials(account, { ...credentials, isBadgeKeyQueued: true });
 }
 
 /**

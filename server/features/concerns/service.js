@@ -1,5 +1,5 @@
 import {
-  canTransition,
+  isTransitionAllowed,
   CONCERN_TRANSITIONS,
   describeTransitionConflict,
   findNearestPost,
@@ -71,7 +71,7 @@ export async function transitionConcern(context, transition) {
   if (transition === 'withdraw' && concern.userId !== actor.id) {
     throw new ApiError('forbidden', 'Only the person who reported a concern can withdraw it.');
   }
-  if (!canTransition(concern, transition)) {
+  if (!isTransitionAllowed(concern, transition)) {
     throw new ApiError('rule_violation', describeTransitionConflict(concern, transition, now));
   }
 

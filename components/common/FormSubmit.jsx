@@ -2,7 +2,7 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 
 /** Submits a useSchemaForm `form`, below its `error`. `blockedLabel` disables it and says why. */
-export function SubmitButton({ form, label, blockedLabel, error = form.formError }) {
+export function FormSubmit({ form, label, blockedLabel, error = form.formError }) {
   return (
     <>
       <Notice tone="danger" message={error} />
