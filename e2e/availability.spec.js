@@ -2,6 +2,8 @@ import { fillFields, getText, pressButton, submitSheet } from './support/actions
 import { goOffline, goOnline } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('an offline answer reaches control, who reminds the rest by e-mail', async ({
   openApp,
   server,

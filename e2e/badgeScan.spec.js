@@ -26,6 +26,8 @@ async function openOfflineScanner(page) {
   return showToCamera;
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('an offline captain scans an offline steward, and the board gets one arrival', async ({
   openApp,
   liveEvent,

@@ -18,6 +18,8 @@ async function listEventItems({ admin, event }, subject) {
   return (await admin.ok.get(`/events/${event.id}/${subject}`)).items;
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Acceptance 5, Expired licence flag', async ({ openApp, liveEvent }) => {
   const { admin, steward, captain } = liveEvent;
   const type = await admin.ok.post('/certificate-types', {

@@ -3,6 +3,8 @@ import { getText, pressButton } from './support/actions.js';
 import { goOffline, goOnline, POSITION } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Acceptance 1, Badge with biometrics', async ({ openApp, liveEvent }) => {
   await liveEvent.saveShift();
   const page = await openApp(liveEvent.steward);

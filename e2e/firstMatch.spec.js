@@ -33,6 +33,8 @@ const test = sharedServerTest.extend({
   ],
 });
 
+test.use({ serviceWorkers: 'allow' });
+
 test('from an empty database to an offline check-in on the Live Board', async ({
   openApp,
   server,

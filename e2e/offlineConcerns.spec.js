@@ -38,6 +38,8 @@ function padPhotos(page, paddingBytes) {
   }, paddingBytes);
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Restart: each offline action lands once, in order', async ({
   openApp,
   liveEvent,

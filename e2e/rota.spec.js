@@ -40,6 +40,8 @@ async function retimeShift(page, name, fields) {
   await submitSheet(page, 'Apply');
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('several slots are added to several posts at once', async ({ rota }) => {
   const page = await rota.openRota({ viewport: PHONE_VIEWPORT });
   await addSlots(page, ['All of North Stand'], { 'Slots at each post': '3' });

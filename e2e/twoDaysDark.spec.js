@@ -46,6 +46,8 @@ async function triggerFailedPoll(page) {
   await failure;
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Two days dark: a steward’s shift, badge, checklist, plan and PDF open', async ({
   openApp,
   server,

@@ -33,6 +33,8 @@ async function signOut(page) {
   await getField(page, 'Work e-mail').waitFor();
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('two tabs keep each other’s queued items', async ({ openApp, liveEvent }) => {
   const { firstTab, secondTab } = await openTwoTabs({ openApp, liveEvent });
   await queueReport(firstTab, 'From the first tab');

@@ -30,6 +30,8 @@ const listStoredActions = (page) =>
       .map(({ kind, state, error }) => ({ kind, state, error })),
   );
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a new web release is picked up without losing the queue', async ({
   browser,
   server,

@@ -5,6 +5,8 @@ import { expect, test } from './support/fixtures.js';
 
 const getPlan = (page, floorLabel) => page.getByRole('group', { name: `Plan of ${floorLabel}` });
 
+test.use({ serviceWorkers: 'allow' });
+
 test('Acceptance 10, Floor switcher', async ({ openApp, liveEvent }) => {
   const { admin, steward, venue } = liveEvent;
   const plan = await admin.ok.uploadFile(await createSolidImage(800, 500).png().toBuffer(), {

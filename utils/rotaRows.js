@@ -3,7 +3,7 @@ import { getRequiredTypes } from '../rules/licences';
 import { parsePerson, toPeriod } from '../rules/staffing';
 import { formatInterval, getLondonDate } from '../rules/time';
 import { createWarning, listPersonWarnings } from './rotaWarnings';
-import { formatShiftTimes } from './shifts';
+import { formatShiftTimes } from '../rules/shiftText';
 
 /** Includes archived posts, because existing shifts may still be on them. */
 const listPosts = (venue) =>

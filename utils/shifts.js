@@ -9,8 +9,6 @@ import {
 } from '../rules/time';
 import { joinParts } from './text';
 
-export { describeShiftChanges, formatShiftTimes } from '../rules/shiftText';
-
 /** "Today, Sat 10 Jul", "Tomorrow, Sun 11 Jul" or "Mon 12 Jul". */
 export function formatRelativeDate(date, now) {
   const today = getLondonDate(now);

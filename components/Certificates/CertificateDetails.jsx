@@ -6,7 +6,7 @@ import { StoredPhoto } from '../Photo';
 
 const formatExpiryDate = (date) => (date ? formatDateWithYear(date) : 'Doesn’t expire');
 
-function Fact({ label, value }) {
+function LabelledValue({ label, value }) {
   return (
     <Row justify="space-between" align="flex-start">
       <StyledText color="second" style={styles.label}>
@@ -36,11 +36,11 @@ export function CertificateDetails({ certificate, today }) {
       ) : (
         <Notice tone="neutral" icon="image-outline" message="No photo of the document" />
       )}
-      <Fact label="Number" value={number || 'Not given'} />
-      <Fact label="Issued" value={formatDateWithYear(issuedOn)} />
-      <Fact label="Expiry" value={formatExpiryDate(expiresOn)} />
+      <LabelledValue label="Number" value={number || 'Not given'} />
+      <LabelledValue label="Issued" value={formatDateWithYear(issuedOn)} />
+      <LabelledValue label="Expiry" value={formatExpiryDate(expiresOn)} />
       {expiresOn !== computedExpiresOn && (
-        <Fact label="Expiry by issue date" value={formatExpiryDate(computedExpiresOn)} />
+        <LabelledValue label="Expiry by issue date" value={formatExpiryDate(computedExpiresOn)} />
       )}
     </Column>
   );

@@ -1,5 +1,5 @@
 import { getRowStatus } from '../../utils/board';
-import { formatShiftTimes } from '../../utils/shifts';
+import { formatShiftTimes } from '../../rules/shiftText';
 import { joinParts } from '../../utils/text';
 import { Row, Sheet } from '../common';
 import { AttendanceChip, LicenceChip } from '../Status';

@@ -1,4 +1,4 @@
-import { formatShiftTimes } from '../../utils/shifts';
+import { formatShiftTimes } from '../../rules/shiftText';
 import { EmptyMessage, LoadingRows, QueryBoundary } from '../common';
 
 /** Calls `children()` only while `shift` is one of the user's booked shifts. */

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROLE_LABELS } from '../../rules/roles';
 import { formatDuration, getDurationMs } from '../../rules/time';
-import { formatBriefingStatus, formatShiftTimes } from '../../utils/shifts';
+import { formatShiftTimes } from '../../rules/shiftText';
+import { formatBriefingStatus } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { ListItem, Panel } from '../common';
 

@@ -30,6 +30,7 @@ export async function createDevicePage(
     timezoneId: 'America/New_York',
     permissions: ['camera', 'geolocation'],
     geolocation: POSITION,
+    serviceWorkers: 'allow',
     ...contextOptions,
   });
   const page = await context.newPage();

@@ -38,13 +38,17 @@ export const test = baseTest.extend({
   },
 
   /** `openApp(user, { path, ...deviceOptions })` signs in on a new device. `user` may be null. */
-  openApp: async ({ browser, server }, provide) => {
+  openApp: async ({ browser, server, serviceWorkers }, provide) => {
     const pages = [];
     const problems = [];
 
     await provide(async (user, { path = '/', ...deviceOptions } = {}) => {
       const viewport = user?.role === 'admin' ? LAPTOP_VIEWPORT : PHONE_VIEWPORT;
-      const page = await createDevicePage(browser, server, { viewport, ...deviceOptions });
+      const page = await createDevicePage(browser, server, {
+        viewport,
+        serviceWorkers,
+        ...deviceOptions,
+      });
       pages.push(page);
       collectProblems(page, server.url, problems);
       await page.goto(path);

@@ -1,6 +1,7 @@
 import { absenceSchema } from '../../rules/schemas/absences';
 import { myAbsencesQuery } from '../../services/api/absences';
-import { formatShiftTimes, hasShiftEnded } from '../../utils/shifts';
+import { formatShiftTimes } from '../../rules/shiftText';
+import { hasShiftEnded } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { describeShiftChanges } from '../../utils/shifts';
+import { describeShiftChanges } from '../../rules/shiftText';
 import { showErrorToast } from '../../utils/toast';
 import { useIsScreenFocused } from '../common/useIsScreenFocused';
 import { useNow } from '../common/useNow';

@@ -12,7 +12,7 @@ import { ShiftBoundary } from '../../components/Shift';
 import { QUEUED_MESSAGE } from '../../hooks/data/useSubmitAction';
 import { useOwnAbsence } from '../../hooks/steward/useOwnAbsence';
 import { formatDateTime } from '../../rules/time';
-import { formatShiftTimes } from '../../utils/shifts';
+import { formatShiftTimes } from '../../rules/shiftText';
 import { joinParts } from '../../utils/text';
 
 const PENDING_NOTICE = {

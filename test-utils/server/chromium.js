@@ -11,6 +11,26 @@ export const chromiumPath =
   COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean) ??
   MACOS_PATHS.find(existsSync);
 
+const DISABLED_FEATURES = [
+  // The address bar's pop-ups start an extra renderer for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  // This flag replaces Playwright's own, so its entries are repeated here.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const buildLaunchOptions = (extraArgs = []) => ({
   executablePath: chromiumPath,
   args: [
@@ -19,6 +39,7 @@ export const buildLaunchOptions = (extraArgs = []) => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--disable-features=${DISABLED_FEATURES}`,
     '--use-fake-device-for-media-stream',
     ...extraArgs,
   ],
