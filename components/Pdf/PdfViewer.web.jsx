@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
-import { usePdfPages } from '../../hooks/pdf/usePdfPages.web';
+import { usePdfPages } from '../../hooks/common/usePdfPages.web';
 import { PdfPageCanvas } from './PdfPageCanvas.web';
 import { MIN_SCALE, PdfToolbar } from './PdfToolbar';
 
