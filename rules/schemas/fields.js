@@ -85,8 +85,12 @@ function createRangeField(min, max, message) {
       // Yup would otherwise coerce [5] to 5.
       .transform((value, input) => (typeof input === 'object' && input !== null ? NaN : value))
       .typeError(message)
-      .min(min, message)
-      .max(max, message)
+      .test({
+        name: 'range',
+        message,
+        skipAbsent: true,
+        test: (value) => value >= min && value <= max,
+      })
   );
 }
 

@@ -1,12 +1,20 @@
 import { computeSha256 } from '../hashing.js';
 
+const BINDING_PATTERN = /(?<![:\w]):[a-z]\w*/g;
+
 /**
  * Returns `(db, bindings) => rows` for `sql` with :named bindings. The statement is prepared once
  * per connection. Use it on hot paths, and where SQL reads better than the query builder.
  */
 export function prepareStatement(sql) {
   const name = computeSha256(sql).slice(0, 32);
-  return async (db, bindings) => (await db.raw(sql, bindings).options({ name })).rows;
+  // Resolved once here, because Knex would parse the named bindings on every call.
+  const bindingNames = sql.match(BINDING_PATTERN)?.map((match) => match.slice(1)) ?? [];
+  const positionalSql = sql.replace(BINDING_PATTERN, '?');
+  return async (db, bindings) => {
+    const values = bindingNames.map((bindingName) => bindings[bindingName]);
+    return (await db.raw(positionalSql, values).options({ name })).rows;
+  };
 }
 
 /** Returns `(db, rows) => returnedRows`, which inserts any number of rows in one statement. */

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, toMillis } from '../../rules/time.js';
 import { prepareStatement } from '../db/statements.js';
 import { computeSha256 } from '../hashing.js';
 import { ApiError } from './errors.js';
+import { buildRevisionSql } from './revisions.js';
 
 export const SESSION_TTL_MS = 90 * DAY_MS;
 
@@ -15,9 +16,9 @@ const prepareSessionQuery = (extraColumnsSql = '') =>
 
 const selectSession = prepareSessionQuery();
 // Selecting the revision with the session lets an unchanged poll return 304 after one query.
-const selectSessionWithRevision = prepareSessionQuery(`,
-  (select sum("writeCount") from revisions r
-    where r."orgId" = u."orgId" and r.topic = any(cast(:topics as text[]) || u.id::text)) as revision`);
+const selectSessionWithRevision = prepareSessionQuery(
+  `, ${buildRevisionSql('u."orgId"', 'cast(:topics as text[]) || u.id::text')} as revision`,
+);
 
 /** Returns the user for the request's bearer token. With `topics`, adds their summed `revision`. */
 export async function authenticateRequest({ db, now }, request, topics) {

@@ -17,6 +17,12 @@ export const INCREMENT_REVISIONS_SQL = `
   from unnest(cast(:topics as text[])) as topic order by topic
   on conflict ("orgId", topic, shard) do update set "writeCount" = revisions."writeCount" + 1`;
 
+/** One lookup per topic. With "topic = any(...)", the planner may scan all of the organisation's. */
+export const buildRevisionSql = (orgIdSql, topicsSql) => `(
+  select sum((
+    select sum("writeCount") from revisions r where r."orgId" = ${orgIdSql} and r.topic = topic_name))
+  from unnest(${topicsSql}) as topic_name)`;
+
 export function computeEtag({ actor, now }, url) {
   const inputs = [version, actor.id, actor.role, url, getLondonDate(now), actor.revision];
   return `"${computeSha256(inputs.join(' ')).slice(0, 32)}"`;

@@ -1,4 +1,5 @@
 import express from 'express';
+import { groupBy } from '../../rules/collections.js';
 import { UUID_PATTERN } from '../../rules/schemas/fields.js';
 import { toIso } from '../../rules/time.js';
 import { authenticateRequest } from './authenticate.js';
@@ -31,7 +32,7 @@ async function authoriseRequest(context, route, request) {
   return actor;
 }
 
-export function createRouter(routes, services) {
+function createExpressRouter(routes, services) {
   const router = express.Router();
   for (const route of routes) {
     const authoriseRouteRequest = limitConcurrency(authoriseRequest);
@@ -44,4 +45,18 @@ export function createRouter(routes, services) {
     });
   }
   return router;
+}
+
+const getFirstSegment = (path) => path.split('/', 2)[1];
+
+/** Express tries its routes one by one, so they are first partitioned by their first segment. */
+export function createRouter(routes, services) {
+  const routersBySegment = new Map();
+  for (const [segment, group] of groupBy(routes, (route) => getFirstSegment(route.path))) {
+    routersBySegment.set(segment, createExpressRouter(group, services));
+  }
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

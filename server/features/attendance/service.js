@@ -1,5 +1,4 @@
 import { deriveAttendance, getBadgeActionError, isBadgeAction } from '../../../rules/attendance.js';
-import { isLapsed } from '../../../rules/licences.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
@@ -7,6 +6,7 @@ import { wasCaptainOf } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
 import { buildAttendanceEntry } from './entries.js';
 import { normaliseEntry, selectAssignment } from './queries.js';
+import { serialiseAttendance } from './serialise.js';
 
 async function assertAuthorised(context, assignment, input) {
   const { actor } = context;
@@ -78,16 +78,6 @@ export async function recordAttendance(context) {
   const errorMessage = getBadgeActionError(assignment, entries, newEntry);
   if (errorMessage) throw createRecordedError(newEntry, errorMessage);
 
-  const [{ detail, ...entry }] = await appendEntries(context, [newEntry]);
-  const { status, checkInAt, checkOutAt, markedBy } = deriveAttendance([...entries, entry]);
-  return {
-    ...entry,
-    reason: detail.reason,
-    postName: detail.location.postName,
-    licenceLapsed: isLapsed(entry.licenceState),
-    status,
-    checkInAt,
-    checkOutAt,
-    markedBy,
-  };
+  const [entry] = await appendEntries(context, [newEntry]);
+  return serialiseAttendance(entry, deriveAttendance([...entries, entry]));
 }

@@ -1,4 +1,5 @@
 import { prepareStatement } from '../../db/statements.js';
+import { buildRevisionSql } from '../../http/revisions.js';
 import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
 
 export const selectTeamAssignments = prepareStatement(`
@@ -18,9 +19,8 @@ export const selectEventAttendance = prepareStatement(`
 /** Entries are append-only, so their count changes whenever a team's attendance does. */
 const prepareVersionedTeamsQuery = (teamConditionSql) =>
   prepareStatement(`
-    select t.id, t.name, concat(count(e."userId"), ' ', (
-      select sum("writeCount") from revisions where "orgId" = :orgId and topic = any(:topics)
-    )) as version
+    select t.id, t.name, concat(count(e."userId"), ' ', 
+      ${buildRevisionSql(':orgId', 'cast(:topics as text[])')}) as version
     from teams t
     left join assignments a on a."eventId" = :eventId and a."teamId" = t.id
     left join entries e on e."eventId" = :eventId and e.kind = 'attendance' and e."userId" = a."userId"

@@ -1,0 +1,32 @@
+import { isLapsed } from '../../../rules/licences.js';
+
+/** The new `entry`, with the `attendance` that results from it. */
+export const serialiseAttendance = (entry, attendance) => ({
+  id: entry.id,
+  kind: entry.kind,
+  action: entry.action,
+  eventId: entry.eventId,
+  shiftId: entry.shiftId,
+  postId: entry.postId,
+  userId: entry.userId,
+  actorId: entry.actorId,
+  actorName: entry.actorName,
+  occurredAt: entry.occurredAt,
+  deviceAt: entry.deviceAt,
+  receivedAt: entry.receivedAt,
+  clockFlag: entry.clockFlag,
+  deviceId: entry.deviceId,
+  sequenceNumber: entry.sequenceNumber,
+  lat: entry.lat,
+  lng: entry.lng,
+  voidedEntryId: entry.voidedEntryId,
+  flags: entry.flags,
+  licenceState: entry.licenceState,
+  licenceLapsed: isLapsed(entry.licenceState),
+  reason: entry.detail.reason,
+  postName: entry.detail.location.postName,
+  status: attendance.status,
+  checkInAt: attendance.checkInAt,
+  checkOutAt: attendance.checkOutAt,
+  markedBy: attendance.markedBy,
+});
