@@ -5,7 +5,7 @@ import { ALL_ROLES } from '../rules/roles.js';
 import { toIso } from '../rules/time.js';
 import { createLogger } from '../server/logger.js';
 import { startProductionServer } from '../test-utils/server/productionServer.js';
-import { getButton } from './support/actions.js';
+import { getButton, openPath } from './support/actions.js';
 import { test as sharedServerTest, expect } from './support/fixtures.js';
 import { readRouteDefinitions } from './support/routeDefinitions.js';
 
@@ -48,14 +48,6 @@ async function loadPathParams(db, email) {
     shiftId: findOwnRow(liveShifts)?.id,
     concernId: (findOwnRow(concerns) ?? concerns[0]).id,
   };
-}
-
-/** Navigates as the Back button does, which is quicker than loading the page again. */
-async function openPath(page, path) {
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, `/${path}`);
 }
 
 async function findSeriousViolations(page) {

@@ -47,3 +47,11 @@ export async function submitSheet(page, buttonName = 'Save') {
   await pressButton(page.getByRole('dialog'), buttonName);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
+
+/** Navigates as the Back button does, which is quicker than loading the page again. */
+export async function openPath(page, path) {
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/${path}`);
+}

@@ -13,10 +13,10 @@ import { createLogger } from '../../server/logger.js';
 import { toEventInstant } from './fixtures.js';
 
 /**
- * Registers Jest hooks that run the real app on a temporary database for one test file. The clock
- * is reset to 12:00 on EVENT_DATE before each test. Mail, pushes and log lines are captured.
+ * The real app, in this process, on a temporary database. Its clock starts at 12:00 on EVENT_DATE.
+ * Mail, pushes and log lines are captured.
  */
-export function setUpTestServer(settingOverrides = {}) {
+export function createTestServer(settingOverrides = {}) {
   let nowMs;
   let database;
   const getTime = () => nowMs;
@@ -47,7 +47,7 @@ export function setUpTestServer(settingOverrides = {}) {
     if (line.includes('"internal_error"')) process.stderr.write(line);
   }
 
-  beforeAll(async () => {
+  server.start = async () => {
     server.setTime(toEventInstant('12:00'));
     database = await createTemporaryDatabase();
     const log = createLogger('info', { write: captureLogLine });
@@ -69,20 +69,29 @@ export function setUpTestServer(settingOverrides = {}) {
     };
     server.httpServer = createApp(server.services).listen(0, '127.0.0.1');
     await once(server.httpServer, 'listening');
-  });
+  };
 
-  beforeEach(async () => {
+  server.reset = async () => {
     server.setTime(toEventInstant('12:00'));
     await server.db.raw(`
       select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
     Object.assign(server, { sentMail: [], sentPushes: [], logLines: [] });
-  });
+  };
 
-  afterAll(async () => {
+  server.stop = async () => {
     server.httpServer?.close();
     await server.db?.destroy();
     await database?.drop();
-  });
+  };
 
+  return server;
+}
+
+/** Registers Jest hooks that run one server for the test file, and reset it before each test. */
+export function setUpTestServer(settingOverrides) {
+  const server = createTestServer(settingOverrides);
+  beforeAll(server.start);
+  beforeEach(server.reset);
+  afterAll(server.stop);
   return server;
 }
