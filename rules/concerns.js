@@ -48,9 +48,14 @@ export function describeTransitionConflict(concern, transition, now) {
 }
 
 /** The one of `posts` closest to `point` on the plan of `floor`, or undefined if none is close. */
-export function findNearestPost(posts, point, { widthPx, heightPx }) {
+export function findNearestPost(
+  posts,
+  point,
+  { widthPx, heightPx },
+  maxDistance = MAX_POST_DISTANCE,
+) {
   const getDistancePx = ({ x, y }) => Math.hypot((x - point.x) * widthPx, (y - point.y) * heightPx);
   return posts
-    .filter((post) => getDistancePx(post) <= MAX_POST_DISTANCE * Math.max(widthPx, heightPx))
+    .filter((post) => getDistancePx(post) <= maxDistance * Math.max(widthPx, heightPx))
     .sort((a, b) => getDistancePx(a) - getDistancePx(b))[0];
 }

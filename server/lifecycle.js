@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '../rules/time.js';
+import { dispatchAfterAcceptBacklog } from './http/acceptBacklog.js';
 import { superviseJobRunner } from './jobs/supervisor.js';
 import { SetupError } from './settings.js';
 
@@ -15,7 +16,8 @@ const HTTP_OPTIONS = {
 /** Starts the HTTP server and job runner. `stop` drains both, then closes the database pool. */
 export async function startServer(app, services) {
   const { host, port } = services.settings;
-  const httpServer = createServer(HTTP_OPTIONS, app);
+  const httpServer = createServer(HTTP_OPTIONS);
+  dispatchAfterAcceptBacklog(httpServer, app);
   try {
     await once(httpServer.listen({ host, port, backlog: 4096 }), 'listening');
   } catch (error) {

@@ -38,11 +38,6 @@ export function abbreviatePostName(name) {
   return (parts.length > 1 ? parts[0] + parts.at(-1) : parts[0]).toUpperCase();
 }
 
-export function findNearestPost(posts, point) {
-  const getDistance = (post) => Math.hypot(post.x - point.x, post.y - point.y);
-  return [...posts].sort((a, b) => getDistance(a) - getDistance(b))[0];
-}
-
 /** Flattens `zones` for a virtualised list: a "zone" item, then that zone's "post" items. */
 export function buildZoneListItems(zones, searchText) {
   const matchesSearch = createSearchMatcher(searchText);

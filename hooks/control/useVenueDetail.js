@@ -1,10 +1,6 @@
 import { useState } from 'react';
-import {
-  buildZoneListItems,
-  excludeArchived,
-  findNearestPost,
-  listFloorPosts,
-} from '../../utils/venues';
+import { findNearestPost } from '../../rules/concerns';
+import { buildZoneListItems, excludeArchived, listFloorPosts } from '../../utils/venues';
 import { useCertificateTypeRecords, useChecklistRecords, useVenueRecords } from './useSetupRecords';
 
 export function useVenueDetail(venueId) {
@@ -57,6 +53,7 @@ export function useVenueDetail(venueId) {
     addFloor: () => openEditor({ floor: { venueId, label: '' } }),
     addZone: () => openEditor({ zone: { floorId: floor.id, name: '', capacity: '' } }),
     addPost,
-    addPostAt: (point) => addPost(findNearestPost(posts, point)?.zoneId ?? zones[0].id, point),
+    addPostAt: (point) =>
+      addPost(findNearestPost(posts, point, floor, Infinity)?.zoneId ?? zones[0].id, point),
   };
 }

@@ -14,10 +14,11 @@ const resultSchema = createObjectSchema({
   itemId: nameField.required('${path} is required.'),
   text: textField.required('${path} is required: the wording that was shown.'),
   result: createEnumField(['OK', 'Issue']).required('Mark this item OK or Issue.'),
-  note: allowBlank(textField).when('result', {
-    is: 'Issue',
-    then: (field) => field.required('Describe the issue.'),
-  }),
+  note: allowBlank(textField).test(
+    'required',
+    'Describe the issue.',
+    (note, { parent }) => parent.result !== 'Issue' || Boolean(note),
+  ),
   photoFileId: uuidField.nullable(),
 });
 

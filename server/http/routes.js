@@ -14,6 +14,8 @@ import { buildProvenance, computeRequestHash, parseWriteRequest } from './writeR
 
 const EMPTY_SCHEMA = createObjectSchema({});
 const parseSmallJsonBody = promisify(express.json({ limit: '64kb' }));
+// Field writes share one queue, or a mass replay would pile up at the slowest of their routes.
+const commitFieldWrite = limitConcurrency(commitWrite);
 
 function defineRoute(endpoint, options, handleRequest) {
   if (!options.roles && !options.isPublic)
@@ -58,7 +60,8 @@ export function defineWriteRoute(endpoint, options, handler) {
   const { requiresClientId = true, invalidatesOrganisation = true } = options;
   const envelopeSchema = requiresClientId ? writeEnvelopeSchema : EMPTY_SCHEMA;
   const route = { schema: EMPTY_SCHEMA, envelopeSchema, ...options };
-  const commitRouteWrite = limitConcurrency(commitWrite);
+  const isFieldWrite = route.envelopeSchema === fieldWriteEnvelopeSchema;
+  const commitRouteWrite = isFieldWrite ? commitFieldWrite : limitConcurrency(commitWrite);
 
   return defineRoute(endpoint, route, async (context, request, response) => {
     const { input, envelope, bytes } = await parseWriteRequest(route, request, response);

@@ -43,3 +43,14 @@ export const selectOpenConcerns = prepareStatement(`
   join events e on e.id = c."eventId"
   where c."orgId" = :orgId and c.status = 'open'
   order by c.urgent desc, c."receivedAt" desc, c.id limit ${MAX_OPEN_CONCERNS}`);
+
+// One JSON value parses several times faster than hundreds of rows.
+const selectFloorPostsJson = prepareStatement(`
+  select coalesce(json_agg(post), '[]') as posts from (
+    select "postId", "postName", x, y from post_locations
+    where "orgId" = :orgId and "floorId" = :floorId and not archived) post`);
+
+export async function selectFloorPosts({ db, actor }, floorId) {
+  const [{ posts }] = await selectFloorPostsJson(db, { orgId: actor.orgId, floorId });
+  return posts;
+}

@@ -6,13 +6,14 @@ import {
 } from '../../../rules/concerns.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { addDaysToDate, getLondonDate, getStartOfDay } from '../../../rules/time.js';
-import { getOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
+import { getOrgRow, updateOrgRow } from '../../db/orgScope.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
 import { appendConcernEntry, createConcern } from './creation.js';
 import {
   selectConcernById,
   selectEventConcerns,
+  selectFloorPosts,
   selectOpenConcerns,
   selectOwnConcerns,
 } from './queries.js';
@@ -52,9 +53,7 @@ export async function reportConcern(context) {
   }
 
   const floor = await getEventFloor(context, fields.eventId, floorId);
-  const posts = await queryOrgRows(context, 'post_locations')
-    .where({ floorId, archived: false })
-    .select('postId', 'postName', 'x', 'y');
+  const posts = await selectFloorPosts(context, floorId);
   const { postId, postName } = findNearestPost(posts, fields, floor) ?? {};
   if (fields.photoFileId) await attachFile(context, fields.photoFileId, 'concern', fields.eventId);
 
