@@ -1,6 +1,8 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
 const REQUESTS_PER_TURN = 32;
+// Bounds the wait when connections keep arriving.
+const MAX_DEFERRAL_MS = 3000;
 
 /**
  * Passes the requests of `httpServer` to `app`, deferring each connection's first request while
@@ -15,7 +17,9 @@ export function dispatchAfterAcceptBacklog(httpServer, app) {
   async function dispatchDeferredRequests() {
     while (deferredRequests.length > 0) {
       await waitForNextTurn();
-      const batch = hasAcceptedThisTurn ? [] : deferredRequests.splice(0, REQUESTS_PER_TURN);
+      const isOverdue = performance.now() - deferredRequests[0].deferredAtMs > MAX_DEFERRAL_MS;
+      const batch =
+        hasAcceptedThisTurn && !isOverdue ? [] : deferredRequests.splice(0, REQUESTS_PER_TURN);
       for (const { request, response } of batch) app(request, response);
       hasAcceptedThisTurn = false;
     }
@@ -29,7 +33,7 @@ export function dispatchAfterAcceptBacklog(httpServer, app) {
   httpServer.on('request', (request, response) => {
     const isFirstRequest = newSockets.delete(request.socket);
     if (!isFirstRequest) return app(request, response);
-    deferredRequests.push({ request, response });
+    deferredRequests.push({ request, response, deferredAtMs: performance.now() });
     if (deferredRequests.length === 1) dispatchDeferredRequests();
   });
 }

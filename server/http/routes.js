@@ -60,8 +60,8 @@ export function defineWriteRoute(endpoint, options, handler) {
   const { requiresClientId = true, invalidatesOrganisation = true } = options;
   const envelopeSchema = requiresClientId ? writeEnvelopeSchema : EMPTY_SCHEMA;
   const route = { schema: EMPTY_SCHEMA, envelopeSchema, ...options };
-  const isFieldWrite = route.envelopeSchema === fieldWriteEnvelopeSchema;
-  const commitRouteWrite = isFieldWrite ? commitFieldWrite : limitConcurrency(commitWrite);
+  const sharesQueue = route.envelopeSchema === fieldWriteEnvelopeSchema && !route.hasOwnQueue;
+  const commitRouteWrite = sharesQueue ? commitFieldWrite : limitConcurrency(commitWrite);
 
   return defineRoute(endpoint, route, async (context, request, response) => {
     const { input, envelope, bytes } = await parseWriteRequest(route, request, response);

@@ -51,6 +51,7 @@ export async function commitWrite(context, options, handler, attemptNumber = 1) 
     if (error.code === DEADLOCK_DETECTED && attemptNumber < MAX_ATTEMPTS) {
       return commitWrite(context, options, handler, attemptNumber + 1);
     }
+    if (error.name === 'KnexTimeoutError') throw error;
     // A repeat can also fail inside the handler, for example on its own record's primary key.
     const firstWrite =
       options.requestHash && (await db('idempotency_keys').where({ clientId }).first());

@@ -12,7 +12,8 @@ export default [
   ),
   defineFieldWriteRoute(
     'POST /availability',
-    { roles: ALL_ROLES, schema: availabilitySchema },
+    // It waits for the event's row lock, which a postponement holds for seconds.
+    { roles: ALL_ROLES, schema: availabilitySchema, hasOwnQueue: true },
     saveAvailability,
   ),
   defineReadRoute(

@@ -4,6 +4,7 @@ import { groupBy } from '../../../rules/collections.js';
 import { MEGABYTE } from '../../../rules/limits.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
+import { limitConcurrency } from '../../http/concurrency.js';
 import { FileResponse } from '../../http/responses.js';
 import { ORGANISATION_TOPIC } from '../../http/revisions.js';
 import { selectVersionedOwnTeams, selectVersionedTeams } from './queries.js';
@@ -39,12 +40,15 @@ async function loadFragments(context, event, teams) {
   });
 }
 
+// The response is generated after the handler returns, outside the route's own limit.
+const loadFragmentsWithLimit = limitConcurrency(loadFragments);
+
 async function* generateBoardJson(context, event, teams) {
   const batches = [];
   for (let index = 0; index < teams.length; index += TEAMS_PER_BATCH) {
     batches.push(teams.slice(index, index + TEAMS_PER_BATCH));
   }
-  const loadBatch = (batch) => loadFragments(context, event, batch);
+  const loadBatch = (batch) => loadFragmentsWithLimit(context, event, batch);
 
   yield '{"items":[';
   let hasRows = false;

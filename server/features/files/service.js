@@ -1,5 +1,6 @@
 import { getFileUrl } from '../../../rules/files.js';
 import { computeSha256 } from '../../hashing.js';
+import { limitConcurrency } from '../../http/concurrency.js';
 import { ApiError } from '../../http/errors.js';
 import { FileResponse } from '../../http/responses.js';
 import { ORGANISATION_TOPIC } from '../../http/revisions.js';
@@ -7,6 +8,9 @@ import { FILE_METADATA_COLUMNS, reserveFile } from './attachments.js';
 import { FILE_KINDS } from './kinds.js';
 import { shrinkPortrait } from './portraits.js';
 import { selectFileChunk, selectReadableFile } from './queries.js';
+
+// A download is streamed after the handler returns, outside the route's own limit.
+const selectFileChunkWithLimit = limitConcurrency(selectFileChunk);
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -48,7 +52,7 @@ export async function uploadFile(context) {
 /** A slow client holds one chunk in memory instead of the whole file, and no connection. */
 async function* generateChunks(db, id, byteCount) {
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
-    const [{ chunk }] = await selectFileChunk(db, { id, offset, length: CHUNK_BYTES });
+    const [{ chunk }] = await selectFileChunkWithLimit(db, { id, offset, length: CHUNK_BYTES });
     yield chunk;
   }
 }
