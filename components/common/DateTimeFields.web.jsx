@@ -1,4 +1,6 @@
 import { TEXT_STYLES } from '../../constants/tokens';
+import { formatDateWithYear, isValidDate } from '../../rules/time';
+import { joinParts } from '../../utils/text';
 import { FieldFrame, useFieldStyle } from './FieldFrame';
 
 const INPUT_STYLE = {
@@ -27,7 +29,10 @@ function BrowserPickerField({ label, hint, error, style, value, onChange, ...inp
 
 // Without a `max`, browsers accept a six-digit year.
 export function DateField({ minDate, maxDate = '2199-12-31', ...props }) {
-  return <BrowserPickerField type="date" min={minDate} max={maxDate} {...props} />;
+  // The input follows the browser's language, so 8 January may be shown as 01/08.
+  const isAmbiguous = navigator.language !== 'en-GB' && isValidDate(props.value ?? '');
+  const hint = joinParts(isAmbiguous && formatDateWithYear(props.value), props.hint);
+  return <BrowserPickerField type="date" min={minDate} max={maxDate} {...props} hint={hint} />;
 }
 
 export function TimeField(props) {
