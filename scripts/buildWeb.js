@@ -34,6 +34,7 @@ await generateSW({
   sourcemap: false,
   skipWaiting: true,
   clientsClaim: true,
+  importScripts: ['claim-clients.js'],
 });
 
 const outputPaths = await readdir(OUTPUT_DIRECTORY, { recursive: true });

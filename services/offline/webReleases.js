@@ -25,6 +25,11 @@ export const webReleases = {
       if (isControlled) onReleaseReady();
       isControlled = true;
     });
+    // A page that was hard-reloaded, or was still loading when the worker activated, starts with no
+    // controller. It could not load the QR and PDF readers offline.
+    serviceWorker.ready.then(({ active }) => {
+      if (!serviceWorker.controller) active.postMessage('claimClients');
+    });
 
     let timer;
     async function checkForRelease(retryDelayMs = MIN_RETRY_DELAY_MS) {
