@@ -1,5 +1,5 @@
+import { getAssignmentKey } from '../../rules/attendance';
 import { isPresent } from '../../rules/coverage';
-import { getRowKey } from '../../utils/board';
 import { describeCoverage } from '../../utils/coverage';
 import { joinParts } from '../../utils/text';
 import { Notice, Panel, Sheet, StyledText } from '../common';
@@ -34,7 +34,12 @@ export function PostStaffingSheet({ post, rows, now, onPressRow, onClose }) {
       {sections.map(([title, sectionRows]) => (
         <Panel key={title} title={title} isList>
           {sectionRows.map((row) => (
-            <BoardRow key={getRowKey(row)} row={row} now={now} onPressRow={onPressRow && openRow} />
+            <BoardRow
+              key={getAssignmentKey(row)}
+              row={row}
+              now={now}
+              onPressRow={onPressRow && openRow}
+            />
           ))}
         </Panel>
       ))}

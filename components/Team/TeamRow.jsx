@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
-import { FLAG_LABELS, STATUS_LABELS } from '../../rules/attendance';
+import { FLAG_LABELS, getAssignmentKey, STATUS_LABELS } from '../../rules/attendance';
 import { isLapsed } from '../../rules/licences';
 import { formatInterval } from '../../rules/time';
-import { getRowKey } from '../../utils/board';
 import { canMarkArrived, describeRowTimes } from '../../utils/teams';
 import { ATTENDANCE_TONES } from '../../utils/tones';
 import {
@@ -68,7 +67,7 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
     >
       <Portrait name={row.name} photoUrl={row.photoUrl} size={48} />
       <Column flex={1} gap={null} align="flex-start" style={styles.details}>
-        <NameButton name={row.name} rowKey={getRowKey(row)} onOpen={onOpen} />
+        <NameButton name={row.name} rowKey={getAssignmentKey(row)} onOpen={onOpen} />
         <StyledText variant="support" color="second" isNumeric>
           {describeRowTimes(row)}
         </StyledText>

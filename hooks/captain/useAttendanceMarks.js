@@ -1,7 +1,6 @@
 import { startTransition, useMemo } from 'react';
-import { ACTION_LABELS } from '../../rules/attendance';
+import { ACTION_LABELS, getAssignmentKey } from '../../rules/attendance';
 import { playSuccessHaptic } from '../../services/device/haptics';
-import { getRowKey } from '../../utils/board';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useSubmitAction } from '../data/useSubmitAction';
@@ -32,7 +31,7 @@ function createAttendanceMarks(submitAction, ownUserId) {
    * the marks. With `toast` ({ message, tone }), it offers Undo.
    */
   async function markRows(rows, fields, toast) {
-    const rowKeys = rows.map(getRowKey);
+    const rowKeys = rows.map(getAssignmentKey);
     if (rowKeys.some((key) => busyRowKeys.has(key))) return [];
     const marks = [];
     for (const key of rowKeys) busyRowKeys.add(key);

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
+import { getAssignmentKey } from '../../rules/attendance';
 import { evaluateBadgeScan } from '../../rules/badgeScan';
 import { badgeKeysQuery } from '../../services/api/captains';
 import { playWarningHaptic } from '../../services/device/haptics';
-import { getRowKey } from '../../utils/board';
 import { countRows } from '../../utils/teams';
 import { showErrorToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
@@ -68,7 +68,8 @@ export function useBadgeScan(eventId) {
     await undoMarks(scan.marks);
   }
 
-  const currentRow = scan?.row && rows.find((row) => getRowKey(row) === getRowKey(scan.row));
+  const currentRow =
+    scan?.row && rows.find((row) => getAssignmentKey(row) === getAssignmentKey(scan.row));
   const canOverride = ['unknown_key', 'outside_window'].includes(scan?.outcome);
 
   return {

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-import { isInCheckInWindow } from '../../rules/attendance';
+import { getAssignmentKey, isInCheckInWindow } from '../../rules/attendance';
 import { absencesQuery } from '../../services/api/absences';
 import { eventPreChecksQuery } from '../../services/api/preChecks';
-import { getRowKey } from '../../utils/board';
 import { showErrorToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
 import { useStableCallback } from '../common/useStableCallback';
@@ -29,7 +28,7 @@ export function useTeam({ eventId, teamId }) {
   const [openRowKey, setOpenRowKey] = useState(null);
   const [isReleasing, setIsReleasing] = useState(false);
 
-  const rowByKey = useMemo(() => new Map(rows.map((row) => [getRowKey(row), row])), [rows]);
+  const rowByKey = useMemo(() => new Map(rows.map((row) => [getAssignmentKey(row), row])), [rows]);
   const latestPreCheckByPost = new Map(preChecks.map((preCheck) => [preCheck.postId, preCheck]));
 
   const markArrived = useStableCallback((row) =>
@@ -43,7 +42,8 @@ export function useTeam({ eventId, teamId }) {
     filters,
     rowByKey,
     latestPreCheckByPost,
-    findAbsence: (row) => absences.find((absence) => getRowKey(absence) === getRowKey(row)),
+    findAbsence: (row) =>
+      absences.find((absence) => getAssignmentKey(absence) === getAssignmentKey(row)),
     markArrived,
     openRow: rowByKey.get(openRowKey),
     showRow: setOpenRowKey,

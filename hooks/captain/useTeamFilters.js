@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { getAssignmentKey } from '../../rules/attendance';
 import { groupBy } from '../../rules/collections';
-import { buildPostListItems, getRowKey } from '../../utils/board';
+import { createSearchMatcher } from '../../rules/search';
+import { buildPostListItems } from '../../utils/board';
 import {
   compareRows,
   countRows,
@@ -10,7 +12,6 @@ import {
   listTeams,
   ROW_FILTERS,
 } from '../../utils/teams';
-import { createSearchMatcher } from '../../rules/search';
 
 /** Narrows `rows` by team and shift to `scopedRows`, then by status and search to `listItems`. */
 export function useTeamFilters(rows, now, teamId) {
@@ -37,7 +38,7 @@ export function useTeamFilters(rows, now, teamId) {
   const listItems = useMemo(() => {
     const matchesSearch = createSearchMatcher(searchText);
     const matchesStatus = (row) =>
-      ROW_FILTERS[status.filterName](row, now) || status.retainedKeys.has(getRowKey(row));
+      ROW_FILTERS[status.filterName](row, now) || status.retainedKeys.has(getAssignmentKey(row));
     const isListed = (row) =>
       matchesStatus(row) && matchesSearch(row.name, row.postName, row.tabardNumber);
     const listPostRows = (postRows) => postRows.filter(isListed).sort(compareRows);
@@ -47,7 +48,7 @@ export function useTeamFilters(rows, now, teamId) {
   // Rows that match now stay listed once marked, so the list never moves under a thumb.
   function selectStatusFilter(filterName) {
     const matchingRows = rows.filter((row) => ROW_FILTERS[filterName](row, now));
-    setStatus({ filterName, retainedKeys: new Set(matchingRows.map(getRowKey)) });
+    setStatus({ filterName, retainedKeys: new Set(matchingRows.map(getAssignmentKey)) });
   }
 
   function clearFilters() {
