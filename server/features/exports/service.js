@@ -19,7 +19,7 @@ export const serialiseSeal = ({ id, source, sha256, entryCount, sealedAt }) => (
 
 async function checkRecord(context, seal) {
   const event = await getOrgRow(context, 'events', seal.eventId);
-  const { seals, isIntact } = await verifySeals(context.db, event.id);
+  const { seals, isIntact, alteredFileIds } = await verifySeals(context.db, event.id);
   const [{ count: laterEntryCount }] = await context
     .db('entries')
     .where({ eventId: event.id })
@@ -32,6 +32,7 @@ async function checkRecord(context, seal) {
     isIntact,
     sealCount: seals.length,
     brokenSeals: seals.filter(({ isMatch }) => !isMatch).map(serialiseSeal),
+    alteredFileIds,
     laterEntryCount,
   };
 }

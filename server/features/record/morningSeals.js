@@ -7,13 +7,19 @@ import { enqueueMail } from '../../jobs/enqueue.js';
 import { getRecordBoundary } from './boundary.js';
 import { computeSeal, insertSeals } from './seals.js';
 
-// Ignores export seals, because only morning seals are e-mailed.
+// Past events with no seal that covers all their entries and uploaded files. Ignores export seals,
+// because only morning seals are e-mailed.
 const selectEventsToSeal = prepareStatement(`
   select e.id, e."orgId", e.name, e.date, o.name as "orgName"
   from events e join organisations o on o.id = e."orgId"
-  where e.date < :today and (select max(number) from entries where "eventId" = e.id) > (
-    select coalesce(max("lastEntryNumber"), 0) from seals
-    where "eventId" = e.id and source = 'morning')
+  cross join lateral (select max(number) as number from entries where "eventId" = e.id) last_entry
+  where e.date < :today and last_entry.number is not null and not exists (
+    select from seals s
+    where s."eventId" = e.id and s.source = 'morning' and s."lastEntryNumber" >= last_entry.number
+      and s."fileHashes" is not null and not exists (
+        select from jsonb_each_text(s."fileHashes") sealed (id, sha256)
+        join files f on f.id = cast(sealed.id as uuid)
+        where sealed.sha256 is null and f.bytes is not null))
   order by e.date, e.name`);
 
 function describeSeal({ event, seal }) {
@@ -31,7 +37,7 @@ function buildSealMessage({ now, settings }, sealedEvents) {
   const isIntact = sealedEvents.every(({ seal }) => seal.matchesEarlierSeals);
   const title = `Tabard record seals for ${orgName}, ${formatDateWithYear(getLondonDate(now))}`;
   const paragraphs = [
-    'Keep this e-mail. It is a copy, held outside Tabard, of the seal on each event record below. If a sealed entry is ever changed or removed, the record will stop matching its seal.',
+    'Keep this e-mail. It is a copy, held outside Tabard, of the seal on each event record below. If a sealed entry, photo, plan or briefing is ever changed or removed, the record will stop matching its seal.',
     ...sealedEvents.map(describeSeal),
     `To check a record, paste its seal at ${settings.publicUrl}/control/check-export`,
   ];
@@ -55,7 +61,10 @@ async function sealOrganisationEvents(context, orgId, events) {
   });
 }
 
-/** Seals each past event with new entries, and e-mails the seals. `context` is `{ db, now, settings }`. */
+/**
+ * Seals each past event with new entries or files, and e-mails the seals. `context` is
+ * `{ db, now, settings }`.
+ */
 export async function sealPastEvents(context) {
   const events = await selectEventsToSeal(context.db, { today: getLondonDate(context.now) });
   for (const [orgId, orgEvents] of groupBy(events, (event) => event.orgId)) {
