@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '../../rules/time.js';
 import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
@@ -65,4 +66,43 @@ test('a replaced captain can no longer read the team', async () => {
   await admin.ok.patch(`/teams/${team.id}`, { captainId: newCaptain.id });
   expect(await getBoardRows(captain)).toEqual([]);
   expect(await getBoardRows(newCaptain)).toMatchObject([{ shiftId: shift.id }]);
+});
+
+describe('a captain who is made a steward', () => {
+  // A trigger stamps the demotion with the database's clock, which server.setTime does not move.
+  let demotedAtMs;
+
+  beforeEach(async () => {
+    demotedAtMs = Date.now();
+    await fixture.admin.ok.patch(`/users/${fixture.captain.id}`, { role: 'steward' });
+  });
+
+  /** The offsets are those of the tap and of the sync from the demotion. */
+  async function getSyncStatus(path, tapOffsetMs, syncOffsetMs, user = fixture.captain) {
+    server.setTime(toIso(demotedAtMs + syncOffsetMs));
+    const agent = await server.signIn(user);
+    const body = { ...BODY_BUILDERS[path](fixture), deviceAt: toIso(demotedAtMs + tapOffsetMs) };
+    return (await agent.postFieldWrite(path, body)).status;
+  }
+
+  describe.each(Object.keys(BODY_BUILDERS))('and sends %s', (path) => {
+    test.each([
+      ['queued before the demotion, 6 days later,', 200, -10 * MINUTE_MS, 6 * DAY_MS],
+      ['queued before the demotion, 8 days later,', 403, -10 * MINUTE_MS, 8 * DAY_MS],
+      ['dated 8 days before the demotion', 403, -8 * DAY_MS, HOUR_MS],
+      ['queued after the demotion', 403, 10 * MINUTE_MS, HOUR_MS],
+    ])('%s gets %i', async (description, expectedStatus, tapOffsetMs, syncOffsetMs) => {
+      expect(await getSyncStatus(path, tapOffsetMs, syncOffsetMs)).toBe(expectedStatus);
+    });
+
+    test('for an event at which they led no team gets 403', async () => {
+      await fixture.admin.ok.patch(`/users/${newCaptain.id}`, { role: 'steward' });
+      expect(await getSyncStatus(path, -10 * MINUTE_MS, HOUR_MS, newCaptain)).toBe(403);
+    });
+  });
+
+  test.each(['briefings', 'headcounts'])('can no longer read the %s', async (name) => {
+    const { status } = await fixture.captain.get(`/events/${fixture.event.id}/${name}`);
+    expect(status).toBe(403);
+  });
 });

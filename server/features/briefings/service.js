@@ -4,7 +4,7 @@ import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { listLedTeamIds } from '../captains/service.js';
-import { listRecentlyLedTeamIds } from '../events/pastAccess.js';
+import { hadLeaderRole, listRecentlyLedTeamIds } from '../events/pastAccess.js';
 import { listTeams } from '../events/teams.js';
 import { appendEntries } from '../record/append.js';
 import { snapshotTeam, snapshotUser } from '../record/snapshots.js';
@@ -60,6 +60,7 @@ async function getShownFileId({ db, input }, event) {
 }
 
 export async function recordBriefing(context) {
+  if (!(await hadLeaderRole(context))) throw new ApiError('forbidden');
   const { clientId, input } = context;
   const event = await getOrgRow(context, 'events', input.eventId);
   const teams = await getBriefedTeams(context);

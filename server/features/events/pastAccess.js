@@ -1,7 +1,12 @@
+import { LEADER_ROLES } from '../../../rules/roles.js';
+import { DAY_MS, toMillis } from '../../../rules/time.js';
 import { prepareStatement } from '../../db/statements.js';
 
 // A field write is authorised as of its `occurredAt`, so that a change made while its device was
 // offline does not discard it.
+
+// The device supplies `occurredAt`, so this bounds how far a demoted captain can backdate a write.
+const MAX_DEMOTED_WRITE_AGE_MS = 7 * DAY_MS;
 
 const selectLedTeams = prepareStatement(`
   select id from teams t
@@ -21,6 +26,17 @@ export const recordFormerCaptain = ({ db, now }, team) =>
     .insert({ teamId: team.id, userId: team.captainId, replacedAt: now })
     .onConflict(['teamId', 'userId'])
     .merge();
+
+/** Whether the caller is a captain or an admin, or was one at a recent `occurredAt`. */
+export async function hadLeaderRole({ db, actor, now, provenance: { occurredAt } }) {
+  if (LEADER_ROLES.includes(actor.role)) return true;
+  if (toMillis(now) - toMillis(occurredAt) > MAX_DEMOTED_WRITE_AGE_MS) return false;
+  const laterDemotion = await db('demotions')
+    .where({ userId: actor.id })
+    .where('demotedAt', '>', occurredAt)
+    .first();
+  return Boolean(laterDemotion);
+}
 
 /** The ids of the event's teams that the caller has led at any time since `occurredAt`. */
 export async function listRecentlyLedTeamIds({ db, actor, provenance: { occurredAt } }, eventId) {

@@ -3,7 +3,7 @@ import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { isWorkingEvent } from '../events/access.js';
-import { wasWorkingEvent } from '../events/pastAccess.js';
+import { hadLeaderRole, wasWorkingEvent } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
 import { selectRecentHeadcounts } from './queries.js';
 
@@ -38,6 +38,7 @@ const serialiseHeadcount = (entry) => ({
 });
 
 export async function recordHeadcount(context) {
+  if (!(await hadLeaderRole(context))) throw new ApiError('forbidden');
   const { eventId, zoneId, count } = context.input;
   const event = await getWorkedEvent(context, eventId);
   const zone = await getOrgRow(context, 'zones', zoneId);
