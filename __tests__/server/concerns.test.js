@@ -83,6 +83,52 @@ describe('reporting', () => {
   });
 });
 
+describe('a concern that syncs after its floor’s plan was replaced', () => {
+  let oldPlan, newPlan;
+
+  async function uploadPlan(width, height) {
+    const bytes = await createSolidImage(width, height).png().toBuffer();
+    return fixture.admin.ok.uploadFile(bytes, { kind: 'plan' });
+  }
+
+  beforeEach(async () => {
+    oldPlan = await uploadPlan(80, 50);
+    newPlan = await uploadPlan(60, 90);
+    for (const { id: planFileId } of [oldPlan, newPlan]) {
+      await fixture.admin.ok.patch(`/floors/${fixture.floor.id}`, { planFileId });
+    }
+  });
+
+  test('keeps the plan that the reporter saw, in the concern and in the record', async () => {
+    const concern = await reportConcern(fixture, { planFileId: oldPlan.id });
+    const entry = await server.db('entries').where({ subjectId: concern.id }).first();
+    expect(concern).toMatchObject({ planFileId: oldPlan.id, planWidthPx: 80, planHeightPx: 50 });
+    expect(entry.detail.concern.planFileId).toBe(oldPlan.id);
+  });
+
+  test('keeps the plain grid if the reporter saw no plan', async () => {
+    const concern = await reportConcern(fixture, { planFileId: null });
+    expect(concern).toMatchObject({ planFileId: null, planWidthPx: 1600, planHeightPx: 1000 });
+  });
+
+  test('names no post, because posts are positioned on the new plan', async () => {
+    expect((await reportConcern(fixture, { planFileId: oldPlan.id })).postName).toBeNull();
+  });
+
+  test.each([
+    ['names it', () => ({ planFileId: newPlan.id })],
+    ['has no planFileId', () => ({})],
+  ])('uses the new plan and its nearest post if the request %s', async (name, getOverrides) => {
+    const concern = await reportConcern(fixture, getOverrides());
+    expect(concern).toMatchObject({ planFileId: newPlan.id, planWidthPx: 60, postName: 'Gate 4' });
+  });
+
+  test('is refused if the floor never had the plan', async () => {
+    const { id: planFileId } = await uploadPlan(10, 10);
+    expect((await postConcern(fixture.steward, { planFileId })).status).toBe(404);
+  });
+});
+
 describe('status', () => {
   test('each change is added to the record with its author, time and note', async () => {
     const concern = await reportConcern(fixture);

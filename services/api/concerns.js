@@ -54,8 +54,8 @@ function applyTransition({ items }, { payload, record, actor, occurredAt }) {
   };
 }
 
-// The payload is `{ fields, displayFields }`. `displayFields` stand in for the names and plan that
-// the server adds, and are not sent.
+// The payload is `{ fields, displayFields }`. `displayFields` stand in for the names and plan size
+// that the server adds, and are not sent.
 const reportAction = {
   isFieldWrite: true,
   buildRequest: ({ fields }) => ({ method: 'POST', path: '/concerns', body: fields }),

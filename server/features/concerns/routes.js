@@ -1,5 +1,6 @@
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
 import { concernNoteSchema, concernSchema } from '../../../rules/schemas/concerns.js';
+import { uuidField } from '../../../rules/schemas/fields.js';
 import { defineFieldWriteRoute, defineReadRoute, defineWriteRoute } from '../../http/routes.js';
 import { CONCERNS_TOPIC } from './queries.js';
 import {
@@ -9,6 +10,9 @@ import {
   reportConcern,
   transitionConcern,
 } from './service.js';
+
+// `planFileId` is not a form field: the app adds it on submission.
+const reportSchema = concernSchema.shape({ planFileId: uuidField.nullable() });
 
 const getTopics = () => [CONCERNS_TOPIC];
 
@@ -25,7 +29,7 @@ export default [
   defineReadRoute('GET /concerns/open', { roles: ADMIN_ROLES, getTopics }, listOpenConcerns),
   defineFieldWriteRoute(
     'POST /concerns',
-    { roles: ALL_ROLES, schema: concernSchema },
+    { roles: ALL_ROLES, schema: reportSchema },
     reportConcern,
   ),
   defineFieldWriteRoute(

@@ -4,6 +4,7 @@ import {
   describeTransitionConflict,
   findNearestPost,
 } from '../../../rules/concerns.js';
+import { DEFAULT_PLAN_SIZE } from '../../../rules/plans.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { addDaysToDate, getLondonDate, getStartOfDay } from '../../../rules/time.js';
 import { getOrgRow, updateOrgRow } from '../../db/orgScope.js';
@@ -44,21 +45,37 @@ async function getEventFloor(context, eventId, floorId) {
   return floor;
 }
 
+/** `floor` with the plan that the reporter saw: any that it has had, or null for the plain grid. */
+async function getShownFloor({ db }, floor, planFileId = floor.planFileId) {
+  if (planFileId === floor.planFileId) return floor;
+  if (planFileId === null) return { ...floor, planFileId, ...DEFAULT_PLAN_SIZE };
+  const file = await db('files')
+    .join('file_attachments', 'fileId', 'id')
+    .where({ id: planFileId, purpose: 'plan', subjectId: floor.id })
+    .first('storedAt', 'widthPx', 'heightPx');
+  if (!file) throw new ApiError('not_found', 'That isn’t a plan of this floor.');
+  const { widthPx, heightPx } = file.storedAt ? file : DEFAULT_PLAN_SIZE;
+  return { ...floor, planFileId, widthPx, heightPx };
+}
+
 export async function reportConcern(context) {
   const { actor, clientId } = context;
-  const { callerName, floorId, ...fields } = context.input;
+  const { callerName, floorId, planFileId, ...fields } = context.input;
   const isFromRadio = fields.source === 'radio';
   if (isFromRadio && !isAdmin(actor)) {
     throw new ApiError('forbidden', 'Only control can log a concern that came by radio.');
   }
 
   const floor = await getEventFloor(context, fields.eventId, floorId);
-  const posts = await selectFloorPosts(context, floorId);
+  const shownFloor = await getShownFloor(context, floor, planFileId);
+  // Post positions are fractions of the current plan, so a pin on another cannot be compared.
+  const isCurrentPlan = shownFloor.planFileId === floor.planFileId;
+  const posts = isCurrentPlan ? await selectFloorPosts(context, floorId) : [];
   const { postId, postName } = findNearestPost(posts, fields, floor) ?? {};
   if (fields.photoFileId) await attachFile(context, fields.photoFileId, 'concern', fields.eventId);
 
   const reporterName = (isFromRadio && callerName) || actor.name;
-  await createConcern(context, floor, { ...fields, postId, postName, reporterName });
+  await createConcern(context, shownFloor, { ...fields, postId, postName, reporterName });
   const [concern] = await selectConcernById(context, { id: clientId });
   return concern;
 }
