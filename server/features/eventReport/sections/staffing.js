@@ -59,7 +59,7 @@ function buildAssignmentRows(assignment, { briefedUserIds, rejectedCertificateId
   const { userId, user, licence, start, end, moves } = assignment;
   const shiftCell = `${formatTime(start)}–${getLondonTime(end)}`;
   if (!userId) {
-    const cells = [toLine('Unfilled', 'caution'), shiftCell];
+    const cells = [toLine('Open slot', 'caution'), shiftCell];
     return [{ location: assignment.location, sortKey: `${start} 1`, cells }];
   }
 

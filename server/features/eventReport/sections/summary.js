@@ -30,7 +30,7 @@ function listFigures(report) {
     ['Shifts booked', booked],
     ['People who arrived', getDistinctValues(arrivals.map(({ userId }) => userId))],
     ['Never arrived', booked.filter(({ outcome }) => outcome === 'never_arrived'), 'danger'],
-    ['Shifts unfilled', assignments.filter(({ userId }) => !userId), 'caution'],
+    ['Open slots', assignments.filter(({ userId }) => !userId), 'caution'],
     ['Licence exceptions', arrivals.filter(({ licence }) => isLapsed(licence.state)), 'danger'],
     ['Arrived, not briefed', listUnbriefedNames(report), 'caution'],
     ['Pre-checks done', listEntries('pre_check')],
