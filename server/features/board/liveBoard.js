@@ -7,14 +7,16 @@ import { getOrgRow } from '../../db/orgScope.js';
 import { limitConcurrency } from '../../http/concurrency.js';
 import { FileResponse } from '../../http/responses.js';
 import { ORGANISATION_TOPIC } from '../../http/revisions.js';
+import { loadPostLocations } from '../venues/locations.js';
 import { selectVersionedOwnTeams, selectVersionedTeams } from './queries.js';
-import { serialiseBoardRow } from './serialise.js';
-import { loadStaffing } from './staffing.js';
+import { loadBoardRows } from './liveRows.js';
 
 // These topics cover every input of a board row except its attendance entries.
 const SETUP_TOPICS = [ORGANISATION_TOPIC, 'rota', 'licences'];
-// Bounds the memory that a rebuild holds, and the time for which it blocks other requests.
-const TEAMS_PER_BATCH = 40;
+// Small batches are garbage collected cheaply, and block other requests only briefly.
+const TEAMS_PER_BATCH = 10;
+// PostgreSQL runs the next batches while one is serialised.
+const BATCH_CONCURRENCY = 4;
 const COMMA = Buffer.from(',');
 
 // Serialised rows as `{ version, json }` by team id. Between two polls only a few teams change.
@@ -25,12 +27,14 @@ const fragmentCache = new LRUCache({
 });
 
 /** Returns each team's rows as comma-separated JSON objects, rebuilding only stale teams. */
-async function loadFragments(context, event, teams) {
+async function loadFragments(context, board) {
+  const { teams } = board;
   const cachedFragments = teams.map((team) => fragmentCache.get(team.id));
   const isStale = (team, index) => cachedFragments[index]?.version !== team.version;
   const staleTeams = teams.filter(isStale);
-  const staffing = staleTeams.length > 0 ? await loadStaffing(context, event, staleTeams) : [];
-  const rowsByTeamId = groupBy(staffing.map(serialiseBoardRow), (row) => row.teamId);
+  const rows =
+    staleTeams.length > 0 ? await loadBoardRows(context, { ...board, teams: staleTeams }) : [];
+  const rowsByTeamId = groupBy(rows, (row) => row.teamId);
 
   return teams.map((team, index) => {
     if (!isStale(team, index)) return cachedFragments[index].json;
@@ -43,17 +47,17 @@ async function loadFragments(context, event, teams) {
 // The response is generated after the handler returns, outside the route's own limit.
 const loadFragmentsWithLimit = limitConcurrency(loadFragments);
 
-async function* generateBoardJson(context, event, teams) {
+async function* generateBoardJson(context, board) {
   const batches = [];
-  for (let index = 0; index < teams.length; index += TEAMS_PER_BATCH) {
-    batches.push(teams.slice(index, index + TEAMS_PER_BATCH));
+  for (let index = 0; index < board.teams.length; index += TEAMS_PER_BATCH) {
+    batches.push(board.teams.slice(index, index + TEAMS_PER_BATCH));
   }
-  const loadBatch = (batch) => loadFragmentsWithLimit(context, event, batch);
+  const loadBatch = (teams) => loadFragmentsWithLimit(context, { ...board, teams });
+  const fragmentBatches = Readable.from(batches).map(loadBatch, { concurrency: BATCH_CONCURRENCY });
 
   yield '{"items":[';
   let hasRows = false;
-  // With a concurrency of 2, PostgreSQL runs the next batch while this one is serialised.
-  for await (const fragments of Readable.from(batches).map(loadBatch, { concurrency: 2 })) {
+  for await (const fragments of fragmentBatches) {
     const chunk = Buffer.concat(
       fragments.flatMap((json) => (json.length > 0 ? [COMMA, json] : [])),
     );
@@ -67,14 +71,15 @@ async function* generateBoardJson(context, event, teams) {
 /** An admin gets every team, and a captain only the teams that they lead. */
 export async function getLiveBoard(context) {
   const { db, actor, params } = context;
-  const event = await getOrgRow(context, 'events', params.id);
+  const { id: eventId, venueId } = await getOrgRow(context, 'events', params.id);
   const selectTeams = isAdmin(actor) ? selectVersionedTeams : selectVersionedOwnTeams;
   const teams = await selectTeams(db, {
     orgId: actor.orgId,
-    eventId: event.id,
+    eventId,
     userId: actor.id,
     topics: SETUP_TOPICS,
   });
-  const body = generateBoardJson(context, event, teams);
+  const locations = await loadPostLocations(context, venueId);
+  const body = generateBoardJson(context, { eventId, teams, locations });
   return new FileResponse({ contentType: 'application/json', body });
 }

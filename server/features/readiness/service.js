@@ -3,8 +3,7 @@ import { listOutstandingItems, toRecordedItem } from '../../../rules/readiness.j
 import { getOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { loadActiveConcerns } from '../board/pastBoard.js';
-import { serialiseBoardRow } from '../board/serialise.js';
-import { loadStaffing } from '../board/staffing.js';
+import { loadBoardRows } from '../board/liveRows.js';
 import { listTeams } from '../events/teams.js';
 import { appendEntries } from '../record/append.js';
 import { loadPostLocations } from '../venues/locations.js';
@@ -37,8 +36,11 @@ export async function getReadiness(context) {
 }
 
 async function assertNothingOutstanding(context, event) {
-  const staffing = await loadStaffing(context, event, await listTeams(context, event.id));
-  const rows = staffing.map(serialiseBoardRow);
+  const rows = await loadBoardRows(context, {
+    eventId: event.id,
+    teams: await listTeams(context, event.id),
+    locations: await loadPostLocations(context, event.venueId),
+  });
   const [firstItem] = listOutstandingItems(rows, await getReadiness(context), context.now);
   if (!firstItem) return;
   const message = `Something is outstanding, so sign off again with a reason. ${toRecordedItem(firstItem).text}`;
