@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createEventFixture } from '../../test-utils/server/fixtures.js';
+import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
 const server = setUpTestServer();
@@ -31,6 +31,33 @@ describe('clientId', () => {
     await admin.ok.post('/venues', body);
     const otherAdmin = await server.createAdmin();
     expect((await otherAdmin.post('/venues', body)).body.error.code).toBe('client_id_reused');
+  });
+});
+
+describe('an append-only write', () => {
+  let fixture;
+  let checkIn;
+  const sendCheckIn = () => fixture.steward.postFieldWrite('/attendance', checkIn);
+  const listEntries = () =>
+    server.db('entries').where({ eventId: fixture.event.id, kind: 'attendance' });
+
+  beforeEach(async () => {
+    server.setTime(toEventInstant('17:30'));
+    fixture = await createEventFixture(server);
+    const shift = await fixture.saveShift();
+    checkIn = { clientId: randomUUID(), shiftId: shift.id, action: 'check_in' };
+  });
+
+  test('answers concurrent retries with its one entry', async () => {
+    const responses = await Promise.all([1, 2, 3].map(sendCheckIn));
+    expect(responses.map(({ body }) => body.id)).toEqual(Array(3).fill(checkIn.clientId));
+    expect(await listEntries()).toHaveLength(1);
+  });
+
+  test('stores no entry if another route has used its clientId', async () => {
+    await fixture.admin.ok.post('/venues', { clientId: checkIn.clientId, name: 'The Oval' });
+    expect((await sendCheckIn()).body.error.code).toBe('client_id_reused');
+    expect(await listEntries()).toEqual([]);
   });
 });
 

@@ -17,12 +17,17 @@ export function prepareStatement(sql) {
   };
 }
 
+/** SQL that inserts `:rows`, a JSON array of objects, into `columns` of `table`. */
+export function buildBulkInsertSql(table, columns) {
+  const columnList = columns.map((column) => `"${column}"`).join(', ');
+  return `
+    insert into ${table} (${columnList})
+    select ${columnList} from json_populate_recordset(null::${table}, :rows)`;
+}
+
 /** Returns `(db, rows) => returnedRows`, which inserts any number of rows in one statement. */
 export function prepareBulkInsert(table, columns, suffixSql = '') {
-  const columnList = columns.map((column) => `"${column}"`).join(', ');
-  const insertRows = prepareStatement(`
-    insert into ${table} (${columnList})
-    select ${columnList} from json_populate_recordset(null::${table}, :rows) ${suffixSql}`);
+  const insertRows = prepareStatement(`${buildBulkInsertSql(table, columns)} ${suffixSql}`);
   return async (db, rows) =>
     rows.length > 0 ? insertRows(db, { rows: JSON.stringify(rows) }) : [];
 }

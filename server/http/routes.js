@@ -57,7 +57,7 @@ export function defineReadRoute(endpoint, options, handler) {
  * those of the entries it appends, and any passed to `context.invalidateTopics`.
  */
 export function defineWriteRoute(endpoint, options, handler) {
-  const { requiresClientId = true, invalidatesOrganisation = true } = options;
+  const { requiresClientId = true, invalidatesOrganisation = true, isAppendOnly } = options;
   const envelopeSchema = requiresClientId ? writeEnvelopeSchema : EMPTY_SCHEMA;
   const route = { schema: EMPTY_SCHEMA, envelopeSchema, ...options };
   const sharesQueue = route.envelopeSchema === fieldWriteEnvelopeSchema && !route.hasOwnQueue;
@@ -73,7 +73,8 @@ export function defineWriteRoute(endpoint, options, handler) {
     // Slow work runs before the transaction, so that it holds no pooled connection.
     if (route.prepare) context.prepared = await route.prepare(context);
     const topics = [invalidatesOrganisation ? ORGANISATION_TOPIC : context.actor.id];
-    response.type('json').send(await commitRouteWrite(context, { requestHash, topics }, handler));
+    const writeOptions = { requestHash, topics, isAppendOnly };
+    response.type('json').send(await commitRouteWrite(context, writeOptions, handler));
   });
 }
 

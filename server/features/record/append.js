@@ -1,15 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { prepareBulkInsert } from '../../db/statements.js';
-
-// prettier-ignore
-const COLUMNS = [
-  'id', 'eventId', 'kind', 'action', 'subjectId', 'shiftId', 'postId', 'userId', 'actorId',
-  'actorName', 'occurredAt', 'receivedAt', 'deviceAt', 'clockFlag', 'deviceId', 'sequenceNumber',
-  'lat', 'lng', 'voidedEntryId', 'licenceState', 'flags', 'detail',
-];
-
-// A "refused" entry's id is derived from the clientId, so a retried request inserts no duplicate.
-const insertEntries = prepareBulkInsert('entries', COLUMNS, 'on conflict (id) do nothing');
 
 /**
  * Appends to the event record (docs/record.md). Author, timestamps and position default to those
@@ -25,7 +14,7 @@ export async function appendEntries(context, partialEntries) {
     ...context.provenance,
     ...entry,
   }));
-  await insertEntries(context.db, entries);
+  if (entries.length > 0) await context.insertEntries(entries);
   for (const entry of entries) context.invalidateTopics([entry.eventId, entry.userId]);
   return entries;
 }
