@@ -71,6 +71,7 @@ export const FIELD_WRITE_ROWS = {
       input: buildConcernInput(fixture, {
         urgent: true,
         photoFileId: await uploadPhoto(fixture.steward),
+        planFileId: fixture.plan.id,
         source: 'app',
         callerName: 'Gate 4',
       }),

@@ -30,12 +30,14 @@ export const createCertificate = ({ steward, type, photo }) =>
   });
 
 async function createSetUpRecords(fixture) {
-  const { admin, steward } = fixture;
+  const { admin, steward, floor } = fixture;
   const items = [{ id: 'exits', text: 'Exits are clear' }];
+  const plan = await admin.ok.uploadFile(imageBytes, { kind: 'plan' });
+  await admin.ok.patch(`/floors/${floor.id}`, { planFileId: plan.id });
   return {
     type: await admin.ok.post('/certificate-types', { name: 'Door licence', allowOverride: true }),
     template: await admin.ok.post('/checklist-templates', { name: 'Exit gate', items }),
-    plan: await admin.ok.uploadFile(imageBytes, { kind: 'plan' }),
+    plan,
     photo: await steward.ok.uploadFile(imageBytes),
     briefingFileId: await attachBriefingPdf(fixture),
     shift: await fixture.saveShift(),
