@@ -7,12 +7,13 @@ const EXTENSION = '.bin';
 export function createFileStorage(storeName) {
   const directory = new Directory(Paths.document, storeName);
   const getFile = (fileId) => new File(directory, fileId + EXTENSION);
+  const getTemporaryFile = (fileId) => new File(directory, `${fileId}.tmp`);
 
   return {
     async writeFile(fileId, bytes) {
       directory.create({ idempotent: true });
       // Writing then renaming means that a crash cannot leave a truncated file under `fileId`.
-      const temporaryFile = new File(directory, `${fileId}.tmp`);
+      const temporaryFile = getTemporaryFile(fileId);
       temporaryFile.create({ overwrite: true });
       temporaryFile.write(bytes);
       await temporaryFile.move(getFile(fileId), { overwrite: true });
@@ -21,14 +22,14 @@ export function createFileStorage(storeName) {
     hasFile: async (fileId) => getFile(fileId).exists,
     getFileUri: async (fileId) => getFile(fileId).uri,
     async deleteFile(fileId) {
-      const file = getFile(fileId);
-      if (file.exists) file.delete();
+      for (const file of [getFile(fileId), getTemporaryFile(fileId)]) {
+        if (file.exists) file.delete();
+      }
     },
+    /** Includes the id of a temporary file that a failed write left behind. */
     async listFileIds() {
       const names = directory.exists ? directory.list().map((entry) => entry.name) : [];
-      return names
-        .filter((name) => name.endsWith(EXTENSION))
-        .map((name) => name.slice(0, -EXTENSION.length));
+      return names.map((name) => name.split('.')[0]);
     },
   };
 }

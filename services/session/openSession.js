@@ -53,6 +53,7 @@ export async function openSession({ account, loadDrafts, onSyncChange, onSignedO
   }
 
   await deleteUnusedFiles([queries.queryClient.getQueriesData({}), await loadDrafts()]);
+  deleteExportedFiles();
   try {
     await enqueueBadgeKey(account, credentials, outbox);
   } catch {

@@ -1,0 +1,113 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { createDraftStorage } from '../../redux/draftStorage';
+import { DAY_MS } from '../../rules/time';
+import { exportFile } from '../../services/device/fileExport';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  restartApp,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
+import { fillReport, launchAtEvent, takePhoto } from '../../test-utils/app/concernDriver';
+import { File, Paths } from '../../test-utils/app/fakeFileSystem';
+
+const moveClock = (dayCount) => jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+const loadDrafts = () => createDraftStorage().getItem();
+const writeDraft = (key) => createDraftStorage().setItem('drafts', { [key]: { note: key } });
+
+async function writeOtherDrafts(draftCount) {
+  for (let index = 0; index < draftCount; index += 1) await writeDraft(`other.${index}`);
+}
+
+describe('a draft', () => {
+  test.each([
+    [89, 20, true],
+    [91, 19, true],
+    [91, 20, false],
+  ])('after %i days and %i newer drafts is kept: %s', async (dayCount, draftCount, isKept) => {
+    await writeDraft('rota');
+    moveClock(dayCount);
+    await writeOtherDrafts(draftCount);
+    expect('rota' in (await loadDrafts())).toBe(isKept);
+  });
+
+  test('that is deleted leaves no storage key', async () => {
+    const storage = createDraftStorage();
+    await storage.setItem('drafts', { rota: {} });
+    await storage.setItem('drafts', {});
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('that was written while the clock was years behind is kept', async () => {
+    await writeOtherDrafts(20);
+    moveClock(-3650);
+    const storage = createDraftStorage();
+    await storage.setItem('drafts', { ...(await storage.getItem()), rota: {} });
+    moveClock(3650);
+    expect(await loadDrafts()).toHaveProperty('rota');
+  });
+
+  test('that has no stored time ages from the first launch that finds it', async () => {
+    await AsyncStorage.setItem('draft.rota', '{"note":"Gate 4"}');
+    await writeOtherDrafts(20);
+    expect((await loadDrafts()).rota).toEqual({ note: 'Gate 4' });
+    moveClock(91);
+    await writeOtherDrafts(20);
+    expect(await loadDrafts()).not.toHaveProperty('rota');
+  });
+
+  test('that has no stored time loads on a full device', async () => {
+    await AsyncStorage.setItem('draft.rota', '{}');
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+    expect(await loadDrafts()).toEqual({ rota: {} });
+  });
+});
+
+describe('at launch', () => {
+  beforeEach(async () => {
+    await launchAtEvent();
+    await fillReport();
+  });
+
+  async function restartMonthsLater() {
+    await advanceTime(100);
+    moveClock(91);
+    await writeOtherDrafts(20);
+    await restartApp();
+  }
+
+  test('an abandoned draft is deleted with its photo', async () => {
+    await takePhoto();
+    expect(Paths.document.list()).toHaveLength(1);
+    await restartMonthsLater();
+    await openTab('Report');
+    expect(screen.queryByRole('button', { name: 'Retake' })).toBeNull();
+    expect(Paths.document.list()).toEqual([]);
+  });
+
+  test('a queued report and its photo are kept, however old', async () => {
+    await takePhoto();
+    await setConnected(false);
+    await pressButton('Send report');
+    await restartMonthsLater();
+    await setConnected(true);
+    const [{ photoFileId }] = server.state.concerns;
+    expect(Object.keys(server.state.filesById)).toEqual([photoFileId]);
+  });
+
+  test('the temporary file of a failed write is deleted', async () => {
+    jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('No space left on device'));
+    await takePhoto();
+    await restartApp();
+    expect(Paths.document.list()).toEqual([]);
+  });
+
+  test('shared exports are deleted', async () => {
+    await exportFile({ fileName: 'hours.csv', mimeType: 'text/csv', bytes: new Uint8Array(8) });
+    await restartApp();
+    expect(Paths.cache.list()).toEqual([]);
+  });
+});
