@@ -2,9 +2,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import sharp from 'sharp';
 import { MEGABYTE } from '../../rules/limits.js';
-import { FILE_KINDS } from '../../server/features/files/kinds.js';
 import { createEventFixture, createSolidImage } from '../../test-utils/server/fixtures.js';
+import { importUnsandboxed } from '../../test-utils/server/importUnsandboxed.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
+
+// A spy needs the server's own instance of the module.
+const { FILE_KINDS } = await importUnsandboxed('server/features/files/kinds.js');
 
 const server = setUpTestServer();
 const createPhoto = () => createSolidImage(40, 30).jpeg().toBuffer();

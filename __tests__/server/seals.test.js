@@ -2,8 +2,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiAgent } from '../../dev/server/apiAgent.js';
 import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { ALTERED_RECORD_WARNING } from '../../rules/exports.js';
-import { createApp } from '../../server/app.js';
-import { openDatabase } from '../../server/db/connection.js';
 import { computeRecordDigests } from '../../server/features/record/digest.js';
 import { verifySeals } from '../../server/features/record/seals.js';
 import { computeSha256 } from '../../server/hashing.js';
@@ -15,7 +13,11 @@ import {
   tamperWithEntries,
 } from '../../test-utils/server/exportFixture.js';
 import { createSolidImage, toEventInstant } from '../../test-utils/server/fixtures.js';
+import { importUnsandboxed } from '../../test-utils/server/importUnsandboxed.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
+
+const { createApp } = await importUnsandboxed('server/app.js');
+const { openDatabase } = await importUnsandboxed('server/db/connection.js');
 
 const server = setUpTestServer();
 
