@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { ALTERED_RECORD_WARNING } from '../../rules/exports.js';
 import { createExportFixture, findSeal } from '../../test-utils/server/exportFixture.js';
 import { toEventInstant } from '../../test-utils/server/fixtures.js';
 import {
@@ -113,7 +114,15 @@ test('counts an open concern as unresolved, and a resolved one as not', async ()
 test('says so if a concern’s photo has not been uploaded', async () => {
   const fixture = await createExportFixture(server);
   await reportConcern(fixture, { photoFileId: randomUUID() });
-  expect(await getReportText(fixture)).toContain('The photo had not arrived.');
+  expect(await getReportText(fixture)).toContain('The photo had not arrived');
+});
+
+test('is issued with a warning if its sealed images have been corrupted', async () => {
+  const fixture = await createMatchDayFixture(server);
+  await fixture.downloadEvidence();
+  const bytes = Buffer.from('not an image');
+  await server.db('files').where({ orgId: fixture.admin.orgId }).update({ bytes });
+  expect(await getReportText(fixture)).toContain(ALTERED_RECORD_WARNING);
 });
 
 test('text longer than a page continues on numbered pages', async () => {

@@ -78,7 +78,8 @@ async function drawConcernImages(doc, concern, loadImage) {
 
   drawPinnedPlan(doc, plan, concern, planBox);
   if (photo) drawImage(doc, photo, photoBox);
-  else if (concern.photoFileId) drawImagePlaceholder(doc, 'The photo had not arrived.', photoBox);
+  else if (concern.photoFileId)
+    drawImagePlaceholder(doc, 'The photo had not arrived, or is damaged.', photoBox);
   doc.y = planBox.y + IMAGE_HEIGHT + SPACING;
 }
 
