@@ -61,6 +61,22 @@ describe.each([
   });
 });
 
+test.each([
+  ['17:40', 200],
+  ['18:30', 403],
+])('a replaced captain’s 17:50 undo of control’s %s mark gets %i', async (time, expectedStatus) => {
+  const { admin, captain, steward, team } = fixture;
+  server.setTime(toEventInstant('18:00'));
+  await admin.ok.patch(`/teams/${team.id}`, { captainId: newCaptain.id });
+  server.setTime(toEventInstant('19:00'));
+  const subject = { shiftId: shift.id, userId: steward.id };
+  const mark = { ...subject, action: 'stood_down', deviceAt: toEventInstant(time) };
+  const { id: voidedEntryId } = await admin.ok.postFieldWrite('/attendance', mark);
+
+  const undo = { ...subject, action: 'undo', voidedEntryId, deviceAt: toEventInstant('17:50') };
+  expect((await captain.postFieldWrite('/attendance', undo)).status).toBe(expectedStatus);
+});
+
 test('a replaced captain can no longer read the team', async () => {
   const { admin, captain, team, getBoardRows } = fixture;
   await admin.ok.patch(`/teams/${team.id}`, { captainId: newCaptain.id });

@@ -2,7 +2,7 @@ import { deriveAttendance, getBadgeActionError, isBadgeAction } from '../../../r
 import { isAdmin } from '../../../rules/roles.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
-import { hadLeaderRole, wasCaptainOf } from '../events/pastAccess.js';
+import { hadLeaderRole, isBackdatedUndo, wasCaptainOf } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
 import { buildAttendanceEntry } from './entries.js';
 import { normaliseEntry, selectAssignment } from './queries.js';
@@ -14,11 +14,11 @@ async function assertAuthorised(context, assignment, input) {
     if (assignment.userId === actor.id && (input.userId ?? actor.id) === actor.id) return;
     throw new ApiError('forbidden', 'A badge only works for its owner’s own shifts.');
   }
-  if (isAdmin(actor)) return;
-  const isTeamCaptain =
-    (await hadLeaderRole(context)) &&
-    (assignment.team.captainId === actor.id || (await wasCaptainOf(context, assignment)));
-  if (!isTeamCaptain) {
+  const isTeamCaptain = actor.role === 'captain' && assignment.team.captainId === actor.id;
+  if (isTeamCaptain || isAdmin(actor)) return;
+  const wasTeamCaptain =
+    (await hadLeaderRole(context)) && (await wasCaptainOf(context, assignment));
+  if (!wasTeamCaptain || isBackdatedUndo(context, assignment, input)) {
     throw new ApiError('forbidden', 'Only this team’s captain, or control, can mark its stewards.');
   }
 }

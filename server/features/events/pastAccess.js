@@ -53,6 +53,15 @@ export async function wasCaptainOf(context, { eventId, shiftId, userId, team }) 
   return (await selectLaterTeamChange(context.db, bindings)).length > 0;
 }
 
+/** Whether `voidedEntryId` names another user's entry that was made after `occurredAt`. */
+export const isBackdatedUndo = ({ actor, provenance }, { userEntries }, { voidedEntryId }) =>
+  userEntries.some(
+    ({ id, actorId, occurredAt }) =>
+      id === voidedEntryId &&
+      actorId !== actor.id &&
+      toMillis(occurredAt) > toMillis(provenance.occurredAt),
+  );
+
 /** Whether the caller led a team at the event, or was booked on it. */
 export async function wasWorkingEvent(context, eventId) {
   const { db, actor, provenance } = context;
