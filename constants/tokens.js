@@ -5,6 +5,7 @@ export const CORNER = { well: 12, field: 16, panel: 20, sheet: 24, round: 999 };
 export const MIN_HEIGHT = { target: 44, button: 48, largeButton: 54, field: 56, row: 60 };
 
 export const WIDTH = {
+  narrowBreakpoint: 280,
   wideBreakpoint: 1000,
   sideBar: 248,
   column: 640,
@@ -13,6 +14,10 @@ export const WIDTH = {
 };
 
 export const TRANSITION_MS = 220;
+
+// Limits text that does not scroll, which would otherwise leave no room for the content.
+export const MAX_FIXED_FONT_SCALE = 1.3;
+export const HEADER_TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 
 export const TEXT_STYLES = {
   hero: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },

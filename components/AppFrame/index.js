@@ -2,4 +2,3 @@ export { CrashBoundary } from './CrashBoundary';
 export { FullScreenMessage } from './FullScreenMessage';
 export { SignedOutPage } from './SignedOutPage';
 export { ThemeRoot } from './ThemeRoot';
-export { ToastHost } from './ToastHost';

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { GAP, HEADER_TEXT_LIMITS, MIN_HEIGHT } from '../../constants/tokens';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { StyledText } from './StyledText';
-
-// The header does not scroll, so larger text would leave no room for the content.
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 export function PageHeader({ title, subtitle, actions, hasBackButton }) {
   const navigation = useNavigation();
@@ -21,11 +18,11 @@ export function PageHeader({ title, subtitle, actions, hasBackButton }) {
         />
       )}
       <Column flex={1} gap={null}>
-        <StyledText role="heading" aria-level={1} variant="name" {...TEXT_LIMITS}>
+        <StyledText role="heading" aria-level={1} variant="name" {...HEADER_TEXT_LIMITS}>
           {title}
         </StyledText>
         {Boolean(subtitle) && (
-          <StyledText variant="support" color="second" {...TEXT_LIMITS}>
+          <StyledText variant="support" color="second" {...HEADER_TEXT_LIMITS}>
             {subtitle}
           </StyledText>
         )}

@@ -9,11 +9,13 @@ import {
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, GAP, WIDTH } from '../../constants/tokens';
+import { CORNER, GAP, HEADER_TEXT_LIMITS, WIDTH } from '../../constants/tokens';
+import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePalette } from '../../hooks/common/usePalette';
 import { IconButton } from './Button';
 import { Heading } from './Heading';
+import { ToastHost } from './ToastHost';
 
 // UIKit ignores a presentation or dismissal during another's animation.
 const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
@@ -35,10 +37,13 @@ export function Sheet({
   const { surface, backdrop } = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  // A toast's action or a notification can open another screen while the sheet is mounted.
+  const isScreenFocused = useIsScreenFocused();
   const sheetStyle = { maxWidth, backgroundColor: surface, paddingBottom: insets.bottom };
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -63,6 +68,7 @@ export function Sheet({
                 <Heading
                   title={title}
                   subtitle={subtitle}
+                  textProps={HEADER_TEXT_LIMITS}
                   action={<IconButton label="Close" icon="close" onPress={onClose} />}
                 />
               </View>
@@ -86,6 +92,7 @@ export function Sheet({
             />
           </View>
         </KeyboardAvoidingView>
+        {isScreenFocused && <ToastHost isInSheet />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,22 +1,21 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
+import { useIsTopToastHost } from '../../hooks/common/useIsTopToastHost';
 import { usePalette } from '../../hooks/common/usePalette';
+import { hideToast } from '../../utils/toast';
 import { TONE_ICONS } from '../../utils/tones';
-import { Button, Icon, Row, StyledText } from '../common';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { StyledText } from './StyledText';
 
-function ToastMessage({ message, tone, action }) {
+function ToastMessage({ message, tone, action, style }) {
   const { fill, edge } = usePalette().tones[tone];
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   function handleAction() {
-    Toast.hide();
+    hideToast();
     action.onPress();
   }
 
@@ -25,7 +24,7 @@ function ToastMessage({ message, tone, action }) {
       role="status"
       aria-live="polite"
       gap="sm"
-      style={[styles.toast, { backgroundColor: fill, borderColor: edge }]}
+      style={[styles.toast, { backgroundColor: fill, borderColor: edge }, style]}
     >
       <Icon name={TONE_ICONS[tone]} color={tone} />
       <StyledText variant="bodyStrong" color={tone}>
@@ -36,21 +35,23 @@ function ToastMessage({ message, tone, action }) {
   );
 }
 
-const TOAST_CONFIG = {
+const createToastConfig = (style) => ({
   message: ({ text1, props, isVisible }) =>
-    isVisible ? <ToastMessage message={text1} {...props} /> : null,
+    isVisible ? <ToastMessage message={text1} style={style} {...props} /> : null,
   // The library renders its default type before the first toast is shown.
   success: () => null,
-};
+});
 
 // The default spring runs on the JS thread for about a second, except on iOS.
 const ANIMATION_CONFIG = { type: 'timing', duration: TRANSITION_MS };
 
-export function ToastHost() {
+/** A native Modal covers the root view, so each Sheet has a host of its own. */
+export function ToastHost({ isInSheet }) {
   const insets = useSafeAreaInsets();
+  if (!useIsTopToastHost(isInSheet)) return null;
   return (
     <Toast
-      config={TOAST_CONFIG}
+      config={createToastConfig(isInSheet ? styles.besideCloseButton : styles.besideBackButton)}
       animationConfig={ANIMATION_CONFIG}
       topOffset={insets.top + GAP.sm}
     />
@@ -58,10 +59,9 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  besideBackButton: { marginLeft: MIN_HEIGHT.target + GAP.xs, marginRight: GAP.lg },
+  besideCloseButton: { marginLeft: GAP.md, marginRight: MIN_HEIGHT.target + GAP.sm },
   toast: {
-    // Leaves the Back button uncovered.
-    marginLeft: MIN_HEIGHT.target + GAP.xs,
-    marginRight: GAP.lg,
     minHeight: MIN_HEIGHT.largeButton,
     paddingVertical: GAP.sm,
     paddingHorizontal: GAP.lg,

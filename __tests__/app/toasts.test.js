@@ -1,0 +1,50 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
+import { advanceTime, pressButton } from '../../test-utils/app/appDriver';
+import { buildTeamRow, launchAsCaptain, openCaptainTool } from '../../test-utils/app/captainDriver';
+import { showToast } from '../../utils/toast';
+
+const MESSAGE = 'Address copied';
+
+const showMessage = () => act(() => showToast(MESSAGE));
+const openSheet = () => pressButton('Asha Patel');
+const getModal = () => screen.UNSAFE_getByType(Modal);
+
+beforeEach(async () => {
+  await launchAsCaptain([buildTeamRow('Asha Patel')]);
+  await openCaptainTool('Team');
+});
+
+test('a toast is drawn inside the native modal of an open sheet', async () => {
+  await openSheet();
+  showMessage();
+  expect(within(getModal()).getByText(MESSAGE)).toBeOnTheScreen();
+});
+
+test('a toast moves into a sheet that opens over it', async () => {
+  showMessage();
+  await openSheet();
+  expect(screen.getAllByText(MESSAGE)).toHaveLength(1);
+  expect(within(getModal()).getByText(MESSAGE)).toBeOnTheScreen();
+});
+
+test('a toast outlives the sheet that raised it', async () => {
+  await openSheet();
+  await pressButton('Mark stood down');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(screen.getByText('Asha Patel stood down')).toBeOnTheScreen();
+});
+
+test('a toast that expired in a sheet does not return when the sheet closes', async () => {
+  showMessage();
+  await openSheet();
+  await advanceTime(4000);
+  await pressButton('Close');
+  expect(screen.queryByText(MESSAGE)).toBeNull();
+});
+
+test('iOS announces a toast once, although it moves into a sheet', async () => {
+  showMessage();
+  await openSheet();
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[MESSAGE]]);
+});
