@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateField, TimeField } from '../../components/common/DateTimeFields';
+import { TimeTextField } from '../../components/common/TimeTextField';
 
 // In New York, where these tests run, this is already the next day in UTC and in London.
 const PICKED_DATE = new Date(2027, 6, 24, 23, 30);
@@ -54,5 +55,31 @@ describe.each([
       openDialog.mock.lastCall[0].onValueChange({}, PICKED_DATE);
       expect(onChange.mock.calls).toEqual([[expectedValue]]);
     });
+  });
+});
+
+describe('a typed time', () => {
+  const onChange = jest.fn();
+  const getInput = () => screen.getByLabelText('Start');
+
+  beforeEach(() => {
+    render(<TimeTextField label="Start" value="09:30" onChange={onChange} />);
+  });
+
+  test.each([
+    ['1830', '18:30'],
+    ['9.05', '09:05'],
+    ['6pm', '6pm'],
+    ['', ''],
+  ])('reports "%s" as "%s"', (text, expectedValue) => {
+    fireEvent.changeText(getInput(), text);
+    expect(onChange.mock.calls).toEqual([[expectedValue]]);
+  });
+
+  test('is not reformatted until the field loses focus', () => {
+    fireEvent.changeText(getInput(), '930');
+    expect(getInput()).toHaveDisplayValue('930');
+    fireEvent(getInput(), 'blur');
+    expect(getInput()).toHaveDisplayValue('09:30');
   });
 });
