@@ -6,7 +6,9 @@ import { Logo, Row, StyledText } from '../components/common';
 import { GAP, WIDTH } from '../constants/tokens';
 import { RoutesContext, useMenu } from '../hooks/common/useMenu';
 import { usePalette } from '../hooks/common/usePalette';
+import { useCurrentUser } from '../hooks/data/useCurrentUser';
 import { groupBy } from '../rules/collections';
+import { isAdmin } from '../rules/roles';
 import { getTabRoutes } from './routes';
 import { CompactSideBarLink, SideBarLink } from './SideBarLinks';
 
@@ -23,11 +25,12 @@ export function SideBar({ state, navigation, onNavigate }) {
   const routes = useContext(RoutesContext);
   const tabRoutes = getTabRoutes(routes);
   const controlRoutes = useMenu('control').filter((route) => !route.parentName);
-  const currentName = findCurrentName(state, routes, controlRoutes) ?? tabRoutes[0].name;
+  const currentName =
+    findCurrentName(state, routes, [...tabRoutes, ...controlRoutes]) ?? tabRoutes[0].name;
 
   // An admin's personal tabs share one row at the bottom, so that the control menu fits.
-  const compactRoutes =
-    controlRoutes.length > 0 ? tabRoutes.filter(({ name }) => name !== 'ControlHome') : [];
+  const personalRoutes = tabRoutes.filter(({ name }) => name !== 'ControlHome');
+  const compactRoutes = isAdmin(useCurrentUser()) ? personalRoutes : [];
 
   function renderLinks(Link, linkRoutes) {
     return linkRoutes.map((route) => (
