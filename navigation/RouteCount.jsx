@@ -8,7 +8,7 @@ export function RouteCount({ route, style }) {
   if (!count) return null;
   return (
     <View style={style}>
-      <Chip label={count > 99 ? '99+' : String(count)} tone={tone} />
+      <Chip label={count > 99 ? '99+' : String(count)} tone={tone} maxFontSizeMultiplier={1.2} />
     </View>
   );
 }

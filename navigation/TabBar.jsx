@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, StyledText, Tappable } from '../components/common';
 import { CORNER, GAP } from '../constants/tokens';
+import { useIsNarrow } from '../hooks/common/useIsNarrow';
 import { useIsWide } from '../hooks/common/useIsWide';
 import { RoutesContext } from '../hooks/common/useMenu';
 import { usePalette } from '../hooks/common/usePalette';
@@ -12,6 +13,7 @@ export function TabBar({ state, navigation, insets }) {
   const { surface, edge, tones } = usePalette();
   const routes = useContext(RoutesContext);
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   if (isWide) return null;
 
   const barStyle = { backgroundColor: surface, borderColor: edge, paddingBottom: insets.bottom };
@@ -27,7 +29,7 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
-            style={styles.tab}
+            style={[styles.tab, !isNarrow && styles.equalWidth]}
           >
             <View style={[styles.iconCircle, isSelected && { backgroundColor: tones.brand.fill }]}>
               <Icon
@@ -55,7 +57,14 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
-  tab: { flex: 1, alignItems: 'center', paddingTop: GAP.xs + 2, paddingBottom: GAP.sm },
+  equalWidth: { flexBasis: 0 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingTop: GAP.xs + 2,
+    paddingBottom: GAP.sm,
+  },
   iconCircle: {
     width: 38,
     height: 38,

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { GAP } from '../../constants/tokens';
+import { GAP, MAX_FIXED_FONT_SCALE } from '../../constants/tokens';
 import { Column, Logo, StyledText } from '../common';
 
 export function SignedOutPage({ title, subtitle, children }) {
@@ -10,7 +10,13 @@ export function SignedOutPage({ title, subtitle, children }) {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column align="center" style={styles.header}>
             <Logo size={72} />
-            <StyledText role="heading" aria-level={1} variant="hero" isCentred>
+            <StyledText
+              role="heading"
+              aria-level={1}
+              variant="hero"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              isCentred
+            >
               {title}
             </StyledText>
             <StyledText color="second" isCentred>

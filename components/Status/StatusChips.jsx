@@ -5,7 +5,7 @@ import { Chip } from '../common';
 
 /** `status` is a display status, or "open" for an unfilled slot. */
 export function AttendanceChip({ status }) {
-  if (status === 'open') return <Chip label="Unfilled" tone="caution" />;
+  if (status === 'open') return <Chip label="Open slot" tone="caution" />;
   return <Chip label={STATUS_LABELS[status]} tone={ATTENDANCE_TONES[status]} />;
 }
 

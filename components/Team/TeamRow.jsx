@@ -97,7 +97,7 @@ function OpenSlotRow({ row }) {
   return (
     <ListItem
       leading={<IconWell icon="person-add-outline" tone="neutral" size={44} />}
-      title="Open slot"
+      title="Nobody assigned"
       subtitle={formatInterval(row)}
       trailing={<AttendanceChip status="open" />}
     />

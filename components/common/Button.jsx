@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, GAP, MAX_FIXED_FONT_SCALE, MIN_HEIGHT } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { Icon } from './Icon';
 import { StyledText } from './StyledText';
@@ -18,6 +19,7 @@ export function Button({
   ...props
 }) {
   const { fill, ink } = usePalette().tones[disabled ? 'neutral' : tone];
+  const isNarrow = useIsNarrow();
   return (
     <Tappable
       aria-label={label}
@@ -27,8 +29,13 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={ink} />}
-      {!isBusy && icon && <Icon name={icon} color={ink} />}
-      <StyledText variant={size === 'large' ? 'section' : 'bodyStrong'} color={ink} isCentred>
+      {!isBusy && !isNarrow && icon && <Icon name={icon} color={ink} />}
+      <StyledText
+        variant={size === 'large' ? 'section' : 'bodyStrong'}
+        color={ink}
+        maxFontSizeMultiplier={size === 'small' ? MAX_FIXED_FONT_SCALE : undefined}
+        isCentred
+      >
         {label}
       </StyledText>
     </Tappable>

@@ -5,12 +5,12 @@ import { usePalette } from '../../hooks/common/usePalette';
 import { Icon } from './Icon';
 import { StyledText } from './StyledText';
 
-export const Chip = memo(function Chip({ label, tone = 'neutral', icon }) {
+export const Chip = memo(function Chip({ label, tone = 'neutral', icon, maxFontSizeMultiplier }) {
   const { fill } = usePalette().tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <StyledText variant="label" color={tone}>
+      <StyledText variant="label" color={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </StyledText>
     </View>

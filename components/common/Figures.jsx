@@ -6,7 +6,7 @@ import { Row } from './Layout';
 import { StyledText } from './StyledText';
 import { Tappable } from './Tappable';
 
-const MIN_FIGURE_WIDTH = 72;
+const MIN_FIGURE_WIDTH = 66;
 
 function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
   const { surface, edge, tones } = usePalette();

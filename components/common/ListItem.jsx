@@ -1,8 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { Icon, IconWell } from './Icon';
 import { StyledText } from './StyledText';
 import { Tappable } from './Tappable';
+
+/** With large text, a `trailing` that is wider than an icon button wraps below `children`. */
+function ItemBody({ trailing, children }) {
+  if (useIsNarrow()) {
+    return (
+      <View style={styles.wrappingBody}>
+        <View style={styles.wrappingText}>{children}</View>
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={styles.text}>{children}</View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </>
+  );
+}
 
 /** `overline` is a small label above `title`. `children` go below `subtitle`. */
 export function ListItem({
@@ -22,7 +41,7 @@ export function ListItem({
   return (
     <Container style={styles.item} onPress={onPress} {...props}>
       {icon ? <IconWell icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
+      <ItemBody trailing={trailing}>
         {Boolean(overline) && (
           <StyledText variant="support" color="second">
             {overline}
@@ -35,8 +54,7 @@ export function ListItem({
           </StyledText>
         )}
         {children}
-      </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </ItemBody>
       {hasChevron && <Icon name="chevron-forward" size={18} color="faint" />}
     </Container>
   );
@@ -52,5 +70,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAP.lg,
   },
   text: { flex: 1, gap: 2 },
+  wrappingBody: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: GAP.sm,
+  },
+  wrappingText: { flexGrow: 1, width: '70%', gap: 2 },
   trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: GAP.xs },
 });

@@ -3,15 +3,15 @@ import { CORNER, GAP, MIN_HEIGHT, TEXT_STYLES } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { Row } from './Layout';
+import { StyledText } from './StyledText';
 
-export function SearchField({ label, value, onChange, style, ...props }) {
+export function SearchField({ label, placeholder = label, value, onChange, style, ...props }) {
   const { surface, fieldEdge, text } = usePalette();
   return (
     <View style={[styles.container, style]}>
       <TextInput
         aria-label={label}
-        placeholder={label}
-        placeholderTextColor={text.faint}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"
@@ -23,9 +23,15 @@ export function SearchField({ label, value, onChange, style, ...props }) {
         ]}
         {...props}
       />
-      <View style={styles.icon}>
+      {/* Android and browsers clip an input's own placeholder, with no ellipsis. */}
+      <Row aria-hidden gap="sm" style={styles.overlay}>
         <Icon name="search" color="faint" />
-      </View>
+        {value === '' && (
+          <StyledText variant="input" color="faint" numberOfLines={1}>
+            {placeholder}
+          </StyledText>
+        )}
+      </Row>
       {value !== '' && (
         <IconButton
           label="Clear search"
@@ -47,6 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.field,
     borderWidth: 1,
   },
-  icon: { position: 'absolute', left: GAP.lg, pointerEvents: 'none' },
+  overlay: { position: 'absolute', left: GAP.lg, right: GAP.sm, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 });

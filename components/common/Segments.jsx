@@ -23,6 +23,7 @@ export function Segments({
       <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: edge }]}>
         {options.map(({ tone = 'primary', ...option }) => {
           const isSelected = option.value === value;
+          const { fill, ink } = tones[tone];
           return (
             <Tappable
               key={option.value}
@@ -33,7 +34,10 @@ export function Segments({
               style={[
                 styles.segment,
                 !hasSelection && { backgroundColor: surface },
-                isSelected && { backgroundColor: tones[tone].fill },
+                isSelected && {
+                  backgroundColor: fill,
+                  borderColor: tone === 'primary' ? fill : ink,
+                },
               ]}
             >
               <StyledText variant="bodyStrong" color={isSelected ? tone : 'second'} isCentred>
@@ -60,7 +64,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: MIN_HEIGHT.target,
-    paddingHorizontal: GAP.sm,
+    paddingHorizontal: GAP.sm - 2,
     borderRadius: CORNER.well,
+    borderWidth: 2,
+    borderColor: 'transparent',
   },
 });

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP, MAX_FIXED_FONT_SCALE, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { Icon } from './Icon';
@@ -9,23 +9,25 @@ import { Tappable } from './Tappable';
 
 export function SyncBanner() {
   const navigation = useNavigation();
+  const isPressable = useRoute().name !== 'UnsentItems';
   const { tones } = usePalette();
   const status = useSyncStatus();
   if (!status) return null;
 
   const { fill, edge } = tones[status.tone];
+  const Container = isPressable ? Tappable : View;
   return (
-    <Tappable
+    <Container
       aria-live="polite"
-      onPress={() => navigation.navigate('UnsentItems')}
+      onPress={isPressable ? () => navigation.navigate('UnsentItems') : undefined}
       style={[styles.banner, { backgroundColor: fill, borderColor: edge }]}
     >
       <Icon name={status.icon} size={18} color={status.tone} />
-      <StyledText variant="label" maxFontSizeMultiplier={1.3} color={status.tone}>
+      <StyledText variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} color={status.tone}>
         {status.label}
       </StyledText>
-      <Icon name="chevron-forward" size={14} color={status.tone} />
-    </Tappable>
+      {isPressable && <Icon name="chevron-forward" size={14} color={status.tone} />}
+    </Container>
   );
 }
 
