@@ -68,10 +68,10 @@ const describeHeadcount = ({ zoneName, count, capacity }) =>
   );
 
 function describeSignOff({ reason, outstanding }) {
-  const itemsText = outstanding.map((item) => item.text).join('; ');
+  const itemsText = outstanding.map((item) => endSentence(item.text)).join(' ');
   return joinSentences(
-    itemsText ? `Outstanding: ${itemsText}` : 'Nothing outstanding',
     reason && `Reason: ${reason}`,
+    itemsText ? `Outstanding: ${itemsText}` : 'Nothing outstanding',
   );
 }
 

@@ -34,14 +34,14 @@ function findStaffingItem(post, { presentCount, neededCount, dueGroups }) {
   if (!isUncovered && presentCount === neededCount) return null;
 
   const absentRows = dueGroups.filter((row) => row.userId && !isPresent(row));
-  const unfilledCount = dueGroups.filter((row) => !row.userId).length;
+  const openSlotCount = dueGroups.filter((row) => !row.userId).length;
   const sentences = [
     neededCount === 0
       ? 'Nobody is due on this post.'
       : `${presentCount} of ${neededCount} present.`,
     unlicensedRows.length > 0 && `No valid licence: ${formatNames(unlicensedRows)}.`,
     absentRows.length > 0 && `Not on post: ${formatNames(absentRows)}.`,
-    unfilledCount > 0 && `${unfilledCount} unfilled.`,
+    openSlotCount > 0 && `Open slots: ${openSlotCount}.`,
   ];
   return {
     type: isUncovered ? 'critical_post' : 'short_post',

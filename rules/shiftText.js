@@ -14,9 +14,11 @@ export function formatShiftTimes(shift) {
 export function describeShiftChanges(shift) {
   const { previous } = shift;
   if (!previous) return [];
+  const isSameDate = getLondonDate(previous.start) === getLondonDate(shift.start);
+  const formatTimes = isSameDate ? formatInterval : formatShiftTimes;
   return [
     ['Post', previous.postName, shift.postName],
-    ['Time', formatShiftTimes(previous), formatShiftTimes(shift)],
+    ['Time', formatTimes(previous), formatTimes(shift)],
     ['Team', previous.teamName, shift.teamName],
   ]
     .filter(([, before, after]) => before !== after)

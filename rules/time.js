@@ -82,11 +82,11 @@ export const formatDateTime = (instant) =>
   `${formatDate(getLondonDate(instant))}, ${getLondonTime(instant)}`;
 export const formatInterval = ({ start, end }) => `${getLondonTime(start)}–${getLondonTime(end)}`;
 
-/** HH:mm, prefixed with the date if `instant` and `referenceInstant` are on different dates. */
+/** "18:00", or "18:00 on Sat 10 Jul" if `referenceInstant` is on another date. */
 export const formatTimeRelativeTo = (instant, referenceInstant) =>
   getLondonDate(instant) === getLondonDate(referenceInstant)
     ? getLondonTime(instant)
-    : formatDateTime(instant);
+    : `${getLondonTime(instant)} on ${formatDate(getLondonDate(instant))}`;
 
 export function formatDuration(durationMs) {
   const totalMinutes = Math.round(durationMs / MINUTE_MS);

@@ -35,7 +35,7 @@ test('a short post names who is absent and counts open slots', () => {
     buildRow({ userId: null, status: 'expected' }),
   ];
   expect(listRecordedItems(rows)).toEqual([
-    { type: 'short_post', text: 'Gate 4: 1 of 3 present. Not on post: Ben Hughes. 1 unfilled.' },
+    { type: 'short_post', text: 'Gate 4: 1 of 3 present. Not on post: Ben Hughes. Open slots: 1.' },
   ]);
 });
 

@@ -7,6 +7,7 @@ import {
   formatDateTime,
   formatDuration,
   getDurationMs,
+  formatTimeRelativeTo,
   getLondonDate,
   getLondonTime,
   isValidDate,
@@ -16,6 +17,13 @@ import {
 
 test('Midnight: 23:30Z in summer is 00:30 on the next London date', () => {
   expect(formatDateTime('2027-07-09T23:30:00Z')).toBe('Sat 10 Jul, 00:30');
+});
+
+test.each([
+  ['2027-07-10T08:00:00Z', '00:30'],
+  ['2027-07-09T22:00:00Z', '00:30 on Sat 10 Jul'],
+])('23:30Z on 9 July, relative to %s, is formatted as %s', (referenceInstant, expectedText) => {
+  expect(formatTimeRelativeTo('2027-07-09T23:30:00Z', referenceInstant)).toBe(expectedText);
 });
 
 test.each([

@@ -25,7 +25,7 @@ describe('the evidence CSV of a finished event', () => {
     ['Briefing held', { Details: 'Teams: North. 1 attended.', 'Recorded by': 'Carys Morgan' }],
     ['Attended briefing', { Person: 'Asha Patel' }],
     ['Pre-check done', { Post: 'Gate 4', Details: 'Exit gates are unlocked: OK' }],
-    ['Signed off to open', { Details: 'Nothing outstanding. Reason: Cover arranged.' }],
+    ['Signed off to open', { Details: 'Reason: Cover arranged. Nothing outstanding.' }],
     ['Headcount taken', { Details: '520 in North Stand. Capacity 500. Over capacity.' }],
     [
       'Concern reported',
