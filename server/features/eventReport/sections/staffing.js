@@ -1,7 +1,8 @@
 import { compareText } from '../../../../rules/collections.js';
 import { OUTCOME_LABELS } from '../../../../rules/hours.js';
 import { isLapsed, LICENCE_LABELS } from '../../../../rules/licences.js';
-import { formatDateWithYear, getLondonTime } from '../../../../rules/time.js';
+import { formatShiftTimes } from '../../../../rules/shiftText.js';
+import { formatDateWithYear, formatInterval, getLondonDate } from '../../../../rules/time.js';
 import {
   describeLateness,
   describeMethod,
@@ -55,9 +56,11 @@ function buildAttendanceCells(assignment, formatTime) {
 }
 
 /** One row for each post that the person stood at during the shift. */
-function buildAssignmentRows(assignment, { briefedUserIds, rejectedCertificateIds, formatTime }) {
-  const { userId, user, licence, start, end, moves } = assignment;
-  const shiftCell = `${formatTime(start)}–${getLondonTime(end)}`;
+function buildAssignmentRows(assignment, report) {
+  const { event, briefedUserIds, rejectedCertificateIds, formatTime } = report;
+  const { userId, user, licence, start, moves } = assignment;
+  const startsOnEventDate = getLondonDate(start) === event.date;
+  const shiftCell = startsOnEventDate ? formatInterval(assignment) : formatShiftTimes(assignment);
   if (!userId) {
     const cells = [toLine('Open slot', 'caution'), shiftCell];
     return [{ location: assignment.location, sortKey: `${start} 1`, cells }];
