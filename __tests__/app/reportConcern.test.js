@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
@@ -30,6 +31,17 @@ test('a report is pinned at the steward’s post, with their position', async ()
   expect(getSentConcerns()).toMatchObject([
     { eventId: shift.eventId, floorId: shift.floorId, x: 0.25, y: 0.25, lat: 52.4862 },
   ]);
+});
+
+test('a report names the plan that its pin was placed on', async () => {
+  const { floors } = addEvent();
+  floors[0].planFileId = randomUUID();
+  await launchSignedIn(buildUser());
+  await fillReport();
+  await pressButton(/^Nearest post/);
+  await pressByRole('radio', /Gate 4/);
+  await pressButton('Send report');
+  expect(getSentConcerns()).toMatchObject([{ planFileId: floors[0].planFileId }]);
 });
 
 test('someone with no shift must place a pin, and can choose a post for it', async () => {

@@ -50,7 +50,6 @@ export function useConcernForm({ defaults, source, onInvalidSection, onSubmitted
     const displayFields = {
       eventName: event.name,
       floorLabel: floor.label,
-      planFileId: floor.planFileId,
       planWidthPx: floor.widthPx,
       planHeightPx: floor.heightPx,
       postName: nearestPost?.name,
@@ -59,7 +58,7 @@ export function useConcernForm({ defaults, source, onInvalidSection, onSubmitted
     await enqueueUpload(fields.photoFileId, { summary: { title: 'Photo', detail: title } });
     const { id } = await submitAction(
       ACTION_KIND_BY_SOURCE[source],
-      { fields, displayFields },
+      { fields: { ...fields, planFileId: floor.planFileId }, displayFields },
       { summary: { title, detail: fields.description }, successMessage: 'Report saved' },
     );
     playSuccessHaptic();
