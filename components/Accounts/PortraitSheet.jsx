@@ -5,7 +5,7 @@ import { PhotoField } from '../Photo';
 
 /** `canReplace` is for admins, who may also choose a file or remove the portrait. */
 export function PortraitSheet({ user, canReplace, facing, onClose }) {
-  const { form, filePicking, removal } = usePortraitForm({ user, onSaved: onClose });
+  const { form, removal } = usePortraitForm({ user, onSaved: onClose });
   // A queued change updates `user` before the sheet closes.
   const [hadPortrait] = useState(Boolean(user.photoUrl));
   return (
@@ -23,17 +23,9 @@ export function PortraitSheet({ user, canReplace, facing, onClose }) {
         label="Badge photo"
         hint="Head and shoulders, facing the camera, in good light."
         facing={facing}
+        allowsFile={canReplace}
         {...form.getFieldProps('photoFileId')}
       />
-      {canReplace && (
-        <Button
-          label="Choose a picture"
-          icon="image-outline"
-          tone="brand"
-          isBusy={filePicking.isRunning}
-          onPress={filePicking.runTask}
-        />
-      )}
       {canReplace && hadPortrait && !form.isDirty && (
         <Button
           label="Remove it, so they can take another"
@@ -43,7 +35,7 @@ export function PortraitSheet({ user, canReplace, facing, onClose }) {
           onPress={removal.runTask}
         />
       )}
-      <Notice tone="danger" message={(filePicking.error ?? removal.error)?.message} />
+      <Notice tone="danger" message={removal.error?.message} />
     </FormSheet>
   );
 }

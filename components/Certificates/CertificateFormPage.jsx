@@ -55,7 +55,7 @@ function DateFields({ form }) {
 }
 
 /** `form` is the result of useCertificateForm. `children` are extra fields, shown first. */
-export function CertificateFormPage({ form, children }) {
+export function CertificateFormPage({ form, allowsFile, children }) {
   const invalidFields = Object.keys(form.errors).map((path) => FIELD_LABELS[path]);
   // Repeated in the footer because the field itself may be scrolled out of view.
   const errorSummary = invalidFields.length > 0 ? `Check the ${invalidFields.join(', ')}.` : null;
@@ -88,6 +88,7 @@ export function CertificateFormPage({ form, children }) {
             <Panel title="Document">
               <PhotoField
                 label="Photo of the document"
+                allowsFile={allowsFile}
                 isOptional={!form.isPhotoRequired}
                 onCameraUnavailable={form.markCameraUnavailable}
                 {...form.getFieldProps('imageFileId')}

@@ -1,15 +1,34 @@
 import { useCameraAccess } from '../../hooks/common/useCameraAccess';
+import { usePhotoPicker } from '../../hooks/steward/usePhotoPicker';
 import { Button, Column, FieldFrame, Notice, Row } from '../common';
 import { CameraModal } from './CameraModal';
 import { StoredPhoto } from './StoredPhoto';
 
+function PhotoPickerButton({ onPicked }) {
+  const picker = usePhotoPicker(onPicked);
+  return (
+    <>
+      <Button
+        label="Choose a picture"
+        icon="image-outline"
+        tone="brand"
+        isBusy={picker.isRunning}
+        onPress={picker.runTask}
+      />
+      <Notice tone="danger" message={picker.error?.message} />
+    </>
+  );
+}
+
 /**
  * `value` is the id of a locally stored photo, or null. Nothing is uploaded until the form passes it
- * to useEnqueueUpload. `onCameraUnavailable` runs if the camera is denied or missing.
+ * to useEnqueueUpload. `onCameraUnavailable` runs if the camera is denied or missing. `allowsFile`
+ * also offers the document picker.
  */
 export function PhotoField({
   label,
   isOptional,
+  allowsFile,
   value,
   onChange,
   onCameraUnavailable,
@@ -53,6 +72,7 @@ export function PhotoField({
       ) : (
         <Button label="Take a photo" icon="camera-outline" tone="brand" onPress={openCamera} />
       )}
+      {allowsFile && <PhotoPickerButton onPicked={onChange} />}
       {status === 'open' && (
         <CameraModal
           title={label}

@@ -1,21 +1,12 @@
-import { randomUUID } from 'expo-crypto';
-import { LIMITS } from '../../rules/limits';
 import { createObjectSchema, uuidField } from '../../rules/schemas/fields';
-import { pickDocument } from '../../services/device/documentPicker';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useEnqueueUpload } from '../data/useEnqueueUpload';
-import { useSession } from '../data/useSession';
 import { useSubmitAction } from '../data/useSubmitAction';
 
-const PICKER_OPTIONS = {
-  mimeTypes: ['image/jpeg', 'image/png', 'image/webp'],
-  maxBytes: LIMITS.imageBytes,
-};
 const schema = createObjectSchema({ photoFileId: uuidField.required('Add a photo first.') });
 
 export function usePortraitForm({ user, onSaved }) {
-  const { files } = useSession();
   const enqueueUpload = useEnqueueUpload();
   const submitAction = useSubmitAction();
 
@@ -33,14 +24,6 @@ export function usePortraitForm({ user, onSaved }) {
     onSubmit: savePortrait,
   });
 
-  const filePicking = useAsyncTask(async () => {
-    const file = await pickDocument(PICKER_OPTIONS);
-    if (!file) return;
-    const fileId = randomUUID();
-    await files.storeFile(fileId, file.bytes);
-    form.setValue('photoFileId', fileId);
-  });
-
   const removal = useAsyncTask(() => savePortrait({ photoFileId: null }));
-  return { form, filePicking, removal };
+  return { form, removal };
 }

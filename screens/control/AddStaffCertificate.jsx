@@ -6,7 +6,7 @@ export function AddStaffCertificate({ route }) {
   const form = useCertificateForm({ ...route.params, requiresPhoto: false });
   const holderOptions = useHolderOptions();
   return (
-    <CertificateFormPage form={form}>
+    <CertificateFormPage form={form} allowsFile>
       <SelectField label="Person" options={holderOptions} {...form.getFieldProps('userId')} />
     </CertificateFormPage>
   );
