@@ -82,6 +82,14 @@ test('an unsent report says that control has not got it, until it is sent', asyn
   expect(screen.getByText('Control has your report')).toBeOnTheScreen();
 });
 
+test('a form that cannot be loaded suggests the radio', async () => {
+  const serverError = new MemoryApiError(500, 'internal', 'Something went wrong.');
+  server.injectFaults('GET /events', Array(10).fill(serverError));
+  await launchAtEvent();
+  await openTab('Report');
+  expect(await screen.findByText('If it is urgent, use your radio.')).toBeOnTheScreen();
+});
+
 test('Impatient thumb: nine taps send one concern', async () => {
   await launchAtEvent();
   await fillReport();

@@ -7,6 +7,9 @@ import { compareOldestFirst, formatAge, formatConcernHeadline } from '../../util
 import { joinParts } from '../../utils/text';
 import { Column, Icon, StyledText, Tappable } from '../common';
 
+// The banner does not scroll, so larger text would leave no room for the page.
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+
 /** Names the oldest urgent concern that nobody has acknowledged. */
 export function UrgentConcernBanner() {
   const now = useNow();
@@ -20,10 +23,10 @@ export function UrgentConcernBanner() {
       <Tappable onPress={() => showConcern(concern)} style={styles.banner}>
         <Icon name="alert-circle" size={24} color={BRAND.white} />
         <Column flex={1} gap={null}>
-          <StyledText variant="bodyStrong" color={BRAND.white} numberOfLines={2}>
+          <StyledText variant="bodyStrong" color={BRAND.white} {...TEXT_LIMITS}>
             {formatConcernHeadline(concern)}
           </StyledText>
-          <StyledText variant="support" color={BRAND.white}>
+          <StyledText variant="support" color={BRAND.white} {...TEXT_LIMITS}>
             {joinParts(
               'Not acknowledged',
               formatAge(concern.createdAt, now),

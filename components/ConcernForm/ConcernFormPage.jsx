@@ -20,6 +20,17 @@ import { ClearFormButton } from './ClearFormButton';
 import { LocationFields } from './LocationFields';
 import { PinSummary } from './PinSummary';
 
+const HINTS_BY_SOURCE = {
+  app: {
+    description: 'What can you see? Is anyone at risk?',
+    urgent: 'Stays on control’s screens until they acknowledge it',
+  },
+  radio: {
+    description: 'What did the caller say?',
+    urgent: 'Stays in a red bar until it is acknowledged',
+  },
+};
+
 function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
   const isOnline = useIsOnline();
   const { scrollRef, contentRef, registerSection, scrollToSection } = useSectionScroll();
@@ -50,15 +61,17 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
           />
         )}
         <PinSummary location={location} onPress={() => scrollToSection('location')} />
-        <View ref={registerSection('details')} collapsable={false}>
+        <View ref={registerSection('category')} collapsable={false}>
           <Panel title="What is it?">
             <CategoryChoices {...form.getFieldProps('category')} />
-            <TextField
-              label="Description"
-              placeholder="What can you see? Is anyone at risk?"
-              multiline
-              {...form.getFieldProps('description')}
-            />
+            <View ref={registerSection('description')} collapsable={false}>
+              <TextField
+                label="Description"
+                placeholder={HINTS_BY_SOURCE[source].description}
+                multiline
+                {...form.getFieldProps('description')}
+              />
+            </View>
             {isFromRadio && (
               <TextField
                 label="Called in by"
@@ -68,7 +81,7 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
             )}
             <SwitchField
               label="Urgent"
-              hint="Stays on control’s screens until they acknowledge it"
+              hint={HINTS_BY_SOURCE[source].urgent}
               tone="danger"
               {...form.getFieldProps('urgent')}
             />
@@ -99,6 +112,9 @@ export function ConcernFormPage({ title, actions, ...formProps }) {
   }
   return (
     <Page title={title} actions={actions}>
+      {query.error && formProps.source === 'app' && (
+        <Notice tone="caution" icon="radio-outline" message="If it is urgent, use your radio." />
+      )}
       <QueryBoundary query={query}>
         {() => (
           <EmptyMessage

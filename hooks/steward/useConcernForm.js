@@ -20,7 +20,8 @@ const EMPTY_FIELDS = {
 function findInvalidSection(values) {
   const { errors } = validateSchema(concernSchema, values);
   if (!errors) return null;
-  return errors.category || errors.description || errors.callerName ? 'details' : 'location';
+  if (errors.category) return 'category';
+  return errors.description || errors.callerName ? 'description' : 'location';
 }
 
 /** `defaults` is a useReportDefaults result. `source` is "app" or "radio". */
