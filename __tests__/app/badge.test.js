@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as LocalAuthentication from 'expo-local-authentication';
@@ -106,4 +107,37 @@ test('Check in is disabled, with the reason, before the window opens', async () 
   await pressButton(/Badge/);
   expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
   expect(screen.getByText('Check-in opens at 19:00, 2 hours before your shift.')).toBeOnTheScreen();
+});
+
+test('the badge shows the date of its shift', async () => {
+  await launchWithShift(buildInterval('2027-07-17', '13:00', '18:00'));
+  await pressButton('View shift');
+  await pressButton(/Badge/);
+  expect(screen.getByText('Sat 17 Jul, 13:00–18:00')).toBeOnTheScreen();
+});
+
+test('a steward on shift who cannot unlock is told who can mark them as left', async () => {
+  LocalAuthentication.isEnrolledAsync.mockResolvedValue(false);
+  await launchWithShift({ status: 'arrived' });
+  await pressButton('Open badge');
+  expect(screen.getByText(/Carys Morgan, can mark you as left/)).toBeOnTheScreen();
+});
+
+describe('with a required licence missing', () => {
+  beforeEach(async () => {
+    const type = { id: randomUUID(), name: 'SIA licence', requiredForRole: true };
+    server.state.certificateTypes.push(type);
+    await openBadge();
+  });
+
+  test('the badge opens the form for that certificate', async () => {
+    await pressButton('Add certificate');
+    expect(screen.getByRole('button', { name: 'Type: SIA licence' })).toBeOnTheScreen();
+  });
+
+  test('the badge says that check-in is allowed only until the check-in', async () => {
+    expect(screen.getByText(/You can still check in/)).toBeOnTheScreen();
+    await pressButton('Check in');
+    expect(screen.queryByText(/You can still check in/)).toBeNull();
+  });
 });

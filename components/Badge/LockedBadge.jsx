@@ -1,8 +1,21 @@
+import { Platform } from 'react-native';
 import { EmptyMessage, Notice, Panel } from '../common';
 
-export function LockedBadge({ lockState, captainName, onUnlock }) {
+// On iOS, isEnrolledAsync is also false when the app is denied Face ID.
+const ENROLMENT_INSTRUCTIONS = Platform.select({
+  ios: 'In Settings, set up Face ID or Touch ID, and allow Face ID for Tabard.',
+  android: 'In Settings, open Security and add a fingerprint or face.',
+  default:
+    'In Settings, add a face or fingerprint: under Face ID & Passcode on an iPhone, or Security on Android.',
+});
+
+export function LockedBadge({ lockState, shift, onUnlock }) {
+  const nextMark = shift.status === 'arrived' ? 'as left' : 'arrived';
   const captainNotice = (
-    <Notice icon="people" message={`Your captain, ${captainName}, can mark you arrived instead.`} />
+    <Notice
+      icon="people"
+      message={`Your captain, ${shift.captainName}, can mark you ${nextMark} instead.`}
+    />
   );
 
   if (lockState === 'not_enrolled') {
@@ -13,7 +26,7 @@ export function LockedBadge({ lockState, captainName, onUnlock }) {
             icon="finger-print"
             tone="caution"
             title="Set up device lock to use your badge."
-            message="Open your device’s Settings and add a face or fingerprint. Look under Face ID & Passcode on an iPhone, or Security on Android. Already set up? On an iPhone, allow Face ID for Tabard in Settings."
+            message={ENROLMENT_INSTRUCTIONS}
             action={{ label: 'Try again', icon: 'refresh', onPress: onUnlock }}
           />
         </Panel>

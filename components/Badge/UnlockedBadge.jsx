@@ -3,17 +3,20 @@ import { useBadge } from '../../hooks/steward/useBadge';
 import { ACTION_LABELS, getEffectiveEntries } from '../../rules/attendance';
 import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
 import { formatTimeRelativeTo } from '../../rules/time';
+import { LicenceWarning } from '../Certificates';
 import { Button, ConfirmSheet, Notice, Page, StyledText } from '../common';
 import { BadgePass } from './BadgePass';
 
-function LapsedLicenceNotice({ licence }) {
+function LapsedLicenceNotice({ licence, isCheckedIn }) {
   if (!isLapsed(licence?.state)) return null;
   const lapsedItems = licence.items.filter((item) => isLapsed(item.state));
+  const checkInMessage = `You can still check in. It will be marked “${LICENCE_LABELS[licence.state].toLowerCase()}”.`;
   return (
-    <Notice
+    <LicenceWarning
+      typeId={lapsedItems[0].typeId}
       tone="danger"
       title={lapsedItems.map((item) => `${item.typeName}: ${item.state}`).join('\n')}
-      message={`You can still check in. It will be marked “${LICENCE_LABELS[licence.state].toLowerCase()}”.`}
+      message={isCheckedIn ? null : checkInMessage}
     />
   );
 }
@@ -60,7 +63,7 @@ export function UnlockedBadge({ shift }) {
   return (
     <Page title="Badge" subtitle={shift.eventName} footer={footer}>
       <BadgePass user={badge.user} shift={shift} licence={badge.licence} />
-      <LapsedLicenceNotice licence={badge.licence} />
+      <LapsedLicenceNotice licence={badge.licence} isCheckedIn={badge.isCheckedIn} />
       {badge.isConfirmingCheckOut && (
         <ConfirmSheet
           title="Check out now?"

@@ -1,4 +1,3 @@
 export { CurrentShiftPanel } from './CurrentShiftPanel';
-export { LicenceWarning } from './LicenceWarning';
 export { ShiftDayList } from './ShiftDayList';
 export { UserGreeting } from './UserGreeting';

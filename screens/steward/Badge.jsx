@@ -12,13 +12,7 @@ export function Badge({ route }) {
   return (
     <Page title="Badge" subtitle={shift?.eventName}>
       <ShiftBoundary query={query} shift={shift}>
-        {() => (
-          <LockedBadge
-            lockState={lockState}
-            captainName={shift.captainName}
-            onUnlock={unlockBadge}
-          />
-        )}
+        {() => <LockedBadge lockState={lockState} shift={shift} onUnlock={unlockBadge} />}
       </ShiftBoundary>
     </Page>
   );

@@ -1,3 +1,4 @@
+import { LicenceWarning } from '../../components/Certificates';
 import {
   Button,
   Column,
@@ -6,12 +7,7 @@ import {
   Page,
   QueryBoundary,
 } from '../../components/common';
-import {
-  CurrentShiftPanel,
-  LicenceWarning,
-  ShiftDayList,
-  UserGreeting,
-} from '../../components/MyShifts';
+import { CurrentShiftPanel, ShiftDayList, UserGreeting } from '../../components/MyShifts';
 import { useMyShifts } from '../../hooks/steward/useMyShifts';
 import { isAdmin } from '../../rules/roles';
 
@@ -50,7 +46,7 @@ export function MyShifts({ navigation }) {
           <Column>
             <UserGreeting user={user} now={now} />
             {currentShift && <CurrentShiftPanel shift={currentShift} now={now} />}
-            {licenceWarning && <LicenceWarning warning={licenceWarning} />}
+            {licenceWarning && <LicenceWarning {...licenceWarning} />}
           </Column>
         }
         empty={
