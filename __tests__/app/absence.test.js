@@ -53,7 +53,7 @@ test('My Shifts tags a shift that has an absence', async () => {
   await reportAbsence('Unwell');
   await restartApp();
 
-  expect(screen.getByText('Can’t make it')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Can’t make it/ })).toBeOnTheScreen();
 });
 
 test('an absence can be withdrawn', async () => {

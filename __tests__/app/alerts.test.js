@@ -78,7 +78,7 @@ test('Acceptance 3: a push to a locked phone shows a notification and tags the s
       trigger: { channelId: 'alerts' },
     },
   ]);
-  expect(screen.getByText('Changed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Changed/ })).toBeOnTheScreen();
 });
 
 test('with no push channel, a change that a poll finds shows a notification', async () => {

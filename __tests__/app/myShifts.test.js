@@ -45,3 +45,8 @@ test('a shift changed by control is tagged until it is opened', async () => {
   await pressButton('Back');
   expect(screen.queryByText('Changed')).toBeNull();
 });
+
+test('a change to the current shift is tagged on its panel as well as its row', async () => {
+  await launchWithShift({ previous: { postName: 'Gate 5' }, version: 2, seenByUser: false });
+  expect(screen.getAllByText('Changed')).toHaveLength(2);
+});

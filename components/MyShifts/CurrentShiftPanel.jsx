@@ -8,7 +8,10 @@ import { formatInterval, getLondonDate } from '../../rules/time';
 import { formatRelativeDate, hasShiftEnded } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { Button, Column, Panel, Row, StyledText } from '../common';
-import { AttendanceChip } from '../Status';
+import { ShiftChips } from './ShiftChips';
+
+// Keeps the main button on screen. The list below has the same text in full.
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 function getPrimaryAction(shift, now) {
   const badgeAction = { routeName: 'Badge', icon: 'qr-code-outline' };
@@ -20,51 +23,57 @@ function getPrimaryAction(shift, now) {
   return { routeName: 'ShiftDetail', heading: 'Your next shift', label: 'View shift' };
 }
 
+function ShiftSummary({ heading, shift, now }) {
+  return (
+    <Column gap="xs">
+      <Row gap="xs" justify="space-between" wraps>
+        <StyledText variant="bodyStrong" color={BRAND.hiVis} {...TEXT_LIMITS}>
+          {heading}
+        </StyledText>
+        <ShiftChips shift={shift} now={now} style={styles.chips} />
+      </Row>
+      <StyledText variant="hero" color={BRAND.white} {...TEXT_LIMITS}>
+        {shift.postName}
+      </StyledText>
+      <StyledText variant="section" color={BRAND.white}>
+        {joinParts(formatRelativeDate(getLondonDate(shift.start), now), formatInterval(shift))}
+      </StyledText>
+      <StyledText color={BRAND.mutedOnNavy} {...TEXT_LIMITS} numberOfLines={3}>
+        {`${shift.eventName}\n${shift.venueName}`}
+      </StyledText>
+    </Column>
+  );
+}
+
 export function CurrentShiftPanel({ shift, now }) {
   const navigation = useNavigation();
   const { routeName, icon, heading, label } = getPrimaryAction(shift, now);
-  const status = getDisplayStatus(shift, now);
-
+  const openScreen = (name) => navigation.navigate(name, { shiftId: shift.id });
   const isPreCheckDue =
-    status === 'arrived' &&
+    getDisplayStatus(shift, now) === 'arrived' &&
     Boolean(shift.checklistTemplateId) &&
     !shift.preCheckedAt &&
     !hasShiftEnded(shift, now);
+
   return (
     <Panel style={styles.panel}>
       {/* The panel is navy in both schemes, where the dark palette's fills would not stand out. */}
       <PaletteContext value={PALETTES.light}>
-        <Column gap="xs">
-          <Row justify="space-between">
-            <StyledText variant="bodyStrong" color={BRAND.hiVis}>
-              {heading}
-            </StyledText>
-            {status !== 'expected' && <AttendanceChip status={status} />}
-          </Row>
-          <StyledText variant="hero" color={BRAND.white}>
-            {shift.postName}
-          </StyledText>
-          <StyledText variant="section" color={BRAND.white}>
-            {joinParts(formatRelativeDate(getLondonDate(shift.start), now), formatInterval(shift))}
-          </StyledText>
-          <StyledText color={BRAND.mutedOnNavy}>
-            {`${shift.eventName}\n${shift.venueName}`}
-          </StyledText>
-        </Column>
+        <ShiftSummary heading={heading} shift={shift} now={now} />
         <Column gap="sm">
           <Button
             label={label}
             icon={icon}
             tone="hiVis"
             size="large"
-            onPress={() => navigation.navigate(routeName, { shiftId: shift.id })}
+            onPress={() => openScreen(routeName)}
           />
           {isPreCheckDue && (
             <Button
               label="Start your pre-check"
               icon="clipboard-outline"
               tone="brand"
-              onPress={() => navigation.navigate('PreCheck', { shiftId: shift.id })}
+              onPress={() => openScreen('PreCheck')}
             />
           )}
         </Column>
@@ -75,4 +84,5 @@ export function CurrentShiftPanel({ shift, now }) {
 
 const styles = StyleSheet.create({
   panel: { padding: GAP.xl, backgroundColor: BRAND.navy, borderColor: BRAND.navy },
+  chips: { maxWidth: '100%' },
 });

@@ -2,22 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { SectionList, StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
-import { useFindOwnAbsence } from '../../hooks/steward/useOwnAbsence';
-import { getDisplayStatus } from '../../rules/attendance';
 import { ROLE_LABELS } from '../../rules/roles';
 import { getLondonTime } from '../../rules/time';
-import { formatRelativeDate, getChangeTag } from '../../utils/shifts';
+import { formatRelativeDate } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
-import { Chip, Column, ListItem, PanelSegment, Row, StyledText } from '../common';
-import { AbsenceChip, AttendanceChip } from '../Status';
+import { Column, ListItem, PanelSegment, StyledText } from '../common';
+import { ShiftChips } from './ShiftChips';
 
-function ShiftItem({ shift, now, hasAbsence }) {
+function ShiftItem({ shift, now }) {
   const navigation = useNavigation();
-  const changeTag = getChangeTag(shift);
-  const status = getDisplayStatus(shift, now);
-  const showsStatus = !shift.removed && status !== 'expected';
-
-  const showsAbsence = !shift.removed && hasAbsence && shift.status === 'expected';
   return (
     <ListItem
       leading={
@@ -34,20 +27,13 @@ function ShiftItem({ shift, now, hasAbsence }) {
       subtitle={`${joinParts(shift.postName, ROLE_LABELS[shift.role])}\n${shift.venueName}`}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     >
-      {(changeTag || showsStatus || showsAbsence) && (
-        <Row gap="xs" wraps style={styles.chips}>
-          {changeTag && <Chip {...changeTag} />}
-          {showsStatus && <AttendanceChip status={status} />}
-          {showsAbsence && <AbsenceChip />}
-        </Row>
-      )}
+      <ShiftChips shift={shift} now={now} style={styles.chips} />
     </ListItem>
   );
 }
 
 export function ShiftDayList({ days, now, header, empty, footer }) {
   const { page } = usePalette();
-  const findAbsence = useFindOwnAbsence();
   return (
     <SectionList
       sections={days.map(({ date, shifts }) => ({ key: shifts[0].id, date, data: shifts }))}
@@ -69,7 +55,7 @@ export function ShiftDayList({ days, now, header, empty, footer }) {
       )}
       renderItem={({ item, index, section }) => (
         <PanelSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-          <ShiftItem shift={item} now={now} hasAbsence={Boolean(findAbsence(item.id))} />
+          <ShiftItem shift={item} now={now} />
         </PanelSegment>
       )}
     />

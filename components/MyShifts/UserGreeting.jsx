@@ -1,6 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
 import { getLondonTime } from '../../rules/time';
 import { AlertBell } from '../Alerts';
-import { ListItem, Panel, Portrait } from '../common';
+import { Column, Panel, Portrait, Row, StyledText } from '../common';
+
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 function formatSalutation(now) {
   const time = getLondonTime(now);
@@ -10,13 +14,21 @@ function formatSalutation(now) {
 
 export function UserGreeting({ user, now }) {
   return (
-    <Panel isList>
-      <ListItem
-        leading={<Portrait name={user.name} photoUrl={user.photoUrl} size={44} />}
-        title={`${formatSalutation(now)}, ${user.name.split(' ')[0]}`}
-        subtitle={user.orgName}
-        trailing={<AlertBell />}
-      />
+    <Panel style={styles.panel}>
+      <Row>
+        <Portrait name={user.name} photoUrl={user.photoUrl} size={44} />
+        <Column flex={1} gap={null}>
+          <StyledText variant="bodyStrong" {...TEXT_LIMITS}>
+            {formatSalutation(now)}, {user.name.split(' ')[0]}
+          </StyledText>
+          <StyledText variant="support" color="second" {...TEXT_LIMITS}>
+            {user.orgName}
+          </StyledText>
+        </Column>
+        <AlertBell />
+      </Row>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ panel: { paddingVertical: GAP.md } });
