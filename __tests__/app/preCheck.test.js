@@ -55,6 +55,15 @@ test('a checklist that was never opened can be done after an offline restart', a
   ]);
 });
 
+test('an item marked OK can carry a note', async () => {
+  await openPreCheck();
+  await markItems('OK', 'OK');
+  fireEvent.press(getItem(1).getByRole('button', { name: 'Add a note or photo' }));
+  await fillField('Note (optional)', 'Oiled today');
+  await pressButton('Submit');
+  expect(getSentChecks()[0].results[1]).toMatchObject({ result: 'OK', note: 'Oiled today' });
+});
+
 test('a repeated check starts unmarked', async () => {
   await openPreCheck();
   await markItems('OK', 'OK');

@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { Button, Panel, Segments, StyledText, TextField } from '../common';
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
+import { IconButton, Panel, Row, Segments, StyledText, TextField } from '../common';
 import { PhotoField } from '../Photo';
 
 const RESULT_OPTIONS = [
@@ -18,12 +20,24 @@ export function PreCheckItem({ form, index }) {
   return (
     <Panel>
       <StyledText variant="section">{text}</StyledText>
-      <Segments
-        label="Result"
-        isLabelHidden
-        options={RESULT_OPTIONS}
-        {...getFieldProps('result')}
-      />
+      {/* The button is always present, so that marking an item OK does not move the next one. */}
+      <Row gap="sm" align="flex-start">
+        <Segments
+          label="Result"
+          isLabelHidden
+          options={RESULT_OPTIONS}
+          style={styles.segments}
+          {...getFieldProps('result')}
+        />
+        <IconButton
+          label="Add a note or photo"
+          icon="create-outline"
+          tone="brand"
+          disabled={showsDetails}
+          onPress={() => setIsExpanded(true)}
+          style={styles.noteButton}
+        />
+      </Row>
       {showsDetails && (
         <>
           <TextField
@@ -35,15 +49,8 @@ export function PreCheckItem({ form, index }) {
           <PhotoField label="Photo" isOptional {...getFieldProps('photoFileId')} />
         </>
       )}
-      {result === 'OK' && !showsDetails && (
-        <Button
-          label="Add a note or photo"
-          tone="brand"
-          size="small"
-          isPlain
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ segments: { flex: 1 }, noteButton: { marginTop: GAP.xs } });
