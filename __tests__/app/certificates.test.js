@@ -43,6 +43,10 @@ async function pickIssueDate(date) {
   await pressButton('Done');
 }
 
+function expectErrorOnFieldAndFooter(message) {
+  expect(screen.getAllByText(message)).toHaveLength(2);
+}
+
 test('My Shifts warns when a licence lapses before a booked shift', async () => {
   await launchSteward('2027-07-16');
   expect(screen.getByText('Your SIA licence expires on Fri 16 Jul')).toBeOnTheScreen();
@@ -90,7 +94,7 @@ test('the photo is required while the camera works', async () => {
   await pressButton('Add certificate');
   await pickIssueDate('2026-07-10');
   await pressButton('Save certificate');
-  expect(screen.getByText('Take a photo of the document.')).toBeOnTheScreen();
+  expectErrorOnFieldAndFooter('Take a photo of the document.');
   expect(server.getWrites('POST /certificates')).toEqual([]);
 });
 
@@ -109,14 +113,24 @@ test('a future issue date is blocked before it is queued', async () => {
   await pressButton('Add certificate');
   await pickIssueDate('2027-07-11');
   await pressButton('Save certificate');
-  expect(screen.getByText('The issue date can’t be in the future.')).toBeOnTheScreen();
+  expectErrorOnFieldAndFooter('The issue date can’t be in the future.');
 });
 
-test('a removed certificate leaves its required type missing', async () => {
+async function openExpiringCertificate() {
   await launchSteward('2027-07-16');
   await openTab('Profile');
   await pressButton(/Certificates/);
   await pressButton(/Expiring/);
+}
+
+test('an expiring certificate opens the form for its renewal', async () => {
+  await openExpiringCertificate();
+  await pressButton('Add a new one');
+  expect(screen.getByRole('button', { name: 'Type: SIA licence' })).toBeOnTheScreen();
+});
+
+test('a removed certificate leaves its required type missing', async () => {
+  await openExpiringCertificate();
   await pressButton('Remove');
   await pressButton('Yes, remove it');
   expect(await screen.findByText('Missing')).toBeOnTheScreen();

@@ -8,11 +8,9 @@ const formatExpiryDate = (date) => (date ? formatDateWithYear(date) : 'Doesn’t
 
 function LabelledValue({ label, value }) {
   return (
-    <Row justify="space-between" align="flex-start">
-      <StyledText color="second" style={styles.label}>
-        {label}
-      </StyledText>
-      <StyledText variant="bodyStrong" selectable style={styles.value}>
+    <Row gap="xs" justify="space-between" wraps>
+      <StyledText color="second">{label}</StyledText>
+      <StyledText variant="bodyStrong" selectable>
         {value}
       </StyledText>
     </Row>
@@ -46,8 +44,4 @@ export function CertificateDetails({ certificate, today }) {
   );
 }
 
-const styles = StyleSheet.create({
-  photo: { height: 'auto', aspectRatio: 1.6 },
-  label: { flexShrink: 0 },
-  value: { textAlign: 'right' },
-});
+const styles = StyleSheet.create({ photo: { height: 'auto', aspectRatio: 1.6 } });

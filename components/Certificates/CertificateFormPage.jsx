@@ -14,14 +14,7 @@ import {
 } from '../common';
 import { PhotoField } from '../Photo';
 
-const FIELD_LABELS = {
-  userId: 'person',
-  typeId: 'type',
-  number: 'number',
-  issuedOn: 'issue date',
-  expiresOn: 'expiry date',
-  imageFileId: 'photo',
-};
+const FIELD_ORDER = ['userId', 'typeId', 'number', 'issuedOn', 'expiresOn', 'imageFileId'];
 
 const toTypeOption = ({ id, name, validityMonths }) => ({
   value: id,
@@ -56,11 +49,10 @@ function DateFields({ form }) {
 
 /** `form` is the result of useCertificateForm. `children` are extra fields, shown first. */
 export function CertificateFormPage({ form, allowsFile, children }) {
-  const invalidFields = Object.keys(form.errors).map((path) => FIELD_LABELS[path]);
   // Repeated in the footer because the field itself may be scrolled out of view.
-  const errorSummary = invalidFields.length > 0 ? `Check the ${invalidFields.join(', ')}.` : null;
+  const firstError = FIELD_ORDER.map((path) => form.errors[path]).find(Boolean);
   const footer = (
-    <FormSubmit form={form} label="Save certificate" error={form.formError ?? errorSummary} />
+    <FormSubmit form={form} label="Save certificate" error={form.formError ?? firstError} />
   );
 
   return (

@@ -1,7 +1,7 @@
 import { formatDateWithYear } from '../../rules/time';
 import { formatExpiry, getCertificateState, getStateChip } from '../../utils/certificates';
 import { joinParts } from '../../utils/text';
-import { Chip, ListItem, StyledText } from '../common';
+import { Chip, ListItem, Row, StyledText } from '../common';
 
 export function CertificateItem({ certificate, today, onPress }) {
   const { typeName, number, issuedOn, expiresOn, isPending } = certificate;
@@ -12,13 +12,15 @@ export function CertificateItem({ certificate, today, onPress }) {
       tone={chip.tone}
       title={typeName}
       subtitle={joinParts(number, isPending && 'Not sent yet')}
-      trailing={<Chip {...chip} />}
       onPress={onPress}
     >
       <StyledText variant="support" color="second">
         Issued {formatDateWithYear(issuedOn)}
       </StyledText>
-      <StyledText variant="support">{formatExpiry(expiresOn, today)}</StyledText>
+      <Row gap="sm" wraps>
+        <Chip {...chip} />
+        <StyledText variant="support">{formatExpiry(expiresOn, today)}</StyledText>
+      </Row>
     </ListItem>
   );
 }
@@ -30,8 +32,11 @@ export function MissingCertificateItem({ type, onPress }) {
       tone="danger"
       title={type.name}
       subtitle="Needed for your shifts. Tap to add it."
-      trailing={<Chip {...getStateChip('missing')} />}
       onPress={onPress}
-    />
+    >
+      <Row>
+        <Chip {...getStateChip('missing')} />
+      </Row>
+    </ListItem>
   );
 }

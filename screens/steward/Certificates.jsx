@@ -11,6 +11,11 @@ export function Certificates({ navigation }) {
     useMyCertificates();
   const openForm = (params) => navigation.navigate('AddCertificate', params);
 
+  function renewSelectedCertificate() {
+    setSelectedId(null);
+    openForm({ typeId: selectedCertificate.typeId });
+  }
+
   const renderCertificate = (certificate) => (
     <CertificateItem
       key={certificate.id}
@@ -43,7 +48,7 @@ export function Certificates({ navigation }) {
         />
       )}
       {formerCertificates.length > 0 && (
-        <Panel isList title="No longer in use">
+        <Panel isList title="Other certificates">
           {formerCertificates.map(renderCertificate)}
         </Panel>
       )}
@@ -59,7 +64,9 @@ export function Certificates({ navigation }) {
       {selectedCertificate && (
         <OwnCertificateSheet
           certificate={selectedCertificate}
+          isCurrent={!formerCertificates.includes(selectedCertificate)}
           today={today}
+          onRenew={renewSelectedCertificate}
           onClose={() => setSelectedId(null)}
         />
       )}
