@@ -4,6 +4,7 @@ import { buildInterval } from '../../rules/time';
 import {
   fillField,
   launchSignedIn,
+  launchWithShift,
   openTab,
   pressButton,
   pressByRole,
@@ -84,6 +85,40 @@ test('selecting a date in a later month lists only its events', async () => {
   await pressByRole('checkbox', 'Sat 4 Sep: No answer');
   expect(screen.getByText('Cup tie')).toBeOnTheScreen();
   expect(screen.queryByText('Concert')).toBeNull();
+});
+
+test('Answer next shows the first unanswered event, even in a later month', async () => {
+  await openAvailability([
+    buildEvent({ state: 'available' }),
+    buildEvent({ date: '2027-09-04', eventName: 'Cup tie' }),
+  ]);
+  await pressButton('Answer next');
+  expect(screen.getByText('Cup tie')).toBeOnTheScreen();
+});
+
+describe('answering Unavailable for an event with a booked shift', () => {
+  const BOOKING_WARNING = 'You are still booked at Gate 4.';
+
+  beforeEach(async () => {
+    const event = buildEvent();
+    server.state.ownAvailability = [event];
+    await launchWithShift({ eventId: event.eventId });
+    await openTab('Availability');
+    await pressByRole('radio', 'Unavailable');
+  });
+
+  test('warns that the shift is still booked', () => {
+    expect(screen.getByText(BOOKING_WARNING)).toBeOnTheScreen();
+  });
+
+  test('stops warning once an absence is reported', async () => {
+    await pressButton('I can’t make it');
+    await fillField('Reason', 'Away');
+    await pressButton('Tell control');
+    await pressButton('Back');
+    expect(screen.getByRole('radio', { name: 'Unavailable' })).toBeChecked();
+    expect(screen.queryByText(BOOKING_WARNING)).toBeNull();
+  });
 });
 
 test('a month that starts on a Sunday spans six weeks', () => {

@@ -5,6 +5,7 @@ import { ANSWER_CHIPS, formatAnswerTimes, LOCKED_CHIP } from '../../utils/availa
 import { joinParts } from '../../utils/text';
 import { Chip, IconButton, Panel, Row, StyledText } from '../common';
 import { AnswerSegments } from './AnswerSegments';
+import { BookedShiftNotice } from './BookedShiftNotice';
 
 function LockedAnswer({ state }) {
   return (
@@ -46,6 +47,7 @@ export function AnswerPanel({ event, onSelect, onEdit }) {
         <AnswerSegments label={eventName} isLabelHidden value={state} onChange={onSelect} />
       )}
       {detail !== '' && <StyledText color="second">{detail}</StyledText>}
+      {state === 'unavailable' && <BookedShiftNotice eventId={event.eventId} />}
     </Panel>
   );
 }

@@ -1,7 +1,9 @@
 import { useAnswerForm } from '../../hooks/steward/useAnswerForm';
 import { formatDate } from '../../rules/time';
-import { Column, FormSheet, Row, TextField, TimeField } from '../common';
+import { FormSheet, Grid, TextField, TimeField } from '../common';
 import { AnswerSegments } from './AnswerSegments';
+
+const MIN_TIME_FIELD_WIDTH = 140;
 
 export function AnswerSheet({ event, onClose }) {
   const form = useAnswerForm(event, onClose);
@@ -16,18 +18,14 @@ export function AnswerSheet({ event, onClose }) {
     >
       <AnswerSegments label="Can you work?" {...form.getFieldProps('state')} />
       {state === 'partial' && (
-        <Row align="flex-start">
-          <Column flex={1}>
-            <TimeField label="From" {...form.getFieldProps('from')} />
-          </Column>
-          <Column flex={1}>
-            <TimeField
-              label="To"
-              hint={endsNextDay ? 'The next day' : null}
-              {...form.getFieldProps('to')}
-            />
-          </Column>
-        </Row>
+        <Grid minColumnWidth={MIN_TIME_FIELD_WIDTH}>
+          <TimeField label="From" {...form.getFieldProps('from')} />
+          <TimeField
+            label="To"
+            hint={endsNextDay ? 'The next day' : null}
+            {...form.getFieldProps('to')}
+          />
+        </Grid>
       )}
       <TextField label="Note for control (optional)" multiline {...form.getFieldProps('note')} />
     </FormSheet>

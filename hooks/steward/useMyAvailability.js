@@ -37,6 +37,7 @@ function useCalendar(events) {
     selectedDate: dateEvents[0]?.date,
     listedEvents: dateEvents.length > 0 ? dateEvents : monthEvents,
     selectMonth: (newMonthStart) => setSelection({ monthStart: newMonthStart }),
+    selectDate: (date) => setSelection({ monthStart: getMonthStart(date), date }),
     toggleDate: (date) => setSelection({ monthStart, date: date === selection.date ? null : date }),
   };
 }
@@ -60,7 +61,7 @@ export function useMyAvailability() {
     today,
     calendar: useCalendar(events),
     hasEvents: events.length > 0,
-    unansweredCount: events.filter(needsAnswer).length,
+    unansweredEvents: events.filter(needsAnswer),
     editedEvent,
     setEditedEvent,
     selectAnswer,

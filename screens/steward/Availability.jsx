@@ -4,15 +4,24 @@ import { useMyAvailability } from '../../hooks/steward/useMyAvailability';
 import { formatDate } from '../../rules/time';
 import { formatCount } from '../../utils/text';
 
-function describeProgress({ hasEvents, unansweredCount }) {
+function describeProgress({ hasEvents, unansweredEvents }) {
   if (!hasEvents) return null;
-  if (unansweredCount === 0) return 'Nothing left to answer';
-  return `${formatCount(unansweredCount, 'event')} to answer`;
+  if (unansweredEvents.length === 0) return 'Nothing left to answer';
+  return `${formatCount(unansweredEvents.length, 'event')} to answer`;
 }
 
 export function Availability() {
   const availability = useMyAvailability();
   const { calendar, editedEvent, setEditedEvent } = availability;
+  const [nextUnansweredEvent] = availability.unansweredEvents;
+  const actions = nextUnansweredEvent && nextUnansweredEvent.date !== calendar.selectedDate && (
+    <Button
+      label="Answer next"
+      tone="brand"
+      size="small"
+      onPress={() => calendar.selectDate(nextUnansweredEvent.date)}
+    />
+  );
 
   function renderCalendar() {
     if (!availability.hasEvents) {
@@ -48,7 +57,7 @@ export function Availability() {
   }
 
   return (
-    <Page title="Availability" subtitle={describeProgress(availability)}>
+    <Page title="Availability" subtitle={describeProgress(availability)} actions={actions}>
       <QueryBoundary
         query={availability.query}
         placeholder={<LoadingRows headerHeight={320} rowCount={2} />}
