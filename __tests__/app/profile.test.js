@@ -106,3 +106,22 @@ describe('calendar', () => {
     expect(JSON.stringify(storedPairs)).not.toContain(server.state.calendarToken);
   });
 });
+
+describe('Sync now', () => {
+  beforeEach(async () => {
+    await openProfile();
+    await setConnected(false);
+    await pressButton(/^Unsent items/);
+  });
+
+  test('says so when there is still no signal', async () => {
+    await pressButton('Sync now');
+    expect(await screen.findByText(/Still no signal/)).toBeOnTheScreen();
+  });
+
+  test('gives no warning once the server answers', async () => {
+    server.isReachable = true;
+    await pressButton('Sync now');
+    expect(screen.queryByText(/Still no signal|Offline/)).toBeNull();
+  });
+});

@@ -1,5 +1,5 @@
 import { formatDateTime } from '../../rules/time';
-import { Button, ListItem, Meter, StyledText } from '../common';
+import { Button, Column, ListItem, Meter, StyledText } from '../common';
 
 const APPEARANCE_BY_STATE = {
   pending: { icon: 'cloud-upload-outline', tone: 'info' },
@@ -9,21 +9,18 @@ const APPEARANCE_BY_STATE = {
 
 export function UnsentItem({ item, uploadProgress, onDismiss }) {
   const { summary, state } = item;
-  const dismissButton = (
-    <Button label="Dismiss" tone="brand" size="small" onPress={() => onDismiss(item)} />
-  );
   return (
     <ListItem
       {...APPEARANCE_BY_STATE[state]}
       overline={formatDateTime(item.occurredAt ?? item.createdAt)}
       title={summary.title}
       subtitle={summary.detail}
-      trailing={state === 'refused' && dismissButton}
     >
       {state === 'refused' && (
-        <StyledText variant="support" color="danger">
-          {item.error.message}
-        </StyledText>
+        <Column gap="sm" align="flex-start">
+          <StyledText color="danger">{item.error.message}</StyledText>
+          <Button label="Dismiss" tone="brand" size="small" onPress={() => onDismiss(item)} />
+        </Column>
       )}
       {state === 'deferred' && (
         <StyledText variant="support" color="caution">
