@@ -10,6 +10,7 @@ import {
   server,
 } from '../../test-utils/app/appDriver';
 import { cameraState } from '../../test-utils/app/fakeCamera';
+import { buildUser } from '../../test-utils/app/fixtures';
 
 async function enterServerAddress(address) {
   await launchApp({ fixedServerUrl: null });
@@ -53,6 +54,49 @@ test('an address that is not a Tabard server is rejected', async () => {
   server.injectFaults('GET /health', [{ htmlStatus: 200 }]);
   await enterServerAddress('example.org');
   expect(screen.getByText(/No Tabard server answered/)).toBeOnTheScreen();
+});
+
+test('the chosen server is kept after a restart', async () => {
+  await enterServerAddress('tabard.example.org');
+  await restartApp({ fixedServerUrl: null });
+  expect(await screen.findByText('Connected to https://tabard.example.org')).toBeOnTheScreen();
+});
+
+test('Change server returns to the server set-up', async () => {
+  await enterServerAddress('tabard.example.org');
+  await pressButton('Change server');
+  expect(screen.getByRole('heading', { name: 'Connect to your venue' })).toBeOnTheScreen();
+});
+
+describe('with accounts in two organisations', () => {
+  const user = buildUser();
+  const organisations = [
+    { id: 'town', name: 'Aldermoor Town FC' },
+    { id: 'arena', name: 'Wexcombe Arena' },
+  ];
+
+  beforeEach(async () => {
+    server.state.users.push(user);
+    server.injectFaults('POST /auth/verify-code', [
+      { response: { status: 200, body: { organisations } } },
+    ]);
+    await launchApp();
+    await pressButton('Get started');
+    await fillField('Work e-mail', user.email);
+    await pressButton('Send me a code');
+    await fillField('Sign-in code', server.state.codeRequests[0].code);
+  });
+
+  test('a slow choice shows progress', async () => {
+    server.injectFaults('POST /auth/verify-code', ['hang']);
+    await pressButton(/Wexcombe Arena/);
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('Start again keeps the e-mail address', async () => {
+    await pressButton('Start again');
+    expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(user.email);
+  });
 });
 
 test('the token is stored in the keychain and not in AsyncStorage', async () => {

@@ -51,7 +51,7 @@ export function useSignIn() {
 
   async function verifyCode({ code }) {
     const result = await verifyAgainstRequests(serverUrl, flow.requestIds, code);
-    if (result.organisations) setFlow({ step: 'organisation', ...result });
+    if (result.organisations) setFlow({ step: 'organisation', email: flow.email, ...result });
     else await completeSignIn(result);
   }
 
@@ -72,10 +72,10 @@ export function useSignIn() {
     showToast('We have sent a new code.');
   });
 
-  const organisationChoice = useAsyncTask(async (orgId) => {
+  async function chooseOrganisation(orgId) {
     const body = { requestId: flow.requestId, code: flow.code, orgId };
     await completeSignIn(await postPublicRequest(serverUrl, '/auth/verify-code', body));
-  });
+  }
 
   const passkeySignIn = useAsyncTask(async () => {
     const { challengeId, options } = await fetchSignInOptions(serverUrl);
@@ -103,7 +103,7 @@ export function useSignIn() {
     emailForm,
     codeForm,
     resend,
-    organisationChoice,
+    chooseOrganisation,
     passkeySignIn: arePasskeysSupported() ? passkeySignIn : null,
     signOutNotice,
     serverUrl,

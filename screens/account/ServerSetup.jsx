@@ -24,6 +24,7 @@ export function ServerSetup() {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
+          enterKeyHint="go"
           onSubmitEditing={form.submitForm}
           {...form.getFieldProps('address')}
         />
