@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { BRAND, PALETTES } from '../../constants/palettes';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, GAP, HEADER_TEXT_LIMITS, MIN_HEIGHT } from '../../constants/tokens';
 import { useNow } from '../../hooks/common/useNow';
 import { useOpenConcerns, useShowConcern } from '../../hooks/control/useOpenConcerns';
 import { compareOldestFirst, formatAge, formatConcernHeadline } from '../../utils/concerns';
 import { joinParts } from '../../utils/text';
 import { Column, Icon, StyledText, Tappable } from '../common';
-
-// The banner does not scroll, so larger text would leave no room for the page.
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 /** Names the oldest urgent concern that nobody has acknowledged. */
 export function UrgentConcernBanner() {
@@ -23,10 +20,10 @@ export function UrgentConcernBanner() {
       <Tappable onPress={() => showConcern(concern)} style={styles.banner}>
         <Icon name="alert-circle" size={24} color={BRAND.white} />
         <Column flex={1} gap={null}>
-          <StyledText variant="bodyStrong" color={BRAND.white} {...TEXT_LIMITS}>
+          <StyledText variant="bodyStrong" color={BRAND.white} {...HEADER_TEXT_LIMITS}>
             {formatConcernHeadline(concern)}
           </StyledText>
-          <StyledText variant="support" color={BRAND.white} {...TEXT_LIMITS}>
+          <StyledText variant="support" color={BRAND.white} {...HEADER_TEXT_LIMITS}>
             {joinParts(
               'Not acknowledged',
               formatAge(concern.createdAt, now),

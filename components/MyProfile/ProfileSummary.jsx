@@ -1,16 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { BRAND } from '../../constants/palettes';
-import { GAP } from '../../constants/tokens';
+import { GAP, MAX_FIXED_FONT_SCALE } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { describeUserRole } from '../../utils/users';
 import { Column, Panel, Portrait, Row, StyledText } from '../common';
 
 export function ProfileSummary({ user }) {
+  const Layout = useIsNarrow() ? Column : Row;
   return (
     <Panel style={styles.panel}>
-      <Row gap="lg">
+      <Layout>
         <Portrait name={user.name} photoUrl={user.photoUrl} size={72} tone="hiVis" />
-        <Column flex={1} gap={null}>
-          <StyledText variant="name" color={BRAND.white}>
+        <Column gap={null} style={styles.details}>
+          <StyledText
+            variant="name"
+            color={BRAND.white}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {user.name}
           </StyledText>
           <StyledText color={BRAND.white}>{describeUserRole(user)}</StyledText>
@@ -21,11 +27,12 @@ export function ProfileSummary({ user }) {
             {user.email}
           </StyledText>
         </Column>
-      </Row>
+      </Layout>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: GAP.xl, backgroundColor: BRAND.navy, borderColor: BRAND.navy },
+  panel: { paddingVertical: GAP.xl, backgroundColor: BRAND.navy, borderColor: BRAND.navy },
+  details: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { BRAND, PALETTES } from '../../constants/palettes';
-import { GAP } from '../../constants/tokens';
+import { GAP, HEADER_TEXT_LIMITS } from '../../constants/tokens';
 import { PaletteContext } from '../../hooks/common/usePalette';
 import { getDisplayStatus, isInCheckInWindow } from '../../rules/attendance';
 import { formatInterval, getLondonDate } from '../../rules/time';
@@ -9,9 +9,6 @@ import { formatRelativeDate, hasShiftEnded } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { Button, Column, Panel, Row, StyledText } from '../common';
 import { ShiftChips } from './ShiftChips';
-
-// Keeps the main button on screen. The list below has the same text in full.
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 function getPrimaryAction(shift, now) {
   const badgeAction = { routeName: 'Badge', icon: 'qr-code-outline' };
@@ -23,22 +20,23 @@ function getPrimaryAction(shift, now) {
   return { routeName: 'ShiftDetail', heading: 'Your next shift', label: 'View shift' };
 }
 
+/** The text is limited to keep the main button on screen. The shift's row has it in full. */
 function ShiftSummary({ heading, shift, now }) {
   return (
     <Column gap="xs">
       <Row gap="xs" justify="space-between" wraps>
-        <StyledText variant="bodyStrong" color={BRAND.hiVis} {...TEXT_LIMITS}>
+        <StyledText variant="bodyStrong" color={BRAND.hiVis} {...HEADER_TEXT_LIMITS}>
           {heading}
         </StyledText>
         <ShiftChips shift={shift} now={now} style={styles.chips} />
       </Row>
-      <StyledText variant="hero" color={BRAND.white} {...TEXT_LIMITS}>
+      <StyledText variant="hero" color={BRAND.white} {...HEADER_TEXT_LIMITS}>
         {shift.postName}
       </StyledText>
       <StyledText variant="section" color={BRAND.white}>
         {joinParts(formatRelativeDate(getLondonDate(shift.start), now), formatInterval(shift))}
       </StyledText>
-      <StyledText color={BRAND.mutedOnNavy} {...TEXT_LIMITS} numberOfLines={3}>
+      <StyledText color={BRAND.mutedOnNavy} {...HEADER_TEXT_LIMITS} numberOfLines={3}>
         {`${shift.eventName}\n${shift.venueName}`}
       </StyledText>
     </Column>

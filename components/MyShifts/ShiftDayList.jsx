@@ -1,28 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { SectionList, StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { ROLE_LABELS } from '../../rules/roles';
-import { getLondonTime } from '../../rules/time';
+import { formatInterval, getLondonTime } from '../../rules/time';
 import { formatRelativeDate } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
 import { Column, ListItem, PanelSegment, StyledText } from '../common';
 import { ShiftChips } from './ShiftChips';
 
+function ShiftTimes({ shift }) {
+  return (
+    <Column gap={null} style={styles.times}>
+      <StyledText variant="section" isNumeric>
+        {getLondonTime(shift.start)}
+      </StyledText>
+      <StyledText color="second" isNumeric>
+        {getLondonTime(shift.end)}
+      </StyledText>
+    </Column>
+  );
+}
+
 function ShiftItem({ shift, now }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <ListItem
-      leading={
-        <Column gap={null} style={styles.times}>
-          <StyledText variant="section" isNumeric>
-            {getLondonTime(shift.start)}
-          </StyledText>
-          <StyledText color="second" isNumeric>
-            {getLondonTime(shift.end)}
-          </StyledText>
-        </Column>
-      }
+      leading={!isNarrow && <ShiftTimes shift={shift} />}
+      overline={isNarrow && formatInterval(shift)}
       title={shift.eventName}
       subtitle={`${joinParts(shift.postName, ROLE_LABELS[shift.role])}\n${shift.venueName}`}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}

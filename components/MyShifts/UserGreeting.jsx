@@ -1,10 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { GAP } from '../../constants/tokens';
+import { GAP, HEADER_TEXT_LIMITS } from '../../constants/tokens';
 import { getLondonTime } from '../../rules/time';
 import { AlertBell } from '../Alerts';
 import { Column, Panel, Portrait, Row, StyledText } from '../common';
-
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 function formatSalutation(now) {
   const time = getLondonTime(now);
@@ -18,10 +16,10 @@ export function UserGreeting({ user, now }) {
       <Row>
         <Portrait name={user.name} photoUrl={user.photoUrl} size={44} />
         <Column flex={1} gap={null}>
-          <StyledText variant="bodyStrong" {...TEXT_LIMITS}>
+          <StyledText variant="bodyStrong" {...HEADER_TEXT_LIMITS}>
             {formatSalutation(now)}, {user.name.split(' ')[0]}
           </StyledText>
-          <StyledText variant="support" color="second" {...TEXT_LIMITS}>
+          <StyledText variant="support" color="second" {...HEADER_TEXT_LIMITS}>
             {user.orgName}
           </StyledText>
         </Column>
