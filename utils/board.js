@@ -1,6 +1,7 @@
 import {
   deriveAttendance,
   FLAG_LABELS,
+  getAssignmentKey,
   getDisplayStatus,
   isBadgeAction,
 } from '../rules/attendance';
@@ -8,9 +9,7 @@ import { CLOCK_FLAG_LABELS, wasSentLate } from '../rules/clockSkew';
 import { compareText, getDistinctValues, groupBy } from '../rules/collections';
 import { formatTimeRelativeTo } from '../rules/time';
 
-export const getRowKey = (row) => `${row.shiftId} ${row.userId}`;
-
-/** The display status of a board row, or "open" for an unfilled slot. */
+/** The display status of a board row, or "open" for an open slot. */
 export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
 
 export function countRowsByStatus(rows, now) {
@@ -22,6 +21,14 @@ export function countRowsByStatus(rows, now) {
   return statusCounts;
 }
 
+/** Converts the result of countRowsByStatus to Figures props, each with the `status` it counts. */
+export const buildStatusFigures = ({ arrived, expected, late, open }) => [
+  { status: 'arrived', label: 'On post', value: arrived, tone: 'good' },
+  { status: 'expected', label: 'Expected', value: expected },
+  { status: 'late', label: 'Late', value: late, tone: 'danger' },
+  { status: 'open', label: 'Open slots', value: open, tone: 'caution' },
+];
+
 /** Flattens `rows` for a virtualised list: a "post" item, then that post's "row" items. */
 export function buildPostListItems(rows) {
   const postGroups = [...groupBy(rows, (row) => row.postId).values()].sort(
@@ -31,7 +38,7 @@ export function buildPostListItems(rows) {
     { type: 'post', key: postRows[0].postId, rows: postRows },
     ...postRows.map((row, index) => ({
       type: 'row',
-      key: getRowKey(row),
+      key: getAssignmentKey(row),
       row,
       isFirst: index === 0,
       isLast: index === postRows.length - 1,

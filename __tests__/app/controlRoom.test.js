@@ -58,6 +58,35 @@ test('searching for a post does not match the digits of a tabard number', async 
   expect(screen.queryByText('Ben Hughes')).toBeNull();
 });
 
+test('a post’s heading counts the people that a search hides', async () => {
+  const { rows } = storeStaffedEvent();
+  rows[1].status = 'arrived';
+  await launchControlScreen('Live Board');
+  await fillField('Search name, post or tabard', 'asha');
+  await advanceTime(200);
+
+  expect(screen.queryByText('Ben Hughes')).toBeNull();
+  expect(screen.getByText('1 of 2 on post')).toBeOnTheScreen();
+});
+
+test('an open slot leads to the rota', async () => {
+  const { rows } = storeStaffedEvent();
+  Object.assign(rows[1], { userId: null, name: null });
+  await launchControlScreen('Live Board');
+  await pressButton(/Nobody assigned/);
+
+  expect(await screen.findByRole('heading', { name: 'Rota' })).toBeOnTheScreen();
+});
+
+test('a person’s sheet leads to the rota', async () => {
+  storeStaffedEvent();
+  await launchControlScreen('Live Board');
+  await pressButton(/Asha Patel/);
+  await pressButton('Replace or move');
+
+  expect(await screen.findByRole('heading', { name: 'Rota' })).toBeOnTheScreen();
+});
+
 test('a sign-off sends the list as it was when the form opened', async () => {
   const { rows } = storeStaffedEvent();
   await launchControlScreen('Ready to open?');
@@ -79,6 +108,15 @@ test('a screen reader can move the look-back timeline', async () => {
   fireEvent(timeline, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
   expect(await screen.findByRole('button', { name: 'Time: 17:40' })).toBeOnTheScreen();
+});
+
+test('Look back stays on the minute at which it opened', async () => {
+  storeStaffedEvent();
+  await launchControlScreen('Look back');
+  await screen.findByText('Asha Patel');
+  await advanceTime(61_000);
+
+  expect(screen.getByRole('button', { name: 'Time: 17:45' })).toBeOnTheScreen();
 });
 
 test('an earlier look-back answer is not shown for a time that fails to load', async () => {

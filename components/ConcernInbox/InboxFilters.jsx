@@ -1,9 +1,8 @@
 import { CONCERN_STATUS_LABELS } from '../../rules/concerns';
+import { toOptions } from '../../utils/filterOptions';
 import { FilterBar } from '../FilterBar';
 
-const STATUS_OPTIONS = Object.entries({ urgent: 'Urgent', ...CONCERN_STATUS_LABELS }).map(
-  ([value, label]) => ({ value, label }),
-);
+const STATUS_OPTIONS = toOptions({ urgent: 'Urgent', ...CONCERN_STATUS_LABELS });
 
 /** `inbox` is the result of useConcernInbox. */
 export function InboxFilters({ inbox: { filters, updateFilters, categoryOptions, floorOptions } }) {

@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { buildStatusFigures } from '../../utils/board';
 import { describeEventSchedule } from '../../utils/eventPlanning';
 import { Button, Figures, Panel, Row } from '../common';
-
-const buildAttendanceFigures = ({ arrived = 0, expected = 0, late = 0, open = 0 }) => [
-  { label: 'On post', value: arrived, tone: 'good' },
-  { label: 'Expected', value: expected },
-  { label: 'Late', value: late, tone: 'danger' },
-  { label: 'Open slots', value: open, tone: 'caution' },
-];
 
 const buildStaffingFigures = ({ shiftCount = 0, filledCount = 0 }) => [
   { label: 'Needed', value: shiftCount },
@@ -25,7 +19,7 @@ export function EventOverview({ event, isToday, statusCounts }) {
       subtitle={describeEventSchedule(event)}
     >
       <Figures
-        figures={statusCounts ? buildAttendanceFigures(statusCounts) : buildStaffingFigures(event)}
+        figures={statusCounts ? buildStatusFigures(statusCounts) : buildStaffingFigures(event)}
       />
       <Row gap="sm" wraps>
         {isToday ? (

@@ -4,8 +4,8 @@ import { Button } from '../common';
 import { BoardRowSheet } from './BoardRowSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 
-/** The BoardRowSheet from which control adds and corrects times. */
-export function AttendanceSheet({ row, now, onClose }) {
+/** The BoardRowSheet from which control adds and corrects times. `onOpenRota(row)` is optional. */
+export function AttendanceSheet({ row, now, onOpenRota, onClose }) {
   // `{ entry }` while the form is open. `entry` is null when a time is being added.
   const [correction, setCorrection] = useState(null);
 
@@ -46,6 +46,14 @@ export function AttendanceSheet({ row, now, onClose }) {
       renderAction={renderCorrectButton}
       onClose={onClose}
     >
+      {onOpenRota && (
+        <Button
+          label="Replace or move"
+          icon="swap-horizontal"
+          tone="brand"
+          onPress={() => onOpenRota(row)}
+        />
+      )}
       {correction && (
         <CorrectionSheet row={row} entry={correction.entry} onClose={() => setCorrection(null)} />
       )}

@@ -1,19 +1,14 @@
 import { STATUS_LABELS } from '../../rules/attendance';
+import { buildStatusFigures } from '../../utils/board';
+import { toOptions } from '../../utils/filterOptions';
 import { Column } from '../common';
 import { FilterBar, FilterFigures } from '../FilterBar';
 
-const STATUS_OPTIONS = Object.entries({ ...STATUS_LABELS, open: 'Open slot' }).map(
-  ([value, label]) => ({ value, label }),
-);
+const STATUS_OPTIONS = toOptions({ ...STATUS_LABELS, open: 'Open slots' });
 
 export function BoardFilters({ board }) {
   const { filters, updateFilters, statusCounts, teamOptions, zoneOptions } = board;
-  const figures = [
-    { status: 'arrived', label: 'On post', value: statusCounts.arrived, tone: 'good' },
-    { status: 'expected', label: 'Expected', value: statusCounts.expected },
-    { status: 'late', label: 'Late', value: statusCounts.late, tone: 'danger' },
-    { status: 'open', label: 'Open slots', value: statusCounts.open, tone: 'caution' },
-  ];
+  const figures = buildStatusFigures(statusCounts);
   const choices = [
     { name: 'status', label: 'Status', allLabel: 'Any status', options: STATUS_OPTIONS },
     { name: 'teamId', label: 'Team', allLabel: 'All teams', options: teamOptions },

@@ -47,10 +47,21 @@ function CompactRow({ portrait, name, booking, statusChip, times, source, chips 
   );
 }
 
-/** `getExtraChips(row, now)` returns Chip props. `onPressRow(row)` is not called for an open slot. */
-export const BoardRow = memo(function BoardRow({ row, now, isTable, getExtraChips, onPressRow }) {
+/**
+ * `getExtraChips(row, now)` returns Chip props. A press calls `onPressRow(row)` if the row has a
+ * user, and otherwise `onPressOpenSlot(row)`.
+ */
+export const BoardRow = memo(function BoardRow({
+  row,
+  now,
+  isTable,
+  getExtraChips,
+  onPressRow,
+  onPressOpenSlot,
+}) {
   const { source, warnings } = describeAttendance(row);
-  const name = row.name ?? 'Open slot';
+  const name = row.name ?? 'Nobody assigned';
+  const onPress = row.userId ? onPressRow : onPressOpenSlot;
   const portrait = row.userId ? (
     <Portrait name={row.name} photoUrl={row.photoUrl} />
   ) : (
@@ -82,11 +93,7 @@ export const BoardRow = memo(function BoardRow({ row, now, isTable, getExtraChip
   );
   return (
     <View role="group" aria-label={name}>
-      {onPressRow && row.userId ? (
-        <Tappable onPress={() => onPressRow(row)}>{content}</Tappable>
-      ) : (
-        content
-      )}
+      {onPress ? <Tappable onPress={() => onPress(row)}>{content}</Tappable> : content}
     </View>
   );
 });

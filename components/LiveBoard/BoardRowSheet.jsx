@@ -1,7 +1,8 @@
 import { getRowStatus } from '../../utils/board';
 import { formatShiftTimes } from '../../rules/shiftText';
 import { joinParts } from '../../utils/text';
-import { Row, Sheet } from '../common';
+import { formatTabardNumber } from '../../utils/users';
+import { Row, Sheet, StyledText } from '../common';
 import { AttendanceChip, LicenceChip } from '../Status';
 import { EntryHistory } from './EntryHistory';
 
@@ -10,9 +11,10 @@ export function BoardRowSheet({ row, now, renderAction, children, ...sheetProps 
   return (
     <Sheet
       title={row.name}
-      subtitle={joinParts(row.postName, row.teamName, formatShiftTimes(row))}
+      subtitle={joinParts(formatShiftTimes(row), formatTabardNumber(row))}
       {...sheetProps}
     >
+      <StyledText>{joinParts(row.postName, row.zoneName, row.teamName)}</StyledText>
       <Row gap="xs" wraps>
         <AttendanceChip status={getRowStatus(row, now)} />
         <LicenceChip state={row.licenceState} />

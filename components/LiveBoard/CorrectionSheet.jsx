@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { useCorrectionForm } from '../../hooks/control/useCorrectionForm';
 import { STATUS_LABELS } from '../../rules/attendance';
-import { DateField, FormSheet, Notice, Row, Segments, TextField, TimeField } from '../common';
+import { DateField, FormSheet, Grid, Notice, Segments, TextField, TimeField } from '../common';
 
 const ADD_OPTIONS = ['arrived', 'left', 'stood_down'].map((value) => ({
   value,
@@ -29,10 +28,10 @@ export function CorrectionSheet({ row, entry, onClose }) {
         {...form.getFieldProps('action')}
       />
       {form.values.action !== 'undo' && (
-        <Row align="flex-start" wraps>
-          <DateField label="Date" style={styles.date} {...form.getFieldProps('date')} />
-          <TimeField label="Time" style={styles.time} {...form.getFieldProps('time')} />
-        </Row>
+        <Grid minColumnWidth={160}>
+          <DateField label="Date" {...form.getFieldProps('date')} />
+          <TimeField label="Time" {...form.getFieldProps('time')} />
+        </Grid>
       )}
       <TextField
         label="Reason"
@@ -45,8 +44,3 @@ export function CorrectionSheet({ row, entry, onClose }) {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 170 },
-  time: { flexGrow: 1, flexBasis: 120 },
-});

@@ -1,7 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
-import { compareText } from '../../rules/collections';
-import { buildPostListItems, countRowsByStatus, getRowKey, getRowStatus } from '../../utils/board';
+import { getAssignmentKey } from '../../rules/attendance';
+import { groupBy } from '../../rules/collections';
 import { createSearchMatcher } from '../../rules/search';
+import { buildPostListItems, countRowsByStatus, getRowStatus } from '../../utils/board';
+import { listDistinctOptions } from '../../utils/filterOptions';
 import { useFilters } from './useFilters';
 
 /** The booked post, and any other at which the user checked in while offline. */
@@ -24,19 +26,13 @@ function filterRows(rows, { searchText, status, teamId, zoneId }, now) {
   );
 }
 
-function listOptions(rows, valueField, labelField) {
-  const labelsByValue = new Map(rows.map((row) => [row[valueField], row[labelField]]));
-  return [...labelsByValue]
-    .map(([value, label]) => ({ value, label }))
-    .sort((a, b) => compareText(a.label, b.label));
-}
-
 function summariseRows(rows, now) {
   return {
     statusCounts: countRowsByStatus(rows, now),
     rowCount: rows.length,
-    teamOptions: listOptions(rows, 'teamId', 'teamName'),
-    zoneOptions: listOptions(rows, 'zoneId', 'zoneName'),
+    rowsByPost: groupBy(rows, (row) => row.postId),
+    teamOptions: listDistinctOptions(rows, 'teamId', 'teamName'),
+    zoneOptions: listDistinctOptions(rows, 'zoneId', 'zoneName'),
   };
 }
 
@@ -44,7 +40,7 @@ function summariseRows(rows, now) {
 export function useBoardFilters(eventId, rows, now) {
   const { appliedFilters, ...filterState } = useFilters(eventId);
   const [selectedKey, setSelectedKey] = useState(null);
-  const selectRow = useCallback((row) => setSelectedKey(getRowKey(row)), []);
+  const selectRow = useCallback((row) => setSelectedKey(getAssignmentKey(row)), []);
   const summary = useMemo(() => summariseRows(rows ?? [], now), [rows, now]);
   const listItems = useMemo(
     () => buildPostListItems(filterRows(rows ?? [], appliedFilters, now)),
@@ -55,7 +51,7 @@ export function useBoardFilters(eventId, rows, now) {
     ...summary,
     listItems,
     ...filterState,
-    selectedRow: selectedKey && rows?.find((row) => getRowKey(row) === selectedKey),
+    selectedRow: selectedKey && rows?.find((row) => getAssignmentKey(row) === selectedKey),
     selectRow,
     deselectRow: () => setSelectedKey(null),
   };

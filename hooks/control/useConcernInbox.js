@@ -1,9 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { compareText, getDistinctValues, groupBy } from '../../rules/collections';
+import { groupBy } from '../../rules/collections';
 import { isAdmin } from '../../rules/roles';
 import { eventConcernsQuery } from '../../services/api/concerns';
 import { compareByPriority, filterConcerns, isUrgentAndUnresolved } from '../../utils/concerns';
+import { listDistinctOptions } from '../../utils/filterOptions';
 import { useIsWide } from '../common/useIsWide';
 import { useNow } from '../common/useNow';
 import { useEventQuery } from './useEventQuery';
@@ -12,19 +13,14 @@ import { useSelectedEvent } from './useSelectedEvent';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useOpenConcerns } from './useOpenConcerns';
 
-const listOptions = (concerns, field) =>
-  getDistinctValues(concerns.map((concern) => concern[field]))
-    .sort(compareText)
-    .map((value) => ({ value, label: value }));
-
 function summariseConcerns(concerns) {
   const counts = { open: 0, acknowledged: 0, resolved: 0, withdrawn: 0 };
   for (const { status } of concerns) counts[status] += 1;
   return {
     allConcerns: [...concerns].sort(compareByPriority),
     counts: { ...counts, urgent: concerns.filter(isUrgentAndUnresolved).length },
-    categoryOptions: listOptions(concerns, 'category'),
-    floorOptions: listOptions(concerns, 'floorLabel'),
+    categoryOptions: listDistinctOptions(concerns, 'category'),
+    floorOptions: listDistinctOptions(concerns, 'floorLabel'),
   };
 }
 
@@ -75,7 +71,7 @@ export function useConcernInbox() {
     query,
     selection: { ...selection, selectEvent },
     otherEvents: useOtherEvents(eventId),
-    canLogRadioCall: isAdmin(useCurrentUser()),
+    canLogRadioCall: isAdmin(useCurrentUser()) && Boolean(eventId),
     now: useNow(),
     isWide,
     concerns,

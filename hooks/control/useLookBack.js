@@ -54,7 +54,9 @@ export function usePastBoard(eventId, currentRows) {
   const now = useNow(MINUTE_MS);
   const timeline = useMemo(() => buildTimeline(currentRows, now), [currentRows, now]);
   const [chosenMs, setChosenMs] = useChosenMinute();
-  const minuteMs = chosenMs ?? timeline?.defaultMs ?? now;
+  // Fixed on mount, so that the board and log do not reload each minute while they are being read.
+  const [defaultMs] = useState(timeline?.defaultMs ?? now);
+  const minuteMs = chosenMs ?? defaultMs;
   // The end of the minute, so that "15:10" includes every entry whose time is shown as 15:10.
   const at = toIso(minuteMs + MINUTE_MS - 1);
   const query = useServerQuery(pastBoardQuery, { eventId, at });

@@ -60,7 +60,7 @@ export function ConcernInbox({ navigation }) {
       icon="radio-outline"
       tone="brand"
       size="small"
-      onPress={() => navigation.navigate('RadioConcern', { eventId: selection.event?.id })}
+      onPress={() => navigation.navigate('RadioConcern', { eventId: selection.event.id })}
     />
   );
 

@@ -12,7 +12,7 @@ import { useFitsTableAndPane } from '../../hooks/control/useFitsTableAndPane';
 import { useLiveBoard } from '../../hooks/control/useLiveBoard';
 
 export function LiveBoard() {
-  const { query, selection, now, board, isMapHidden, toggleMap } = useLiveBoard();
+  const { query, selection, now, board, openRota, isMapHidden, toggleMap } = useLiveBoard();
   const fitsTableAndMap = useFitsTableAndPane();
   const isWide = useIsWide();
   const showsMap = isWide && !isMapHidden;
@@ -23,7 +23,13 @@ export function LiveBoard() {
     return (
       <Row flex={1} gap="lg" align="stretch">
         <Column flex={3}>
-          <BoardList board={board} now={now} isTable={isTable} onPressRow={board.selectRow} />
+          <BoardList
+            board={board}
+            now={now}
+            isTable={isTable}
+            onPressRow={board.selectRow}
+            onPressOpenSlot={openRota}
+          />
         </Column>
         {showsMap && (
           <Column flex={2}>
@@ -54,7 +60,12 @@ export function LiveBoard() {
       renderEvent={renderBoard}
     >
       {board.selectedRow && (
-        <AttendanceSheet row={board.selectedRow} now={now} onClose={board.deselectRow} />
+        <AttendanceSheet
+          row={board.selectedRow}
+          now={now}
+          onOpenRota={openRota}
+          onClose={board.deselectRow}
+        />
       )}
     </EventPage>
   );

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+
+/** False until the frame after the component mounts has been drawn. */
+export function useHasPainted() {
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    let timer;
+    const frameId = requestAnimationFrame(() => {
+      timer = setTimeout(() => setHasPainted(true));
+    });
+    return () => {
+      cancelAnimationFrame(frameId);
+      clearTimeout(timer);
+    };
+  }, []);
+  return hasPainted;
+}
