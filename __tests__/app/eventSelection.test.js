@@ -57,3 +57,10 @@ test('a selection expires at the end of the day', async () => {
   await switchScreen('Live Board');
   expect(getEventSelector()).toHaveAccessibleName('Event: Cup tie');
 });
+
+test('an organisation with no events is offered no selector', async () => {
+  server.state.events = [];
+  await launchControlScreen('Live Board');
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Event:/ })).toBeNull();
+});

@@ -18,20 +18,23 @@ export function EventPage({
   ...pageProps
 }) {
   const isWide = useIsWide();
+  const hasEvents = selection.events.length > 0;
   const headerActions = (
     <>
-      {isWide && <EventSelector selection={selection} style={styles.headerSelector} />}
+      {hasEvents && isWide && <EventSelector selection={selection} style={styles.headerSelector} />}
       {actions}
     </>
   );
   return (
     <Page isFullWidth scrolls={scrolls} actions={headerActions} {...pageProps}>
-      {!isWide && <EventSelector selection={selection} />}
+      {hasEvents && !isWide && <EventSelector selection={selection} />}
       <QueryBoundary
         query={selection.event ? query : selection.query}
         placeholder={<LoadingRows headerHeight={76} />}
       >
-        {() => (selection.event ? renderEvent(selection.event) : <NoEventMessage />)}
+        {() =>
+          selection.event ? renderEvent(selection.event) : <NoEventMessage hasEvents={hasEvents} />
+        }
       </QueryBoundary>
       {children}
     </Page>

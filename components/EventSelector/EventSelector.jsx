@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, GAP, HEADER_TEXT_LIMITS, MIN_HEIGHT } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useNow } from '../../hooks/common/useNow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatDate, getLondonDate } from '../../rules/time';
@@ -21,6 +22,7 @@ const toOption = (event) => ({
 export function EventSelector({ selection, style }) {
   const { event, events, selectEvent, loadHistory } = selection;
   const { surface, fieldEdge } = usePalette();
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   const eventName = event?.name ?? 'Choose an event';
   const now = useNow(60_000);
@@ -33,12 +35,12 @@ export function EventSelector({ selection, style }) {
         onPress={() => setIsOpen(true)}
         style={[styles.button, { backgroundColor: surface, borderColor: fieldEdge }, style]}
       >
-        <Icon name="calendar-outline" />
-        <StyledText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        {!isNarrow && <Icon name="calendar-outline" />}
+        <StyledText variant="bodyStrong" style={styles.name} {...HEADER_TEXT_LIMITS}>
           {eventName}
         </StyledText>
         {event && (
-          <StyledText variant="support" color="second" style={styles.date}>
+          <StyledText variant="support" color="second" style={styles.date} {...HEADER_TEXT_LIMITS}>
             {formatDate(event.date, isThisYear ? 'EEE d MMM' : 'd MMM yyyy')}
           </StyledText>
         )}
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP.sm,
     minHeight: MIN_HEIGHT.button,
+    paddingVertical: GAP.sm,
     paddingHorizontal: GAP.lg,
     borderRadius: CORNER.field,
     borderWidth: 1,

@@ -3,22 +3,22 @@ import { useCurrentUser } from '../../hooks/data/useCurrentUser';
 import { isAdmin } from '../../rules/roles';
 import { EmptyMessage } from '../common';
 
-export function NoEventMessage() {
+/** `hasEvents` is whether the EventSelector above has anything to offer. */
+export function NoEventMessage({ hasEvents }) {
   const navigation = useNavigation();
-  const canCreateEvent = isAdmin(useCurrentUser());
+  const canAddEvent = isAdmin(useCurrentUser());
+  const firstEventMessage = canAddEvent
+    ? 'Add your first event, then book people on its posts.'
+    : 'Events appear here once control has added them.';
   return (
     <EmptyMessage
       icon="calendar-outline"
-      title="No event to show"
-      message={
-        canCreateEvent
-          ? 'Choose an event above, or create one.'
-          : 'Events appear here once control has added them.'
-      }
+      title={hasEvents ? 'No event to show' : 'No events yet'}
+      message={hasEvents ? 'Choose an event above.' : firstEventMessage}
       action={
-        canCreateEvent && {
-          label: 'Open Events & Posts',
-          onPress: () => navigation.navigate('Events'),
+        canAddEvent && {
+          label: 'Add an event',
+          onPress: () => navigation.navigate('Events', { opensForm: true }),
         }
       }
     />

@@ -33,9 +33,9 @@ export function useSelectedEvent({ group = 'live', findPreferredEvent } = {}) {
   const [isHistoryRequested, setIsHistoryRequested] = useState(false);
   const recentQuery = useServerQuery(eventsQuery);
   const recentEvents = recentQuery.data?.items ?? [];
-  const isHistoric =
-    Boolean(requestedId && recentQuery.data) && !recentEvents.some(({ id }) => id === requestedId);
-  const includesHistory = isHistoryRequested || isHistoric;
+  const hasRecentMatch = recentEvents.some(({ id }) => !requestedId || id === requestedId);
+  const needsHistory = Boolean(recentQuery.data) && !hasRecentMatch;
+  const includesHistory = isHistoryRequested || needsHistory;
   const historyQuery = useServerQuery(eventHistoryQuery, {}, { enabled: includesHistory });
 
   const eventsById = indexById([...(historyQuery.data?.items ?? []), ...recentEvents]);
@@ -58,7 +58,7 @@ export function useSelectedEvent({ group = 'live', findPreferredEvent } = {}) {
   }, [eventId]);
 
   return {
-    query: isHistoric ? historyQuery : recentQuery,
+    query: needsHistory ? historyQuery : recentQuery,
     event,
     events: [...eventsById.values()],
     selectEvent: (newEventId) => navigation.setParams({ eventId: newEventId }),
