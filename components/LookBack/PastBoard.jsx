@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useFitsTableAndPane } from '../../hooks/control/useFitsTableAndPane';
 import { usePastBoard } from '../../hooks/control/useLookBack';
@@ -51,7 +51,13 @@ export function PastBoard({ eventId, currentRows }) {
     }
     if (view === 'map')
       return (
-        <StaffingMap mapData={mapData} onPressConcern={openConcern} onPressRow={board.selectRow} />
+        <ScrollView contentContainerStyle={styles.map}>
+          <StaffingMap
+            mapData={mapData}
+            onPressConcern={openConcern}
+            onPressRow={board.selectRow}
+          />
+        </ScrollView>
       );
     return (
       <BoardList
@@ -95,4 +101,8 @@ export function PastBoard({ eventId, currentRows }) {
   );
 }
 
-const styles = StyleSheet.create({ stale: { opacity: 0.4 } });
+const styles = StyleSheet.create({
+  stale: { opacity: 0.4 },
+  // With large text, the controls above would otherwise leave the plan no height.
+  map: { flexGrow: 1, minHeight: 380 },
+});

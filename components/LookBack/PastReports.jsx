@@ -12,7 +12,7 @@ import {
 } from '../../utils/concerns';
 import { wasReceivedAfter } from '../../utils/lookBack';
 import { joinParts } from '../../utils/text';
-import { Chip, ListItem, Panel, StyledText } from '../common';
+import { Chip, ListItem, Panel, Row, StyledText } from '../common';
 import { OccupancyChip } from '../Headcount/OccupancyChip';
 
 const formatRecordTime = (record, at) =>
@@ -30,10 +30,14 @@ export function PastReports({ pastBoard: { at, concerns, headcounts }, onPressCo
       tone={getConcernTone(concern)}
       title={joinParts(concern.urgent && 'Urgent', concern.category)}
       subtitle={joinParts(formatConcernPlace(concern), formatRecordTime(concern, at))}
-      trailing={<Chip {...getConcernChip(concern)} />}
       onPress={() => onPressConcern(concern)}
     >
-      <StyledText numberOfLines={3}>{concern.description}</StyledText>
+      <StyledText variant="support" numberOfLines={3}>
+        {concern.description}
+      </StyledText>
+      <Row>
+        <Chip {...getConcernChip(concern)} />
+      </Row>
     </ListItem>
   );
 
@@ -55,7 +59,11 @@ export function PastReports({ pastBoard: { at, concerns, headcounts }, onPressCo
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      <Panel title="Open concerns" subtitle={concerns.length === 0 && 'None at this time.'} isList>
+      <Panel
+        title="Unresolved concerns"
+        subtitle={concerns.length === 0 && 'None at this time.'}
+        isList
+      >
         {concerns.map(renderConcern)}
       </Panel>
       <Panel

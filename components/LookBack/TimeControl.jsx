@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { MIN_HEIGHT } from '../../constants/tokens';
 import { useBufferedState } from '../../hooks/common/useBufferedState';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePastTimeFields } from '../../hooks/control/usePastTimeFields';
@@ -23,7 +24,7 @@ function PastTimeFields({ now, valueMs, onChange, fieldStyle }) {
 }
 
 /** Puts the fields in a sheet, to leave a phone's height for the board and map. */
-function PastTimeButton({ label, ...fieldProps }) {
+function PastTimeButton({ label, style, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
   return (
@@ -33,7 +34,8 @@ function PastTimeButton({ label, ...fieldProps }) {
         aria-label={`Time: ${label}`}
         icon="time-outline"
         tone="brand"
-        style={styles.button}
+        size="small"
+        style={style}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -61,7 +63,7 @@ export function TimeControl({ timeline, now, minuteMs, onSelectTime }) {
       {isWide ? (
         <PastTimeFields {...fieldProps} fieldStyle={styles.field} />
       ) : (
-        <PastTimeButton {...fieldProps} label={label} />
+        <PastTimeButton {...fieldProps} label={label} style={timeline && styles.button} />
       )}
       {timeline && (
         <TimelineSlider
@@ -78,6 +80,6 @@ export function TimeControl({ timeline, now, minuteMs, onSelectTime }) {
 const styles = StyleSheet.create({
   field: { width: 170 },
   // Fixed, so that the slider does not resize while it is dragged.
-  button: { width: 116 },
+  button: { width: 116, minHeight: MIN_HEIGHT.button },
   slider: { flex: 1, alignSelf: 'center' },
 });

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { CORNER, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, HEADER_TEXT_LIMITS, MIN_HEIGHT } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatDateTime, formatTimeRelativeTo, getLondonTime, MINUTE_MS } from '../../rules/time';
 import { floorToMinute } from '../../utils/lookBack';
@@ -24,6 +25,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function TimelineSlider({ timeline, valueMs, onChange, style }) {
   const { startMs, endMs, presentCounts } = timeline;
   const { tones, fieldEdge } = usePalette();
+  const isNarrow = useIsNarrow();
   const [width, setWidth] = useState(1);
   const clampTime = (timeMs) => Math.min(endMs, Math.max(startMs, timeMs));
   const thumbMs = clampTime(valueMs);
@@ -31,6 +33,11 @@ export function TimelineSlider({ timeline, valueMs, onChange, style }) {
   const barsPath = presentCounts
     .map((count, index) => `M${index + 0.15} 100v${(-90 * count) / peakCount}h0.7V100z`)
     .join('');
+  const axisLabels = [
+    getLondonTime(startMs),
+    !isNarrow && 'People on post',
+    formatTimeRelativeTo(endMs, startMs),
+  ].filter(Boolean);
 
   const seekTo = ({ x }) =>
     onChange(floorToMinute(clampTime(startMs + (x / width) * (endMs - startMs))));
@@ -79,13 +86,11 @@ export function TimelineSlider({ timeline, valueMs, onChange, style }) {
         </View>
       </GestureDetector>
       <Row justify="space-between">
-        {[getLondonTime(startMs), 'People on post', formatTimeRelativeTo(endMs, startMs)].map(
-          (label) => (
-            <StyledText key={label} variant="label" color="faint" isNumeric>
-              {label}
-            </StyledText>
-          ),
-        )}
+        {axisLabels.map((label) => (
+          <StyledText key={label} variant="label" color="faint" isNumeric {...HEADER_TEXT_LIMITS}>
+            {label}
+          </StyledText>
+        ))}
       </Row>
     </Column>
   );
