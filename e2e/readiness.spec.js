@@ -10,7 +10,7 @@ test('a line leads to the screen on which it is put right', async ({ openApp, li
   await pressButton(page, /Mark Asha Patel arrived/);
 
   await page.goBack();
-  await expect(page.getByRole('checkbox', { name: 'Short: 0' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Short posts: 0' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Not briefed: 1' })).toBeVisible();
 });
 

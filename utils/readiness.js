@@ -8,14 +8,14 @@ const getStaffingTarget = ({ awaitedTeamId, subjectId }) =>
 export const OUTSTANDING_SECTIONS = {
   critical_post: {
     title: 'Critical posts without a licensed person',
-    label: 'Critical',
+    label: 'Critical gaps',
     icon: 'alert-circle',
     tone: 'danger',
     getTarget: getStaffingTarget,
   },
   short_post: {
     title: 'Posts that are short',
-    label: 'Short',
+    label: 'Short posts',
     icon: 'people',
     tone: 'caution',
     getTarget: getStaffingTarget,
@@ -29,14 +29,14 @@ export const OUTSTANDING_SECTIONS = {
   },
   pre_check: {
     title: 'Pre-checks not done',
-    label: 'Pre-checks',
+    label: 'Not checked',
     icon: 'clipboard',
     tone: 'caution',
     getTarget: () => ['PreCheckStatus', {}],
   },
   concern: {
-    title: 'Open issues',
-    label: 'Issues',
+    title: 'Unresolved concerns',
+    label: 'Concerns',
     icon: 'warning',
     tone: 'danger',
     getTarget: ({ subjectId }) => ['ConcernDetail', { concernId: subjectId }],

@@ -66,14 +66,16 @@ export function OutstandingList({ eventId, items, header }) {
       header={
         <Column>
           {header}
-          {figureRows.map((rowFigures) => (
-            <FilterFigures
-              filters={filters}
-              onChange={updateFilters}
-              key={rowFigures[0].label}
-              figures={rowFigures}
-            />
-          ))}
+          <Column gap="sm">
+            {figureRows.map((rowFigures) => (
+              <FilterFigures
+                filters={filters}
+                onChange={updateFilters}
+                key={rowFigures[0].label}
+                figures={rowFigures}
+              />
+            ))}
+          </Column>
         </Column>
       }
       empty={
@@ -83,7 +85,7 @@ export function OutstandingList({ eventId, items, header }) {
           title={items.length > 0 ? 'None of these is outstanding' : 'Nothing stands in the way'}
           message={
             items.length === 0 &&
-            'Every post is staffed and checked, everyone is briefed and no issue is open.'
+            'Every post is staffed and checked, everyone is briefed and no concern is unresolved.'
           }
         />
       }

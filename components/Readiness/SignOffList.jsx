@@ -2,12 +2,15 @@ import { useState } from 'react';
 import { formatTimeRelativeTo } from '../../rules/time';
 import { OUTSTANDING_SECTIONS } from '../../utils/readiness';
 import { formatCount, joinParts } from '../../utils/text';
-import { Chip, ListItem, Panel, PanelSegment, Sheet, VirtualList } from '../common';
+import { Chip, ListItem, Panel, PanelSegment, Sheet, StyledText, VirtualList } from '../common';
 
 function RecordedItemsSheet({ outstanding, onClose }) {
   const renderItem = ({ item, index }) => (
     <PanelSegment isFirst={index === 0} isLast={index === outstanding.length - 1}>
-      <ListItem overline={OUTSTANDING_SECTIONS[item.type].title} title={item.text} />
+      <ListItem
+        overline={OUTSTANDING_SECTIONS[item.type].title}
+        title={<StyledText>{item.text}</StyledText>}
+      />
     </PanelSegment>
   );
   return (
