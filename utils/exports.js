@@ -18,7 +18,9 @@ function listRecordFindings({ record, seal }) {
     return [{ tone: 'good', title: 'The stored record matches its seals', message }];
   }
   const sealTime = formatIssueTime(record.brokenSeals.at(-1).sealedAt);
-  const message = `The record of ${eventText} was changed in the database after it was sealed on ${sealTime}. Keep your earlier exports and seal e-mails, and tell whoever runs your server.`;
+  const fileCount = record.alteredFileIds?.length ?? 0;
+  const filesText = fileCount > 0 ? ` Attached files changed or removed: ${fileCount}.` : '';
+  const message = `The record of ${eventText} was changed in the database after it was sealed on ${sealTime}.${filesText} Keep your earlier exports and seal e-mails, and tell whoever runs your server.`;
   return [{ tone: 'danger', title: 'The stored record has been altered', message }];
 }
 

@@ -139,12 +139,21 @@ describe('Check an export', () => {
     expect(screen.queryByText('This server issued this file')).toBeNull();
   });
 
-  test('reports an altered record for a pasted seal', async () => {
-    const alteredRecord = { ...record, isIntact: false, brokenSeals: [seal] };
+  async function checkBrokenSeal(alteredFileIds) {
+    const alteredRecord = { ...record, isIntact: false, brokenSeals: [seal], alteredFileIds };
     server.state.checksByDigest[seal.sha256] = { export: null, seal, record: alteredRecord };
     await pressByRole('radio', 'A seal');
     await fillField('Seal', seal.sha256);
     await pressButton('Check this seal');
+  }
+
+  test('reports an altered record for a pasted seal', async () => {
+    await checkBrokenSeal([]);
     expect(await screen.findByText('The stored record has been altered')).toBeOnTheScreen();
+  });
+
+  test('counts the attached files that were altered', async () => {
+    await checkBrokenSeal(['photo-1', 'plan-1']);
+    expect(await screen.findByText(/Attached files changed or removed: 2\./)).toBeOnTheScreen();
   });
 });

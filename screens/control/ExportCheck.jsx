@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Column, Heading, Notice, Page, Segments, StyledText } from '../../components/common';
 import { FileCheckPanel, SealCheckPanel } from '../../components/ExportCheck';
 import { useExportCheck } from '../../hooks/control/useExportCheck';
@@ -9,8 +10,11 @@ const MODE_OPTIONS = [
 
 export function ExportCheck() {
   const { mode, selectMode, fileTask, sealForm, submitSeal, result } = useExportCheck();
+  const scrollRef = useRef(null);
+  const scrollToResult = ({ nativeEvent }) =>
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
   return (
-    <Page title="Check an export">
+    <Page title="Check an export" scrollRef={scrollRef}>
       <Segments
         label="What to check"
         isLabelHidden
@@ -24,7 +28,7 @@ export function ExportCheck() {
         <SealCheckPanel form={sealForm} onSubmit={submitSeal} />
       )}
       {result && (
-        <Column>
+        <Column onLayout={scrollToResult}>
           <Heading title="Result" subtitle={result.subject} />
           {result.findings.map((finding) => (
             <Notice key={finding.title} {...finding} />
