@@ -14,7 +14,6 @@ export function listPayPeriods(today) {
 }
 
 export const summariseHours = (items) => ({
-  personCount: items.length,
   bookedHours: sumHours(items, 'bookedHours'),
   workedHours: sumHours(items, 'workedHours'),
   missingTimeCount: items.flatMap((item) => item.incompleteShifts).length,

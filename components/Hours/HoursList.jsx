@@ -3,41 +3,20 @@ import { GAP } from '../../constants/tokens';
 import {
   Column,
   EmptyMessage,
-  Figures,
   PanelSegment,
   QueryBoundary,
   SearchField,
-  StyledText,
   VirtualList,
 } from '../common';
-import { HoursRange } from './HoursRange';
+import { NoMatchesMessage } from '../FilterBar';
 import { HoursRow } from './HoursRow';
 
-function HoursTotals({ hours: { totals, searchText, setSearchText } }) {
-  const figures = [
-    { label: 'Hours booked', value: totals.bookedHours },
-    { label: 'Hours worked', value: totals.workedHours },
-    { label: 'Times missing', value: totals.missingTimeCount, tone: 'caution' },
-  ];
-  return (
-    <>
-      <Figures figures={figures} />
-      {totals.missingTimeCount > 0 && (
-        <StyledText variant="support" color="second">
-          A shift with a time missing is left out of hours worked. Open it to add the time.
-        </StyledText>
-      )}
-      <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
-    </>
-  );
-}
-
-export function HoursList({ hours }) {
-  const { query, isRangeValid, totals, listedItems } = hours;
-  const hasShifts = totals.personCount > 0;
+/** `hours` is the result of useHours. `header` goes above the search field. */
+export function HoursList({ hours, header }) {
+  const { query, isRangeValid, hasShifts, listedItems, searchText, setSearchText } = hours;
   const renderEmptyMessage = () =>
     hasShifts ? (
-      <EmptyMessage icon="search" title="Nobody matches" message="Try part of their name." />
+      <NoMatchesMessage onClear={() => setSearchText('')} />
     ) : (
       <EmptyMessage
         icon="time-outline"
@@ -52,8 +31,10 @@ export function HoursList({ hours }) {
       keyExtractor={(item) => item.userId}
       header={
         <Column style={styles.header}>
-          <HoursRange hours={hours} />
-          {hasShifts && <HoursTotals hours={hours} />}
+          {header}
+          {hasShifts && (
+            <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
+          )}
         </Column>
       }
       empty={

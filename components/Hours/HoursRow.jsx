@@ -1,3 +1,4 @@
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { OUTCOME_LABELS } from '../../rules/hours';
 import { formatDateTime } from '../../rules/time';
 import { formatHours } from '../../utils/hours';
@@ -5,6 +6,7 @@ import { formatCount, joinParts } from '../../utils/text';
 import { Column, ListItem, StyledText } from '../common';
 
 export function HoursRow({ item, onOpenShift }) {
+  const isNarrow = useIsNarrow();
   const { userId, name } = item;
   const { shiftCount, neverArrivedCount, bookedHours, workedHours, incompleteShifts } = item;
   return (
@@ -16,7 +18,7 @@ export function HoursRow({ item, onOpenShift }) {
           neverArrivedCount > 0 && `Never arrived for ${neverArrivedCount}`,
         )}
         trailing={
-          <Column gap={null} align="flex-end">
+          <Column gap={null} align={isNarrow ? 'flex-start' : 'flex-end'}>
             <StyledText variant="bodyStrong" isNumeric>
               {formatHours(workedHours)} worked
             </StyledText>

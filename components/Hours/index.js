@@ -1,2 +1,3 @@
 export { HoursList } from './HoursList';
+export { HoursSummary } from './HoursSummary';
 export { IncompleteShiftSheet } from './IncompleteShiftSheet';

@@ -30,6 +30,7 @@ export function useHours() {
   return {
     query,
     isRangeValid: !errors,
+    hasShifts: items?.length > 0,
     totals: summariseHours(items ?? []),
     listedItems,
     searchText,
