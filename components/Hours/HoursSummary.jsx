@@ -10,7 +10,7 @@ export function HoursSummary({ hours: { periodProps, getDateProps, hasShifts, to
   return (
     <>
       <Segments label="Shifts starting" {...periodProps} />
-      <Grid minColumnWidth={160}>
+      <Grid minColumnWidth={160} maxColumnCount={2}>
         <DateField label="First day" {...getDateProps('from')} />
         <DateField label="Last day" {...getDateProps('to')} />
       </Grid>

@@ -28,7 +28,7 @@ export function CorrectionSheet({ row, entry, onClose }) {
         {...form.getFieldProps('action')}
       />
       {form.values.action !== 'undo' && (
-        <Grid minColumnWidth={160}>
+        <Grid minColumnWidth={160} maxColumnCount={2}>
           <DateField label="Date" {...form.getFieldProps('date')} />
           <TimeField label="Time" {...form.getFieldProps('time')} />
         </Grid>
