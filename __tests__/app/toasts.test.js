@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
 import { advanceTime, pressButton } from '../../test-utils/app/appDriver';
 import { buildTeamRow, launchAsCaptain, openCaptainTool } from '../../test-utils/app/captainDriver';
@@ -7,11 +7,11 @@ import { showToast } from '../../utils/toast';
 const MESSAGE = 'Address copied';
 
 const showMessage = () => act(() => showToast(MESSAGE));
-const openSheet = () => pressButton('Asha Patel');
+const openSheet = () => pressButton('Release team');
 const getModal = () => screen.UNSAFE_getByType(Modal);
 
 beforeEach(async () => {
-  await launchAsCaptain([buildTeamRow('Asha Patel')]);
+  await launchAsCaptain([buildTeamRow('Asha Patel', { status: 'arrived' })]);
   await openCaptainTool('Team');
 });
 
@@ -30,9 +30,9 @@ test('a toast moves into a sheet that opens over it', async () => {
 
 test('a toast outlives the sheet that raised it', async () => {
   await openSheet();
-  await pressButton('Mark stood down');
+  await pressButton('Release 1 steward');
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
-  expect(screen.getByText('Asha Patel stood down')).toBeOnTheScreen();
+  expect(screen.getByText('1 steward released')).toBeOnTheScreen();
 });
 
 test('a toast that expired in a sheet does not return when the sheet closes', async () => {
@@ -41,6 +41,14 @@ test('a toast that expired in a sheet does not return when the sheet closes', as
   await advanceTime(4000);
   await pressButton('Close');
   expect(screen.queryByText(MESSAGE)).toBeNull();
+});
+
+test('a sheet hides when another screen opens over its own', async () => {
+  const scanButton = screen.getByRole('button', { name: 'Scan a badge' });
+  await openSheet();
+  fireEvent.press(scanButton);
+  await advanceTime(100);
+  expect(getModal().props.visible).toBe(false);
 });
 
 test('iOS announces a toast once, although it moves into a sheet', async () => {

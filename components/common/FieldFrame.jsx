@@ -53,7 +53,7 @@ export function PickerButton({ label, valueText, placeholder, icon, error, ...pr
       style={[fieldStyle, styles.picker]}
       {...props}
     >
-      <StyledText variant="input" color={valueText ? 'strong' : 'faint'}>
+      <StyledText variant="input" color={valueText ? 'strong' : 'faint'} numberOfLines={2}>
         {valueText || placeholder}
       </StyledText>
       {!props.disabled && <Icon name={icon} />}

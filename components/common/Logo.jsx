@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 
-export function Logo({ size = 56 }) {
+export const Logo = memo(function Logo({ size = 56 }) {
   return (
     <Image
       accessibilityLabel="Tabard"
@@ -8,4 +9,4 @@ export function Logo({ size = 56 }) {
       style={{ width: size, height: size, borderRadius: size / 4 }}
     />
   );
-}
+});

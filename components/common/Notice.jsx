@@ -2,12 +2,20 @@ import { StyleSheet } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { TONE_ICONS } from '../../utils/tones';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { StyledText } from './StyledText';
 
-/** Renders nothing without a `title` or `message`. `children` go below the text. */
-export function Notice({ title, message, tone = 'info', icon = TONE_ICONS[tone], children }) {
+/** Renders nothing without a `title` or `message`. `action` is optional Button props. */
+export function Notice({
+  title,
+  message,
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  action,
+  children,
+}) {
   const { fill, edge } = usePalette().tones[tone];
   if (!title && !message) return null;
   return (
@@ -26,6 +34,7 @@ export function Notice({ title, message, tone = 'info', icon = TONE_ICONS[tone],
         )}
         {Boolean(message) && <StyledText color={tone}>{message}</StyledText>}
         {children}
+        {action && <Button size="small" style={styles.action} {...action} />}
       </Column>
     </Row>
   );
@@ -33,4 +42,5 @@ export function Notice({ title, message, tone = 'info', icon = TONE_ICONS[tone],
 
 const styles = StyleSheet.create({
   notice: { padding: GAP.md, borderRadius: CORNER.field, borderWidth: 1 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: GAP.xs },
 });

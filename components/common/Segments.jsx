@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, GAP, MAX_FIXED_FONT_SCALE, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { FieldFrame } from './FieldFrame';
 import { StyledText } from './StyledText';
@@ -40,7 +40,12 @@ export function Segments({
                 },
               ]}
             >
-              <StyledText variant="bodyStrong" color={isSelected ? tone : 'second'} isCentred>
+              <StyledText
+                variant="bodyStrong"
+                color={isSelected ? tone : 'second'}
+                maxFontSizeMultiplier={isLabelHidden ? MAX_FIXED_FONT_SCALE : undefined}
+                isCentred
+              >
                 {option.label}
               </StyledText>
             </Tappable>

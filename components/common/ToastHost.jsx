@@ -1,8 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
+import {
+  CORNER,
+  GAP,
+  MAX_FIXED_FONT_SCALE,
+  MIN_HEIGHT,
+  TRANSITION_MS,
+  WIDTH,
+} from '../../constants/tokens';
 import { useIsTopToastHost } from '../../hooks/common/useIsTopToastHost';
+import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePalette } from '../../hooks/common/usePalette';
 import { hideToast } from '../../utils/toast';
 import { TONE_ICONS } from '../../utils/tones';
@@ -11,7 +19,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { StyledText } from './StyledText';
 
-function ToastMessage({ message, tone, action, style }) {
+function ToastMessage({ message, tone, action }) {
   const { fill, edge } = usePalette().tones[tone];
 
   function handleAction() {
@@ -24,10 +32,19 @@ function ToastMessage({ message, tone, action, style }) {
       role="status"
       aria-live="polite"
       gap="sm"
-      style={[styles.toast, { backgroundColor: fill, borderColor: edge }, style]}
+      style={[
+        styles.toast,
+        { backgroundColor: fill, borderColor: edge },
+        action && styles.fullWidth,
+      ]}
     >
       <Icon name={TONE_ICONS[tone]} color={tone} />
-      <StyledText variant="bodyStrong" color={tone}>
+      <StyledText
+        variant="bodyStrong"
+        color={tone}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </StyledText>
       {action && <Button label={action.label} size="small" onPress={handleAction} />}
@@ -37,7 +54,11 @@ function ToastMessage({ message, tone, action, style }) {
 
 const createToastConfig = (style) => ({
   message: ({ text1, props, isVisible }) =>
-    isVisible ? <ToastMessage message={text1} style={style} {...props} /> : null,
+    isVisible ? (
+      <View style={[styles.frame, style]}>
+        <ToastMessage message={text1} {...props} />
+      </View>
+    ) : null,
   // The library renders its default type before the first toast is shown.
   success: () => null,
 });
@@ -48,10 +69,16 @@ const ANIMATION_CONFIG = { type: 'timing', duration: TRANSITION_MS };
 /** A native Modal covers the root view, so each Sheet has a host of its own. */
 export function ToastHost({ isInSheet }) {
   const insets = useSafeAreaInsets();
-  if (!useIsTopToastHost(isInSheet)) return null;
+  const isWide = useIsWide();
+  const isTop = useIsTopToastHost(isInSheet);
+  if (!isTop) return null;
+
+  const frameStyle = isInSheet
+    ? styles.besideCloseButton
+    : [styles.besideBackButton, isWide && styles.besideSideBar];
   return (
     <Toast
-      config={createToastConfig(isInSheet ? styles.besideCloseButton : styles.besideBackButton)}
+      config={createToastConfig(frameStyle)}
       animationConfig={ANIMATION_CONFIG}
       topOffset={insets.top + GAP.sm}
     />
@@ -59,12 +86,18 @@ export function ToastHost({ isInSheet }) {
 }
 
 const styles = StyleSheet.create({
-  besideBackButton: { marginLeft: MIN_HEIGHT.target + GAP.xs, marginRight: GAP.lg },
-  besideCloseButton: { marginLeft: GAP.md, marginRight: MIN_HEIGHT.target + GAP.sm },
+  frame: { alignItems: 'center', width: '100%', maxWidth: WIDTH.column, pointerEvents: 'box-none' },
+  besideBackButton: { paddingLeft: MIN_HEIGHT.target + GAP.xs, paddingRight: GAP.sm },
+  besideCloseButton: { paddingLeft: GAP.sm, paddingRight: MIN_HEIGHT.target + GAP.sm },
+  besideSideBar: { marginLeft: WIDTH.sideBar },
+  // Keeps the action in one position, whatever the length of the message.
+  fullWidth: { width: '100%' },
+  message: { flexGrow: 1, minWidth: 0 },
   toast: {
+    maxWidth: '100%',
     minHeight: MIN_HEIGHT.largeButton,
     paddingVertical: GAP.sm,
-    paddingHorizontal: GAP.lg,
+    paddingHorizontal: GAP.md,
     borderRadius: CORNER.field,
     borderWidth: 1,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.18)',
