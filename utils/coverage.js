@@ -1,5 +1,6 @@
 import { COVERAGE_LABELS, isPresent } from '../rules/coverage';
 import { formatConcernHeadline, getConcernChip } from './concerns';
+import { joinParts } from './text';
 
 export const COVERAGE_TONES = {
   full: 'good',
@@ -28,6 +29,9 @@ export function describeCoverage(coverage) {
   return { tone, text: `${presentCount}/${neededCount}`, label };
 }
 
+export const describePost = ({ isOwn, zoneName, critical }) =>
+  joinParts(isOwn && 'Your post', zoneName, critical && 'Critical');
+
 export function buildPostPin({ id, name, x, y, coverage, isOwn }) {
   const { tone, text, label } = describeCoverage(coverage);
   const postLabel = isOwn ? `Your post, ${name}` : name;
@@ -35,12 +39,22 @@ export function buildPostPin({ id, name, x, y, coverage, isOwn }) {
   return { id, x, y, tone, text, title: name, label: `${postLabel}: ${label}`, icon };
 }
 
+/** Whether the concern's position refers to a plan other than the one that `floor` has. */
+export const hasDifferentPlan = ({ planFileId }, floor) =>
+  planFileId !== undefined && planFileId !== floor.planFileId;
+
+function describeConcernPin(concern, floor) {
+  const label = `Concern: ${formatConcernHeadline(concern)}, ${getConcernChip(concern).label}`;
+  return hasDifferentPlan(concern, floor) ? `${label}. Pinned on a different plan` : label;
+}
+
 /** Inverted, because a concern is often at exactly the position of a post. */
-export const buildConcernPin = (concern) => ({
+export const buildConcernPin = (concern, floor) => ({
   id: concern.id,
   x: concern.x,
   y: concern.y,
-  label: `Concern: ${formatConcernHeadline(concern)}, ${getConcernChip(concern).label}`,
+  label: describeConcernPin(concern, floor),
+  text: hasDifferentPlan(concern, floor) ? '?' : null,
   icon: 'warning',
   // Not the status tone, because amber on the map means a post that is short.
   tone: concern.urgent ? 'danger' : 'info',

@@ -9,6 +9,7 @@ import {
 import { storeStaffedEvent } from '../../test-utils/app/boardFixtures';
 import { markArrived, openCaptainTool } from '../../test-utils/app/captainDriver';
 import { buildUser } from '../../test-utils/app/fixtures';
+import { buildConcernPin } from '../../utils/coverage';
 
 const signInAsCaptain = () => launchSignedIn(buildUser({ name: 'Carys Morgan', role: 'captain' }));
 
@@ -31,7 +32,7 @@ test('after an offline restart, a post’s pin counts a captain’s queued mark'
   ).toBeOnTheScreen();
 });
 
-test('a post’s pin opens to who is in position and who has not arrived', async () => {
+test('a post’s pin opens to who has not arrived, then who is in position', async () => {
   const { rows } = storeStaffedEvent();
   rows[1].status = 'arrived';
   await openMap();
@@ -39,10 +40,10 @@ test('a post’s pin opens to who is in position and who has not arrived', async
 
   const texts = screen.getAllByText(/^(In position|Not arrived|Asha Patel|Ben Hughes)$/);
   expect(texts.map((text) => text.props.children)).toEqual([
-    'In position',
-    'Ben Hughes',
     'Not arrived',
     'Asha Patel',
+    'In position',
+    'Ben Hughes',
   ]);
 });
 
@@ -54,6 +55,21 @@ test('posts at one position are listed when their cluster is pressed', async () 
   await pressButton('Bag search: Nobody due');
 
   expect(screen.getByRole('heading', { name: 'Bag search' })).toBeOnTheScreen();
+});
+
+describe('a concern’s pin', () => {
+  const concern = { category: 'Medical', postName: 'Gate 4', status: 'open', planFileId: 'plan-1' };
+
+  test('is marked if the floor has a different plan', () => {
+    expect(buildConcernPin(concern, { planFileId: 'plan-2' })).toMatchObject({
+      text: '?',
+      label: 'Concern: Medical near Gate 4, Open. Pinned on a different plan',
+    });
+  });
+
+  test('is not marked if the floor has the same plan', () => {
+    expect(buildConcernPin(concern, { planFileId: 'plan-1' }).text).toBeNull();
+  });
 });
 
 test('the stored plan opens in the full-screen viewer', async () => {

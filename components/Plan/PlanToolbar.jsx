@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GAP } from '../../constants/tokens';
+import { GAP, MAX_FIXED_FONT_SCALE } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePalette } from '../../hooks/common/usePalette';
 import { MAX_PLAN_SCALE } from '../../hooks/common/usePlanZoom';
@@ -17,7 +17,13 @@ export function PlanToolbar({ caption, planLabel, uri, scale, onZoom }) {
 
   return (
     <Row gap={null} style={[styles.toolbar, { backgroundColor: surface, borderColor: edge }]}>
-      <StyledText aria-live="polite" variant="support" color="second" style={styles.caption}>
+      <StyledText
+        aria-live="polite"
+        variant="support"
+        color="second"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.caption}
+      >
         {caption}
       </StyledText>
       <IconButton

@@ -1,19 +1,14 @@
-import { describeCoverage } from '../../utils/coverage';
-import { joinParts } from '../../utils/text';
+import { describeCoverage, describePost } from '../../utils/coverage';
 import { Chip, EmptyMessage, ListItem, PanelSegment, VirtualList } from '../common';
 
-export function PostCoverageList({ posts, onPressPost }) {
+export function PostCoverageList({ header, posts, onPressPost }) {
   function renderPost({ item: post, index }) {
     const { tone, text, label } = describeCoverage(post.coverage);
     return (
       <PanelSegment isFirst={index === 0} isLast={index === posts.length - 1}>
         <ListItem
           title={post.name}
-          subtitle={joinParts(
-            post.isOwn && 'Your post',
-            post.zoneName,
-            post.critical && 'Critical',
-          )}
+          subtitle={describePost(post)}
           trailing={post.coverage && <Chip label={text ?? label} tone={tone} />}
           onPress={() => onPressPost(post.id)}
         />
@@ -23,6 +18,7 @@ export function PostCoverageList({ posts, onPressPost }) {
   return (
     <VirtualList
       data={posts}
+      header={header}
       renderItem={renderPost}
       empty={<EmptyMessage icon="location-outline" title="No posts on this floor" />}
     />

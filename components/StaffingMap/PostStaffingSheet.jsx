@@ -1,7 +1,6 @@
 import { getAssignmentKey } from '../../rules/attendance';
 import { isPresent } from '../../rules/coverage';
-import { describeCoverage } from '../../utils/coverage';
-import { joinParts } from '../../utils/text';
+import { describeCoverage, describePost } from '../../utils/coverage';
 import { Notice, Panel, Sheet, StyledText } from '../common';
 import { BoardRow } from '../LiveBoard';
 
@@ -13,8 +12,8 @@ export function PostStaffingSheet({ post, rows, now, onPressRow, onClose }) {
     dueGroups.some(({ shiftId }) => shiftId === row.shiftId),
   );
   const sections = [
-    ['In position', dueRows.filter(isPresent)],
     ['Not arrived', dueRows.filter((row) => row.status === 'expected')],
+    ['In position', dueRows.filter(isPresent)],
     ['No longer on post', dueRows.filter((row) => !isPresent(row) && row.status !== 'expected')],
     ['Earlier and later shifts', postRows.filter((row) => !dueRows.includes(row))],
   ].filter(([, sectionRows]) => sectionRows.length > 0);
@@ -25,11 +24,7 @@ export function PostStaffingSheet({ post, rows, now, onPressRow, onClose }) {
   }
 
   return (
-    <Sheet
-      title={post.name}
-      subtitle={joinParts(post.isOwn && 'Your post', post.zoneName, post.critical && 'Critical')}
-      onClose={onClose}
-    >
+    <Sheet title={post.name} subtitle={describePost(post)} onClose={onClose}>
       <Notice tone={tone} icon="people" title={label} />
       {sections.map(([title, sectionRows]) => (
         <Panel key={title} title={title} isList>

@@ -1,23 +1,48 @@
-import { StyleSheet } from 'react-native';
-import { GAP } from '../../constants/tokens';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useStaffingMap } from '../../hooks/common/useStaffingMap';
-import { buildConcernPin, buildPostPin } from '../../utils/coverage';
 import { Column, EmptyMessage, Row } from '../common';
-import { FloorSwitcher, PlanView } from '../Plan';
-import { MapLegend } from './MapLegend';
+import { FloorMap } from './FloorMap';
 import { PostCoverageList } from './PostCoverageList';
 import { PostStaffingSheet } from './PostStaffingSheet';
 
-/**
- * Posts coloured by staffing, and concerns, on each floor's plan. `mapData` is `{ floors,
- * slotGroups, rows, concerns, ownPostId, now }`, where `rows` are the board rows that the user may see.
- */
-export function StaffingMap({ mapData, hasPostList, onPressConcern, onPressRow }) {
-  const { floor, posts, highlightedPostId, openedPost, selectFloor, openPost, closePost } =
-    useStaffingMap(mapData);
+const MIN_PLAN_HEIGHT = 260;
+// The share of the window's height that the plan takes when the posts are listed below it.
+const PLAN_HEIGHT_RATIO = 0.42;
+
+function MapLayout({ hasPostList, ...mapProps }) {
+  const { floor, posts, openPost } = mapProps.selection;
   const isWide = useIsWide();
-  if (!floor) {
+  const windowHeight = useWindowDimensions().height;
+
+  if (hasPostList && !isWide) {
+    const height = Math.max(MIN_PLAN_HEIGHT, windowHeight * PLAN_HEIGHT_RATIO);
+    const header = <FloorMap {...mapProps} planStyle={{ height }} />;
+    return <PostCoverageList header={header} posts={posts} onPressPost={openPost} />;
+  }
+  return (
+    <Row flex={1} align="stretch" gap="lg">
+      <Column flex={2}>
+        <ScrollView contentContainerStyle={styles.scrollContent}>
+          <FloorMap {...mapProps} planStyle={styles.flexiblePlan} />
+        </ScrollView>
+      </Column>
+      {hasPostList && (
+        <Column flex={1} style={styles.sideList}>
+          <PostCoverageList key={floor.id} posts={posts} onPressPost={openPost} />
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+/**
+ * Posts coloured by staffing, and concerns, on each floor's plan. `mapData` is `{ floors, slotGroups,
+ * rows, concerns, ownPostId, now, warning }`, where `rows` are the board rows that the user may see.
+ */
+export function StaffingMap({ mapData, onPressRow, ...layoutProps }) {
+  const selection = useStaffingMap(mapData);
+  if (!selection.floor) {
     return (
       <EmptyMessage
         icon="map-outline"
@@ -26,54 +51,24 @@ export function StaffingMap({ mapData, hasPostList, onPressConcern, onPressRow }
       />
     );
   }
-
-  const concerns = mapData.concerns.filter((concern) => concern.floorId === floor.id);
-  const pins = [
-    ...posts.map((post) => ({
-      ...buildPostPin(post),
-      isHighlighted: post.isOwn || post.id === highlightedPostId,
-      onPress: () => openPost(post.id),
-    })),
-    ...concerns.map((concern) => ({
-      ...buildConcernPin(concern),
-      onPress: () => onPressConcern(concern),
-    })),
-  ];
-  const ownPost = posts.find((post) => post.isOwn);
-  const Container = isWide ? Row : Column;
-
   return (
-    <Container flex={1} align="stretch" gap={isWide ? 'lg' : null}>
-      <Column flex={2} style={styles.map}>
-        <FloorSwitcher floors={mapData.floors} value={floor.id} onChange={selectFloor} />
-        <PlanView
-          floor={floor}
-          pins={pins}
-          caption={ownPost && `Your post: ${ownPost.name}`}
-          style={styles.plan}
-        />
-        <MapLegend posts={posts} concernCount={concerns.length} />
-      </Column>
-      {hasPostList && (
-        <Column flex={1} style={isWide && styles.sideList}>
-          <PostCoverageList key={floor.id} posts={posts} onPressPost={openPost} />
-        </Column>
-      )}
-      {openedPost && (
+    <>
+      <MapLayout mapData={mapData} selection={selection} {...layoutProps} />
+      {selection.openedPost && (
         <PostStaffingSheet
-          post={openedPost}
+          post={selection.openedPost}
           rows={mapData.rows}
           now={mapData.now}
           onPressRow={onPressRow}
-          onClose={closePost}
+          onClose={selection.closePost}
         />
       )}
-    </Container>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { paddingBottom: GAP.md },
-  plan: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  flexiblePlan: { flexGrow: 1, height: MIN_PLAN_HEIGHT },
   sideList: { minWidth: 280, maxWidth: 340 },
 });

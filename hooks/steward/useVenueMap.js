@@ -62,9 +62,10 @@ export function useVenueMap({ eventId, venueId, shiftId }) {
   const ownShift =
     eventShifts.find(({ id }) => id === shiftId) ?? findCurrentShift(eventShifts, now);
   const concerns = useUnresolvedConcerns(eventId, isLeader);
+  const ownPostId = ownShift?.postId;
+  const warning = getStaffingWarning({ slotGroups, error: coverage.error, isOnline });
   return {
     query,
-    warning: getStaffingWarning({ slotGroups, error: coverage.error, isOnline }),
-    mapData: { floors, slotGroups, rows: rows ?? [], concerns, ownPostId: ownShift?.postId, now },
+    mapData: { floors, slotGroups, rows: rows ?? [], concerns, ownPostId, now, warning },
   };
 }
