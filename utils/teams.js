@@ -60,14 +60,16 @@ export const listShiftIntervals = (rows, now) =>
   }));
 
 /**
- * The rows that releasing the team marks as left. It excludes a shift that a later one at the same
- * post has relieved, because that steward left earlier than `now`.
+ * Whether releasing the team marks `row` as left. It excludes a shift that a later one in `rows` has
+ * relieved, because that steward left earlier than `now`.
  */
-export function listReleasableRows(rows, now) {
-  const isRelieved = (row) =>
-    rows.some((next) => next.postId === row.postId && next.start === row.end && next.checkInAt);
-  return rows.filter((row) => ROW_FILTERS.onPost(row, now) && !isRelieved(row));
+function isReleasable(row, rows, now) {
+  const isRelief = (next) => next.postId === row.postId && next.start === row.end && next.checkInAt;
+  return ROW_FILTERS.onPost(row, now) && !rows.some(isRelief);
 }
+
+export const listReleasableRows = (rows, now) => rows.filter((row) => isReleasable(row, rows, now));
+export const hasReleasableRow = (rows, now) => rows.some((row) => isReleasable(row, rows, now));
 
 /** The row's latest effective entry if it is a captain's mark, otherwise null. */
 export function findUndoableEntry(row) {

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { buildInterval, MINUTE_MS, toInstant } from '../../rules/time';
 import {
   advanceTime,
+  fillField,
   launchSignedIn,
   openTab,
   pressButton,
@@ -93,11 +94,36 @@ describe('opening a name', () => {
     expect(getMarks().at(-1)).toMatchObject({ action: 'left', reason: null });
   });
 
+  test('dismisses the toast of another steward’s mark', async () => {
+    await openTeam();
+    await markArrived('Asha Patel');
+    await pressButton('Ben Hughes');
+    expect(screen.queryByText('Asha Patel arrived')).toBeNull();
+  });
+
   test('shows the timed history', async () => {
     await openTeam();
     await markArrived('Asha Patel');
     await pressButton('Asha Patel');
     expect(screen.getByText('Marked arrived 17:45')).toBeVisible();
+  });
+
+  describe('and undoing the arrival', () => {
+    beforeEach(async () => {
+      await openTeam();
+      await markArrived('Asha Patel');
+      await pressButton('Asha Patel');
+      await pressButton('Undo');
+    });
+
+    test('offers Stood down instead of Left', () => {
+      expect(screen.getByRole('button', { name: 'Mark stood down' })).toBeVisible();
+    });
+
+    test('leaves nothing to discard', async () => {
+      await pressButton('Close');
+      expect(screen.queryByText('Take off post')).toBeNull();
+    });
   });
 
   test('offers a call', async () => {
@@ -160,6 +186,13 @@ describe('releasing the team', () => {
     await pressButton('Release team');
     await pressButton('Release 2 stewards');
     expect(getReleasedUserIds()).toEqual([rows[0].userId, rows[1].userId]);
+  });
+
+  test('is not offered while a search hides some of the team', async () => {
+    await openTeam();
+    await markArrived('Asha Patel');
+    await fillField('Name or tabard', 'Ben');
+    expect(screen.queryByText('Release team')).toBeNull();
   });
 
   test('invents no time for a steward who was relieved earlier', async () => {

@@ -23,14 +23,16 @@ export function CaptainDashboard({ event, title }) {
           <Panel
             title={title}
             subtitle={joinParts(event.venueName, event.start && formatInterval(event))}
-            action={counts.late > 0 && <Chip label={`${counts.late} late`} tone="danger" />}
           >
             <Column gap="sm">
-              <Row gap="sm" align="baseline">
-                <StyledText variant="hero" isNumeric>
-                  {formatNumber(counts.onPost)}
-                </StyledText>
-                <StyledText color="second">of {formatNumber(counts.all)} on post</StyledText>
+              <Row gap="sm" justify="space-between" wraps>
+                <Row gap="sm" align="baseline">
+                  <StyledText variant="hero" isNumeric>
+                    {formatNumber(counts.onPost)}
+                  </StyledText>
+                  <StyledText color="second">of {formatNumber(counts.all)} on post</StyledText>
+                </Row>
+                {counts.late > 0 && <Chip label={`${counts.late} late`} tone="danger" />}
               </Row>
               <Meter
                 label="Stewards on post"

@@ -19,7 +19,7 @@ export function DepartureFields({ form }) {
       <Segments label="Take off post" options={ACTION_OPTIONS} {...form.getFieldProps('action')} />
       <Column gap="sm">
         <TextField label="Reason (optional)" {...form.getFieldProps('reason')} />
-        <Row gap="sm" wraps>
+        <Row gap="sm" align="stretch" wraps>
           {COMMON_REASONS[action].map((commonReason) => (
             <Button
               key={commonReason}

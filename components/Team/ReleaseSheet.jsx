@@ -1,4 +1,5 @@
 import { useTeamRelease } from '../../hooks/captain/useTeamRelease';
+import { compareText } from '../../rules/collections';
 import { formatCount } from '../../utils/text';
 import { ConfirmSheet, StyledText } from '../common';
 
@@ -14,7 +15,12 @@ export function ReleaseSheet({ rows, onClose }) {
       onConfirm={releaseTeam}
       onCancel={onClose}
     >
-      <StyledText>{releasableRows.map((row) => row.name).join(', ')}</StyledText>
+      <StyledText>
+        {releasableRows
+          .map((row) => row.name)
+          .sort(compareText)
+          .join('\n')}
+      </StyledText>
     </ConfirmSheet>
   );
 }

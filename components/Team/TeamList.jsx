@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { getRowStatus } from '../../utils/board';
-import { countRows } from '../../utils/teams';
+import { countRows, hasReleasableRow } from '../../utils/teams';
 import { Button, EmptyMessage, KeyedList } from '../common';
 import { TeamFilters } from './TeamFilters';
 import { TeamPostHeading } from './TeamPostHeading';
@@ -47,7 +47,10 @@ function ListHeader() {
 
 function ReleaseButton() {
   const team = useContext(TeamContext);
-  if (team.filters.counts.onPost === 0 || team.isWholeEvent) return null;
+  const { scopedRows, listsEveryoneOnPost } = team.filters;
+  if (team.isWholeEvent || !listsEveryoneOnPost || !hasReleasableRow(scopedRows, team.now)) {
+    return null;
+  }
   return (
     <Button
       label="Release team"
@@ -63,7 +66,7 @@ function NoMatchesMessage() {
   const { filters } = useContext(TeamContext);
   return (
     <EmptyMessage
-      icon="checkmark-done"
+      icon="search"
       title="Nobody matches"
       action={{ label: 'Show everyone', tone: 'brand', onPress: filters.clearFilters }}
     />

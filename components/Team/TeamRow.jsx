@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { CORNER, GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, GAP, MAX_FIXED_FONT_SCALE, MIN_HEIGHT } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { FLAG_LABELS, getAssignmentKey, STATUS_LABELS } from '../../rules/attendance';
 import { isLapsed } from '../../rules/licences';
@@ -46,6 +47,7 @@ const NameButton = memo(function NameButton({ name, rowKey, onOpen }) {
 
 function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
   const { tones } = usePalette();
+  const isNarrow = useIsNarrow();
   const isMarkable = canMarkArrived(row);
   const markArrived = () => isMarkable && onMarkArrived(row);
   const showsAbsence = isAbsent && row.status === 'expected';
@@ -65,8 +67,13 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
         pressed && isMarkable && { backgroundColor: tones.good.fill },
       ]}
     >
-      <Portrait name={row.name} photoUrl={row.photoUrl} size={48} />
-      <Column flex={1} gap={null} align="flex-start" style={styles.details}>
+      {!isNarrow && <Portrait name={row.name} photoUrl={row.photoUrl} size={48} />}
+      <Column
+        flex={1}
+        gap={null}
+        align="flex-start"
+        style={[styles.details, !isNarrow && styles.besidePortrait]}
+      >
         <NameButton name={row.name} rowKey={getAssignmentKey(row)} onOpen={onOpen} />
         <StyledText variant="support" color="second" isNumeric>
           {describeRowTimes(row)}
@@ -85,7 +92,12 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
         style={styles.status}
       >
         <Icon name={STATUS_ICONS[status]} size={34} color={ATTENDANCE_TONES[status]} />
-        <StyledText variant="label" color={ATTENDANCE_TONES[status]} isCentred>
+        <StyledText
+          variant="label"
+          color={ATTENDANCE_TONES[status]}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          isCentred
+        >
           {STATUS_LABELS[status]}
         </StyledText>
       </Tappable>
@@ -120,7 +132,8 @@ export const TeamRow = memo(function TeamRow({ isFirst, isLast, ...props }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.md },
-  details: { paddingLeft: GAP.md, paddingTop: GAP.xs, paddingBottom: GAP.sm + 2 },
+  besidePortrait: { paddingLeft: GAP.md },
+  details: { paddingTop: GAP.xs, paddingBottom: GAP.sm + 2 },
   nameTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_HEIGHT.target },
   nameOutline: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { getAssignmentKey, isInCheckInWindow } from '../../rules/attendance';
 import { absencesQuery } from '../../services/api/absences';
 import { eventPreChecksQuery } from '../../services/api/preChecks';
-import { showErrorToast } from '../../utils/toast';
+import { hideToast, showErrorToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
 import { useStableCallback } from '../common/useStableCallback';
 import { useServerQuery } from '../data/useServerQuery';
@@ -35,6 +35,12 @@ export function useTeam({ eventId, teamId }) {
     markRows([row], { action: 'arrived' }, buildArrivalToast(row, now)).catch(showErrorToast),
   );
 
+  const showRow = useStableCallback((rowKey) => {
+    // Above this sheet, the Undo of another steward's mark would look like this steward's.
+    hideToast();
+    setOpenRowKey(rowKey);
+  });
+
   return {
     query,
     now,
@@ -46,7 +52,7 @@ export function useTeam({ eventId, teamId }) {
       absences.find((absence) => getAssignmentKey(absence) === getAssignmentKey(row)),
     markArrived,
     openRow: rowByKey.get(openRowKey),
-    showRow: setOpenRowKey,
+    showRow,
     closeRow: () => setOpenRowKey(null),
     // An admin's unfiltered list is the whole event, which is never released as one team.
     isWholeEvent: leadsEveryTeam && !filters.team && filters.teams.length > 1,

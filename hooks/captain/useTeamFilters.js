@@ -61,6 +61,7 @@ export function useTeamFilters(rows, now, teamId) {
     listItems,
     searchText,
     statusFilterName: status.filterName,
+    listsEveryoneOnPost: searchText === '' && ['all', 'onPost'].includes(status.filterName),
     setSearchText,
     selectStatusFilter,
     selectTeam: (id) => navigation.setParams({ teamId: id ?? undefined }),

@@ -20,10 +20,15 @@ export function useTeamMember(row, onRecorded) {
     initialValues: { action: row.checkInAt ? 'left' : 'stood_down', reason: '' },
     onSubmit: recordDeparture,
   });
-  const undoing = useAsyncTask(() => undoMarks([{ row, entryId: undoableEntry.id }]));
+
+  const undoing = useAsyncTask(async () => {
+    await undoMarks([{ row, entryId: undoableEntry.id }]);
+    if (undoableEntry.occurredAt === row.checkInAt) form.setValue('action', 'stood_down');
+  });
 
   return {
-    form,
+    // Only a reason is worth confirming before it is discarded.
+    form: { ...form, isDirty: form.values.reason !== '' },
     undoableEntry,
     undoLatestMark: undoing.runTask,
     errorMessage: undoing.error?.message,

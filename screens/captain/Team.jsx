@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, Column, Page, Row } from '../../components/common';
+import { Button, Page, Row } from '../../components/common';
 import { TeamRoster } from '../../components/Team';
 import { GAP } from '../../constants/tokens';
 import { ALL_TEAMS } from '../../hooks/captain/useBriefing';
@@ -8,32 +8,28 @@ import { useLedEvent } from '../../hooks/captain/useLedEvent';
 // The rows' state is in TeamRoster, so that a mark does not re-render the page frame.
 export function Team({ navigation, route }) {
   const { eventId, teamId } = route.params;
-  const { eventLabel, leadsEveryTeam } = useLedEvent(eventId);
+  const { event, eventLabel, leadsEveryTeam } = useLedEvent(eventId);
 
   function openBriefing() {
     const defaultTeamIds = leadsEveryTeam ? '' : ALL_TEAMS;
     navigation.navigate('Briefing', { eventId, teamIds: teamId ?? defaultTeamIds });
   }
 
-  const footer = (
+  const footer = event && (
     <Row gap="sm">
-      <Column flex={1}>
-        <Button
-          label="Scan a badge"
-          icon="scan"
-          style={styles.footerButton}
-          onPress={() => navigation.navigate('BadgeScan', { eventId })}
-        />
-      </Column>
-      <Column flex={1}>
-        <Button
-          label="Brief team"
-          icon="reader-outline"
-          tone="brand"
-          style={styles.footerButton}
-          onPress={openBriefing}
-        />
-      </Column>
+      <Button
+        label="Scan a badge"
+        icon="scan"
+        style={styles.footerButton}
+        onPress={() => navigation.navigate('BadgeScan', { eventId })}
+      />
+      <Button
+        label="Brief team"
+        icon="reader-outline"
+        tone="brand"
+        style={styles.footerButton}
+        onPress={openBriefing}
+      />
     </Row>
   );
 
@@ -44,4 +40,6 @@ export function Team({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ footerButton: { paddingHorizontal: GAP.xs } });
+const styles = StyleSheet.create({
+  footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GAP.xs },
+});
