@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GAP } from '../../constants/tokens';
+import { GAP, MAX_FIXED_FONT_SCALE } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
 import { describeRowTimes } from '../../utils/teams';
@@ -49,12 +49,14 @@ function BadgeHolder({ row }) {
   const { tones } = usePalette();
   return (
     <Panel style={[styles.holder, isLapsed(row.licenceState) && { borderColor: tones.danger.ink }]}>
-      <StyledText variant="name">{row.name}</StyledText>
-      <Row>
+      <StyledText variant="section" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+        {row.name}
+      </StyledText>
+      <Row align="flex-start">
         <Portrait name={row.name} photoUrl={row.photoUrl} size={PORTRAIT_SIZE} />
         <Column flex={1} gap="xs" align="flex-start">
           <LicenceChip state={row.licenceState} />
-          <StyledText variant="section">{row.postName}</StyledText>
+          <StyledText variant="bodyStrong">{row.postName}</StyledText>
           <StyledText variant="support" color="second" isNumeric>
             {describeRowTimes(row)}
           </StyledText>

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { CORNER, TEXT_STYLES } from '../../constants/tokens';
+import { CORNER, MAX_FIXED_FONT_SCALE, TEXT_STYLES } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatCapacity, OCCUPANCY_TONES } from '../../utils/headcounts';
 import { Column, FieldFrame, Icon, Meter, Row, StyledText, Tappable } from '../common';
@@ -7,6 +8,8 @@ import { OccupancyChip } from './OccupancyChip';
 
 const STEPPER_SIZE = 64;
 const MAX_FULL_SIZE_DIGITS = 4;
+// Includes the meter and its caption, so that the keypad does not move while a count is typed.
+const RESERVED_HEIGHT = { oneLine: 110, twoLines: 144 };
 
 function StepButton({ label, icon, onPress }) {
   const { fill } = usePalette().tones.brand;
@@ -31,10 +34,15 @@ function CapacityMeter({ zone, occupancy }) {
         tone={OCCUPANCY_TONES[occupancy.level]}
       />
       <Row role="status" aria-live="polite" gap="xs" justify="space-between" wraps>
-        <StyledText variant="support" color="second" isNumeric>
+        <StyledText
+          variant="support"
+          color="second"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          isNumeric
+        >
           {formatCapacity(zone)}
         </StyledText>
-        <OccupancyChip occupancy={occupancy} />
+        <OccupancyChip occupancy={occupancy} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />
       </Row>
     </Column>
   );
@@ -44,8 +52,13 @@ function CapacityMeter({ zone, occupancy }) {
 export function CountDisplay({ headcount }) {
   const { text, tones } = usePalette();
   const { zone, occupancy, countError, adjustCount } = headcount;
+  const minHeight = useIsNarrow() ? RESERVED_HEIGHT.twoLines : RESERVED_HEIGHT.oneLine;
   return (
-    <FieldFrame error={countError} style={styles.container}>
+    <FieldFrame
+      hint={!zone && 'Choose a zone to see how full it is.'}
+      error={countError}
+      style={{ minHeight }}
+    >
       <Row gap="sm">
         <StepButton label="Minus one" icon="remove" onPress={() => adjustCount(-1)} />
         {/* inputMode "none" leaves the keypad uncovered, and still accepts a hardware keyboard. */}
@@ -73,8 +86,6 @@ export function CountDisplay({ headcount }) {
 }
 
 const styles = StyleSheet.create({
-  // Reserves the meter's height, so the keypad does not move when the meter is hidden.
-  container: { minHeight: 110 },
   stepper: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CORNER, MIN_HEIGHT } from '../../constants/tokens';
+import { CORNER, MAX_FIXED_FONT_SCALE, MIN_HEIGHT } from '../../constants/tokens';
 import { usePalette } from '../../hooks/common/usePalette';
 import { Column, Icon, Row, StyledText, Tappable } from '../common';
 
@@ -13,7 +13,9 @@ function KeypadKey(props) {
 export function Keypad({ onDigit, onDelete, onClear }) {
   const renderDigit = (digit) => (
     <KeypadKey key={digit} onPress={() => onDigit(digit)}>
-      <StyledText variant="hero">{digit}</StyledText>
+      <StyledText variant="hero" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+        {digit}
+      </StyledText>
     </KeypadKey>
   );
 

@@ -20,13 +20,10 @@ export function PdfViewer({ uri, onError }) {
   const scrollerRef = useRef(null);
   const scrollFractionRef = useRef(0);
 
-  // Zooming resizes the pages. This centres them, and keeps the same line at the top.
+  // Zooming resizes the pages. This keeps the same line at the top.
   useLayoutEffect(() => {
     const scroller = scrollerRef.current;
-    scroller.scrollTo({
-      top: scrollFractionRef.current * scroller.scrollHeight,
-      left: (scroller.scrollWidth - scroller.clientWidth) / 2,
-    });
+    scroller.scrollTo({ top: scrollFractionRef.current * scroller.scrollHeight });
   }, [scale]);
 
   function handleScroll({ currentTarget: scroller }) {

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   target: {
-    height: '75%',
+    height: '66%',
     aspectRatio: 1,
     borderRadius: CORNER.panel,
     borderWidth: 3,

@@ -4,7 +4,7 @@ import { evaluateBadgeScan } from '../../rules/badgeScan';
 import { badgeKeysQuery } from '../../services/api/captains';
 import { playWarningHaptic } from '../../services/device/haptics';
 import { countRows } from '../../utils/teams';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
 import { useServerQuery } from '../data/useServerQuery';
 import { useSession } from '../data/useSession';
@@ -66,6 +66,7 @@ export function useBadgeScan(eventId) {
   async function undoScan() {
     setScan(null);
     await undoMarks(scan.marks);
+    showToast(`Mark undone for ${scan.row.name}`, { tone: 'info' });
   }
 
   const currentRow =

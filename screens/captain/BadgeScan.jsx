@@ -6,16 +6,15 @@ import { useBadgeScan } from '../../hooks/captain/useBadgeScan';
 import { joinParts } from '../../utils/text';
 
 // The viewfinder takes the window height that the header, result and footer leave.
-const RESERVED_HEIGHT = { beforeScan: 420, withResult: 610 };
+const RESERVED_HEIGHT = { withoutHolder: 420, withHolder: 610 };
 const MIN_VIEWFINDER_HEIGHT = 150;
 
 export function BadgeScan({ route }) {
   const scan = useBadgeScan(route.params.eventId);
   const { counts } = scan;
-  const viewfinderHeight = Math.max(
-    MIN_VIEWFINDER_HEIGHT,
-    useWindowDimensions().height - RESERVED_HEIGHT[scan.outcome ? 'withResult' : 'beforeScan'],
-  );
+  const { width, height } = useWindowDimensions();
+  const freeHeight = height - RESERVED_HEIGHT[scan.row ? 'withHolder' : 'withoutHolder'];
+  const viewfinderHeight = Math.max(MIN_VIEWFINDER_HEIGHT, Math.min(freeHeight, width));
 
   function renderFooter() {
     if (scan.canMarkArrived)

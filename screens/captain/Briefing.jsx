@@ -3,20 +3,22 @@ import { NoStewardsMessage } from '../../components/CaptainHome';
 import { Button, LoadingRows, Notice, Page, QueryBoundary } from '../../components/common';
 import { useBriefing } from '../../hooks/captain/useBriefing';
 
+function getSaveLabel({ teamIds, attendeeIds }) {
+  if (attendeeIds.length > 0) return `Save briefing for ${attendeeIds.length}`;
+  return teamIds.length > 0 ? 'Tick who attended to save' : 'Choose a team to brief';
+}
+
 export function Briefing({ route }) {
   const briefing = useBriefing(route.params);
-  const attendeeCount = briefing.attendeeIds.length;
   const hasTeams = Boolean(briefing.event) && briefing.teams.length > 0;
 
   const footer = hasTeams && (
     <>
       <Notice tone="danger" message={briefing.saveError} />
       <Button
-        label={
-          attendeeCount > 0 ? `Save briefing for ${attendeeCount}` : 'Tick who attended to save'
-        }
+        label={getSaveLabel(briefing)}
         size="large"
-        disabled={attendeeCount === 0}
+        disabled={briefing.attendeeIds.length === 0}
         onPress={briefing.saveBriefing}
       />
     </>

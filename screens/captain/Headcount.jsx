@@ -1,21 +1,26 @@
 import {
   EmptyMessage,
+  FormSubmit,
   LoadingRows,
   Page,
   Panel,
   QueryBoundary,
   SelectField,
-  FormSubmit,
 } from '../../components/common';
 import { CountDisplay, EarlierCounts, Keypad } from '../../components/Headcount';
 import { useHeadcount } from '../../hooks/captain/useHeadcount';
-import { formatCapacity } from '../../utils/headcounts';
+import { isOverCapacity } from '../../rules/headcounts';
+import { formatCapacity, formatExcess } from '../../utils/headcounts';
 import { joinParts } from '../../utils/text';
 
 const toZoneOption = (zone) => ({
   value: zone.id,
   label: zone.name,
-  description: joinParts(zone.floorLabel, formatCapacity(zone)),
+  description: joinParts(
+    zone.floorLabel,
+    formatCapacity(zone),
+    isOverCapacity(zone) && formatExcess(zone.occupancy),
+  ),
 });
 
 function getBlockedLabel({ zone, canSave }) {
