@@ -13,10 +13,11 @@ export function Row({ gap = 'md', flex, align = 'center', justify, wraps, style,
 }
 
 /** Lays out children in as many equal columns as fit. `minColumnWidth` scales with the font size. */
-export function Grid({ minColumnWidth, children }) {
+export function Grid({ minColumnWidth, maxColumnCount = Infinity, children }) {
   const [width, setWidth] = useState(minColumnWidth * 2);
   const { fontScale } = useWindowDimensions();
-  const columnCount = Math.max(1, Math.floor(width / (minColumnWidth * fontScale)));
+  const fittingCount = Math.floor(width / (minColumnWidth * fontScale));
+  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingCount));
   // With two columns, an unpaired last cell fills its row.
   const cellStyle = { width: `${99.99 / columnCount}%`, flexGrow: columnCount === 2 ? 1 : 0 };
   return (
