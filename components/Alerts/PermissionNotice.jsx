@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { useNotificationPermission } from '../../hooks/steward/useNotificationPermission';
-import { Button, Notice, Row } from '../common';
+import { Notice } from '../common';
 
 const MESSAGES = {
   prompt: 'Turn them on to hear about shift changes sooner.',
@@ -11,22 +11,20 @@ const MESSAGES = {
 export function PermissionNotice() {
   const { permission, requestPermission } = useNotificationPermission();
   if (!MESSAGES[permission]) return null;
+
+  const actionsByPermission = {
+    prompt: { label: 'Turn on notifications', onPress: requestPermission },
+    blocked: Platform.OS !== 'web' && {
+      label: 'Open settings',
+      onPress: () => Linking.openSettings(),
+    },
+  };
   return (
     <Notice
       icon="notifications-off"
       title="Notifications are off"
       message={`${MESSAGES[permission]} Every alert is e-mailed too.`}
-    >
-      {permission === 'prompt' && (
-        <Row>
-          <Button label="Turn on notifications" size="small" onPress={requestPermission} />
-        </Row>
-      )}
-      {permission === 'blocked' && Platform.OS !== 'web' && (
-        <Row>
-          <Button label="Open settings" size="small" onPress={() => Linking.openSettings()} />
-        </Row>
-      )}
-    </Notice>
+      action={actionsByPermission[permission]}
+    />
   );
 }

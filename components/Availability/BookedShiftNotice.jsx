@@ -1,24 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { GAP } from '../../constants/tokens';
 import { useExpectedShift } from '../../hooks/steward/useExpectedShift';
-import { Button, Notice } from '../common';
+import { Notice } from '../common';
 
 /** Warns that an Unavailable answer does not cancel the user's shift at `eventId`. */
 export function BookedShiftNotice({ eventId }) {
   const navigation = useNavigation();
   const shift = useExpectedShift(eventId);
   if (!shift) return null;
+
+  const openAbsenceForm = () => navigation.navigate('Absence', { shiftId: shift.id });
   return (
-    <Notice tone="caution" message={`You are still booked at ${shift.postName}.`}>
-      <Button
-        label="I can’t make it"
-        size="small"
-        onPress={() => navigation.navigate('Absence', { shiftId: shift.id })}
-        style={styles.button}
-      />
-    </Notice>
+    <Notice
+      tone="caution"
+      message={`You are still booked at ${shift.postName}.`}
+      action={{ label: 'I can’t make it', onPress: openAbsenceForm }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginTop: GAP.xs } });
