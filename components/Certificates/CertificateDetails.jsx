@@ -30,7 +30,12 @@ export function CertificateDetails({ certificate, today }) {
       </Row>
       {state === 'rejected' && <Notice tone="danger" message={certificate.reviewNote} />}
       {imageFileId ? (
-        <StoredPhoto fileId={imageFileId} label="Photo of the document" style={styles.photo} />
+        <StoredPhoto
+          fileId={imageFileId}
+          label="Photo of the document"
+          contentFit="contain"
+          style={styles.photo}
+        />
       ) : (
         <Notice tone="neutral" icon="image-outline" message="No photo of the document" />
       )}

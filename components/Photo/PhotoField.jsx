@@ -53,7 +53,7 @@ export function PhotoField({
       )}
       {value ? (
         <>
-          <StoredPhoto fileId={value} label={label} />
+          <StoredPhoto fileId={value} label={label} contentFit="contain" />
           <Row gap="sm">
             <Column flex={1}>
               <Button label="Retake" icon="camera-outline" tone="brand" onPress={openCamera} />

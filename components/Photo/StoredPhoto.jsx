@@ -14,7 +14,7 @@ function describePlaceholder(error) {
 }
 
 /** A thumbnail that opens full screen. `style` overrides its size: full width and 180 high. */
-export function StoredPhoto({ fileId, label, style }) {
+export function StoredPhoto({ fileId, label, contentFit = 'cover', style }) {
   const { page, edge } = usePalette();
   const { uri, error, refetch } = useStoredFile(fileId);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -41,6 +41,7 @@ export function StoredPhoto({ fileId, label, style }) {
         <Image
           accessibilityLabel=""
           source={{ uri }}
+          contentFit={contentFit}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
