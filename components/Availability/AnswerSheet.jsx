@@ -1,14 +1,30 @@
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useAnswerForm } from '../../hooks/steward/useAnswerForm';
 import { formatDate } from '../../rules/time';
-import { FormSheet, Grid, TextField, TimeField } from '../common';
+import { Column, FormSheet, Row, TextField, TimeField } from '../common';
 import { AnswerSegments } from './AnswerSegments';
 
-const MIN_TIME_FIELD_WIDTH = 140;
+function TimeRangeFields({ form }) {
+  const isNarrow = useIsNarrow();
+  const Layout = isNarrow ? Column : Row;
+  const fieldStyle = isNarrow ? null : { flex: 1 };
+  const { from, to } = form.values;
+  const endsNextDay = Boolean(from && to) && to < from;
+  return (
+    <Layout align="stretch">
+      <TimeField label="From" style={fieldStyle} {...form.getFieldProps('from')} />
+      <TimeField
+        label="To"
+        hint={endsNextDay ? 'The next day' : null}
+        style={fieldStyle}
+        {...form.getFieldProps('to')}
+      />
+    </Layout>
+  );
+}
 
 export function AnswerSheet({ event, onClose }) {
   const form = useAnswerForm(event, onClose);
-  const { state, from, to } = form.values;
-  const endsNextDay = Boolean(from && to) && to < from;
   return (
     <FormSheet
       title={event.eventName}
@@ -17,16 +33,7 @@ export function AnswerSheet({ event, onClose }) {
       onClose={onClose}
     >
       <AnswerSegments label="Can you work?" {...form.getFieldProps('state')} />
-      {state === 'partial' && (
-        <Grid minColumnWidth={MIN_TIME_FIELD_WIDTH}>
-          <TimeField label="From" {...form.getFieldProps('from')} />
-          <TimeField
-            label="To"
-            hint={endsNextDay ? 'The next day' : null}
-            {...form.getFieldProps('to')}
-          />
-        </Grid>
-      )}
+      {form.values.state === 'partial' && <TimeRangeFields form={form} />}
       <TextField label="Note for control (optional)" multiline {...form.getFieldProps('note')} />
     </FormSheet>
   );

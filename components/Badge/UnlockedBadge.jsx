@@ -7,7 +7,7 @@ import { LicenceWarning } from '../Certificates';
 import { Button, ConfirmSheet, Notice, Page, StyledText } from '../common';
 import { BadgePass } from './BadgePass';
 
-function LapsedLicenceNotice({ licence, isCheckedIn }) {
+function LapsedLicenceNotice({ licence, canCheckIn }) {
   if (!isLapsed(licence?.state)) return null;
   const lapsedItems = licence.items.filter((item) => isLapsed(item.state));
   const checkInMessage = `You can still check in. It will be marked “${LICENCE_LABELS[licence.state].toLowerCase()}”.`;
@@ -16,7 +16,7 @@ function LapsedLicenceNotice({ licence, isCheckedIn }) {
       typeId={lapsedItems[0].typeId}
       tone="danger"
       title={lapsedItems.map((item) => `${item.typeName}: ${item.state}`).join('\n')}
-      message={isCheckedIn ? null : checkInMessage}
+      message={canCheckIn ? checkInMessage : null}
     />
   );
 }
@@ -63,7 +63,10 @@ export function UnlockedBadge({ shift }) {
   return (
     <Page title="Badge" subtitle={shift.eventName} footer={footer}>
       <BadgePass user={badge.user} shift={shift} licence={badge.licence} />
-      <LapsedLicenceNotice licence={badge.licence} isCheckedIn={badge.isCheckedIn} />
+      <LapsedLicenceNotice
+        licence={badge.licence}
+        canCheckIn={!badge.isCheckedIn && !badge.checkInError}
+      />
       {badge.isConfirmingCheckOut && (
         <ConfirmSheet
           title="Check out now?"

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { getCategoryIcon, getConcernTone } from '../../utils/concerns';
-import { Column, IconWell, Row, StyledText } from '../common';
+import { Column, Heading, IconWell, Row } from '../common';
 import { ConcernChips } from './ConcernChips';
 
 export function ConcernHeading({ concern, subtitle }) {
@@ -8,20 +7,11 @@ export function ConcernHeading({ concern, subtitle }) {
     <Row align="flex-start">
       <IconWell icon={getCategoryIcon(concern.category)} tone={getConcernTone(concern)} />
       <Column flex={1} gap="xs">
-        <Row gap="xs" justify="space-between" wraps>
-          <StyledText role="heading" aria-level={2} variant="section">
-            {concern.category}
-          </StyledText>
-          <Row gap="xs" wraps style={styles.chips}>
-            <ConcernChips concern={concern} />
-          </Row>
+        <Heading title={concern.category} subtitle={subtitle} />
+        <Row gap="xs" wraps>
+          <ConcernChips concern={concern} />
         </Row>
-        <StyledText variant="support" color="second">
-          {subtitle}
-        </StyledText>
       </Column>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ chips: { maxWidth: '100%' } });

@@ -18,7 +18,9 @@ export function UnsentItem({ item, uploadProgress, onDismiss }) {
     >
       {state === 'refused' && (
         <Column gap="sm" align="flex-start">
-          <StyledText color="danger">{item.error.message}</StyledText>
+          <StyledText variant="support" color="danger">
+            {item.error.message}
+          </StyledText>
           <Button label="Dismiss" tone="brand" size="small" onPress={() => onDismiss(item)} />
         </Column>
       )}

@@ -14,7 +14,7 @@ export function useUnsentItems() {
   async function syncAndWarnIfOffline() {
     await syncNow();
     if (!store.getState().sync.isOnline) {
-      showToast('Still no signal. Tabard keeps trying.', { tone: 'caution' });
+      showToast('Still no signal', { tone: 'caution' });
     }
   }
 

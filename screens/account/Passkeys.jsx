@@ -13,15 +13,13 @@ import {
 } from '../../components/common';
 import { usePasskeys } from '../../hooks/account/usePasskeys';
 import { formatDateWithYear, getLondonDate } from '../../rules/time';
-import { joinParts } from '../../utils/text';
 
 const formatDay = (instant) => formatDateWithYear(getLondonDate(instant));
 
-const describeUsage = ({ createdAt, lastUsedAt }) =>
-  joinParts(
-    `Added ${formatDay(createdAt)}`,
-    lastUsedAt ? `Last used ${formatDay(lastUsedAt)}` : 'Not used yet',
-  );
+function describeUsage({ createdAt, lastUsedAt }) {
+  const lastUse = lastUsedAt ? `Last used ${formatDay(lastUsedAt)}` : 'Not used yet';
+  return `Added ${formatDay(createdAt)}\n${lastUse}`;
+}
 
 function PasskeyList({ passkeys, onRemove }) {
   return (

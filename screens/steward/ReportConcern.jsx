@@ -1,14 +1,21 @@
-import { Button, Notice, Page } from '../../components/common';
+import { Button, IconButton, Notice, Page } from '../../components/common';
 import { OwnConcernPanel } from '../../components/Concern';
 import { ConcernFormPage } from '../../components/ConcernForm';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useReportConcern } from '../../hooks/steward/useReportConcern';
+
+/** With large text, a labelled button would wrap the title and leave little room for the form. */
+function MyReportsButton({ onPress }) {
+  const props = { label: 'My Reports', tone: 'brand', onPress };
+  return useIsNarrow() ? <IconButton icon="list" {...props} /> : <Button size="small" {...props} />;
+}
 
 export function ReportConcern({ navigation }) {
   const { defaults, submittedConcern, setSubmittedId } = useReportConcern();
   const openMyReports = () => navigation.navigate('MyReports');
   const pageProps = {
     title: 'Report Concern',
-    actions: <Button label="My Reports" tone="brand" size="small" onPress={openMyReports} />,
+    actions: <MyReportsButton onPress={openMyReports} />,
   };
 
   if (!submittedConcern) {
