@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
+  fillField,
   launchSignedIn,
   openTab,
   pressButton,
@@ -33,6 +36,19 @@ async function openEventDetail() {
   await pressButton('Event details');
 }
 
+async function pickNewDate(date) {
+  await pressButton(/^New date:/);
+  const picker = screen.UNSAFE_getByType(DateTimePicker);
+  fireEvent(picker, 'valueChange', {}, new Date(`${date}T12:00:00`));
+  await pressButton('Done');
+}
+
+const PORTRAIT_WINDOW = Dimensions.get('window');
+const LANDSCAPE_WINDOW = { ...PORTRAIT_WINDOW, width: 1180, height: 820 };
+const resizeWindow = (window) => act(() => Dimensions.set({ window }));
+
+afterEach(() => resizeWindow(PORTRAIT_WINDOW));
+
 test('Control lists the first steps until all are done', async () => {
   server.state.setupProgress = { hasVenue: true, hasPost: true };
   await openControlHome();
@@ -63,9 +79,36 @@ test('a refused postponement shows the reason in the form', async () => {
     new MemoryApiError(409, 'rule_violation', message, { date: message }),
   ]);
   await pressButton(/Postpone/);
-  await pressButton('Move to Sat 17 Jul');
+  await pickNewDate('2027-07-24');
+  await pressButton('Move to Sat 24 Jul');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a postponement to the same date and time is blocked', async () => {
+  await openEventDetail();
+  await pressButton(/Postpone/);
+  await pressButton('Move to Sat 17 Jul');
+
+  expect(screen.getByText('The event is already at this date and time.')).toBeOnTheScreen();
+  expect(server.getWrites('PATCH /events/:id')).toEqual([]);
+});
+
+test('rotating a tablet keeps the text of an open form', async () => {
+  await openEventDetail();
+  await pressButton(/Rename or archive/);
+  await fillField('Event name', 'Town v United');
+  await resizeWindow(LANDSCAPE_WINDOW);
+
+  expect(screen.getByLabelText('Event name')).toHaveDisplayValue('Town v United');
+});
+
+test('with no venue, Add event opens the venue form', async () => {
+  await openControlHome();
+  await pressButton(/Events & Posts/);
+  await pressButton('Add event');
+
+  expect(screen.getByLabelText('Venue name')).toBeOnTheScreen();
 });
 
 test('cancelling offline says that nobody has been told yet', async () => {

@@ -19,7 +19,7 @@ export function EventItem({ event, onOpen }) {
       {event.isPending && <Chip label="Not sent yet" tone="info" />}
       {event.cancelled && <Chip label="Cancelled" tone="danger" />}
       {event.archived && <Chip label="Archived" />}
-      {event.rotaLocked && <Chip label="Locked" icon="lock-closed" />}
+      {event.rotaLocked && <Chip label="Rota locked" icon="lock-closed" />}
       {hasTotals && <Chip label={describeStaffing(event)} tone={getStaffingTone(event)} />}
     </Row>
   );

@@ -1,42 +1,44 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP, WIDTH } from '../../constants/tokens';
 import { useEvents } from '../../hooks/control/useEvents';
 import {
   EmptyMessage,
-  FilterButton,
   Notice,
   PanelSegment,
   QueryBoundary,
-  Row,
-  SearchField,
   StyledText,
   VirtualList,
 } from '../common';
+import { FilterBar, NoMatchesMessage } from '../FilterBar';
 import { EventItem } from './EventItem';
 
-const PERIOD_OPTIONS = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'earlier', label: 'Earlier' },
-  { value: 'archived', label: 'Archived' },
-];
+const PERIOD_CHOICE = {
+  name: 'period',
+  label: 'Show',
+  allLabel: 'All events',
+  options: [
+    { value: 'upcoming', label: 'Upcoming' },
+    { value: 'earlier', label: 'Earlier' },
+    { value: 'archived', label: 'Archived' },
+  ],
+};
 
-function NoEventsMessage({ period, searchText, setPeriod }) {
-  if (period === 'upcoming') {
-    return (
-      <EmptyMessage
-        icon="calendar-outline"
-        title={searchText ? 'No upcoming events match' : 'No upcoming events'}
-        message="Add an event, or open an earlier one and copy it."
-        action={{
-          label: 'Show earlier events',
-          tone: 'brand',
-          onPress: () => setPeriod('earlier'),
-        }}
-      />
-    );
+function NoEventsMessage({ events: { filters, updateFilters } }) {
+  if (filters.period !== 'upcoming') {
+    const clearFilters = () => updateFilters({ searchText: '', period: 'upcoming' });
+    return <NoMatchesMessage title="No events match" onClear={clearFilters} />;
   }
   return (
-    <EmptyMessage icon="search" title="No events here" message="Try another search or filter." />
+    <EmptyMessage
+      icon="calendar-outline"
+      title={filters.searchText ? 'No upcoming events match' : 'No upcoming events'}
+      message="Add an event, or open an earlier one and copy it."
+      action={{
+        label: 'Show earlier events',
+        tone: 'brand',
+        onPress: () => updateFilters({ period: 'earlier' }),
+      }}
+    />
   );
 }
 
@@ -66,21 +68,15 @@ export function EventList({ onOpen }) {
 
   return (
     <>
-      <Row gap="sm" style={styles.filters}>
-        <SearchField
-          label="Search events"
-          value={events.searchText}
-          onChange={events.setSearchText}
-          style={styles.search}
+      <View style={styles.filters}>
+        <FilterBar
+          searchLabel="Search events"
+          isCompact
+          choices={[PERIOD_CHOICE]}
+          filters={events.filters}
+          onChange={events.updateFilters}
         />
-        <FilterButton
-          label="Show"
-          allLabel="All events"
-          options={PERIOD_OPTIONS}
-          value={events.period}
-          onChange={events.setPeriod}
-        />
-      </Row>
+      </View>
       {events.historyError && (
         <Notice
           tone="caution"
@@ -93,7 +89,7 @@ export function EventList({ onOpen }) {
           <VirtualList
             data={events.listItems}
             renderItem={renderItem}
-            empty={<NoEventsMessage {...events} />}
+            empty={<NoEventsMessage events={events} />}
           />
         )}
       </QueryBoundary>
@@ -103,6 +99,5 @@ export function EventList({ onOpen }) {
 
 const styles = StyleSheet.create({
   filters: { maxWidth: WIDTH.dialog },
-  search: { flex: 1 },
   month: { paddingTop: GAP.md, paddingBottom: GAP.sm, paddingHorizontal: GAP.xs },
 });

@@ -7,10 +7,9 @@ import { useServerQuery } from '../data/useServerQuery';
 
 export function useEvents() {
   const now = useNow(60_000);
-  const [searchText, setSearchText] = useState('');
-  // "upcoming", "earlier", "archived", or null for all.
-  const [period, setPeriod] = useState('upcoming');
-  const needsHistory = period !== 'upcoming';
+  // `period` is "upcoming", "earlier", "archived", or null for all.
+  const [filters, setFilters] = useState({ searchText: '', period: 'upcoming' });
+  const needsHistory = filters.period !== 'upcoming';
   const query = useServerQuery(eventsQuery, {}, { pollMs: 3000 });
   const historyQuery = useServerQuery(eventHistoryQuery, {}, { enabled: needsHistory });
 
@@ -20,10 +19,8 @@ export function useEvents() {
     // If the history fails to load, the recent events are shown with `historyError`.
     query: needsHistory && !historyQuery.error ? historyQuery : query,
     historyError: needsHistory ? historyQuery.error : null,
-    listItems: buildEventListItems(events, { period, searchText, now }),
-    searchText,
-    setSearchText,
-    period,
-    setPeriod,
+    listItems: buildEventListItems(events, { ...filters, now }),
+    filters,
+    updateFilters: (changes) => setFilters({ ...filters, ...changes }),
   };
 }

@@ -4,8 +4,17 @@ import { getEventStartTime, showReopenedToast } from '../../utils/eventPlanning'
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useSubmitAction } from '../data/useSubmitAction';
 
+/** Rejects a schedule that equals `currentSchedule`. A blank `startTime` keeps the current one. */
+const createPostponeSchema = (currentSchedule) =>
+  scheduleSchema.test('changed', ({ date, startTime }, { createError }) => {
+    const isNewTime = Boolean(startTime) && startTime !== currentSchedule.startTime;
+    if (isNewTime || date !== currentSchedule.date) return true;
+    return createError({ path: 'date', message: 'The event is already at this date and time.' });
+  });
+
 export function usePostponeForm(event, onSaved) {
   const submitAction = useSubmitAction();
+  const currentSchedule = { date: event.date, startTime: getEventStartTime(event) };
 
   async function postponeEvent(schedule) {
     const summary = { title: `Postpone: ${event.name}`, detail: formatDate(schedule.date) };
@@ -16,8 +25,8 @@ export function usePostponeForm(event, onSaved) {
   }
 
   return useSchemaForm({
-    schema: scheduleSchema,
-    initialValues: { date: event.date, startTime: getEventStartTime(event) },
+    schema: createPostponeSchema(currentSchedule),
+    initialValues: currentSchedule,
     onSubmit: postponeEvent,
   });
 }

@@ -1,4 +1,5 @@
-import { Column, MenuList, Notice, Page, QueryBoundary, Row } from '../../components/common';
+import { StyleSheet } from 'react-native';
+import { Column, MenuList, Notice, Page, QueryBoundary } from '../../components/common';
 import { BriefingPanel, EventActions, StaffingPanel, TeamsPanel } from '../../components/Events';
 import { ArchivedNotice } from '../../components/Setup';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
@@ -10,14 +11,14 @@ export function EventDetail({ route }) {
   const { eventId } = route.params;
   const { query, detailQuery, event, users } = useEventDetail(eventId);
   const isWide = useIsWide();
-  const Layout = isWide ? Row : Column;
   const columnFlex = isWide ? 1 : undefined;
 
   const renderEvent = () => (
     <>
       <ArchivedNotice entityType={ENTITY_TYPES.event} record={event} />
       {event.cancelled && <Notice tone="caution" title="This event is cancelled" />}
-      <Layout gap="lg" align="stretch">
+      {/* One component for both layouts, so that rotating a tablet keeps an open form mounted. */}
+      <Column gap="lg" style={isWide && styles.horizontal}>
         <Column gap="lg" flex={columnFlex}>
           {!event.cancelled && <StaffingPanel event={event} />}
           <QueryBoundary query={detailQuery}>
@@ -29,7 +30,7 @@ export function EventDetail({ route }) {
           <EventActions event={event} />
           <MenuList menuName="event" params={{ eventId }} />
         </Column>
-      </Layout>
+      </Column>
     </>
   );
 
@@ -43,3 +44,5 @@ export function EventDetail({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ horizontal: { flexDirection: 'row' } });

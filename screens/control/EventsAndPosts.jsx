@@ -8,6 +8,12 @@ import { WIDTH } from '../../constants/tokens';
 import { createChecklistItem } from '../../hooks/control/useChecklistForm';
 import { useVenueRecords } from '../../hooks/control/useSetupRecords';
 
+const NEW_VENUE = { name: '' };
+const FIRST_VENUE_EDITOR = {
+  venue: NEW_VENUE,
+  notice: 'Every event is held at a venue, so add yours first.',
+};
+
 // `createEditor(venues)` returns the editor state for the section's add button.
 const SECTIONS = [
   {
@@ -22,7 +28,7 @@ const SECTIONS = [
     value: 'venues',
     label: 'Venues & posts',
     addLabel: 'Add venue',
-    createEditor: () => ({ venue: { name: '' } }),
+    createEditor: () => ({ venue: NEW_VENUE }),
   },
   {
     value: 'checklists',
@@ -34,10 +40,16 @@ const SECTIONS = [
 
 export function EventsAndPosts({ navigation, route }) {
   const section = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];
-  const venues = useVenueRecords().activeRecords;
+  const { query: venuesQuery, activeRecords: venues } = useVenueRecords();
+
+  function createEditor() {
+    const needsVenue = section.value === 'events' && venuesQuery.data && venues.length === 0;
+    return needsVenue ? FIRST_VENUE_EDITOR : section.createEditor(venues);
+  }
+
   // One of `{ event }`, `{ venue }` or `{ checklist }`, holding the form's initial values.
   const [editor, openEditor] = useState(() =>
-    route.params?.opensForm === true ? section.createEditor(venues) : {},
+    route.params?.opensForm === true ? createEditor() : {},
   );
   const closeEditor = () => openEditor({});
   // Keeps the one-off `opensForm` param out of the URL.
@@ -61,11 +73,7 @@ export function EventsAndPosts({ navigation, route }) {
       isFullWidth
       scrolls={false}
       actions={
-        <Button
-          label={section.addLabel}
-          size="small"
-          onPress={() => openEditor(section.createEditor(venues))}
-        />
+        <Button label={section.addLabel} size="small" onPress={() => openEditor(createEditor())} />
       }
     >
       <Segments
@@ -90,7 +98,12 @@ export function EventsAndPosts({ navigation, route }) {
         />
       )}
       {editor.venue && (
-        <VenueSheet venue={editor.venue} onSaved={openVenue} onClose={closeEditor} />
+        <VenueSheet
+          venue={editor.venue}
+          notice={editor.notice}
+          onSaved={openVenue}
+          onClose={closeEditor}
+        />
       )}
       {editor.checklist && <ChecklistSheet template={editor.checklist} onClose={closeEditor} />}
     </Page>
