@@ -30,12 +30,17 @@ export const listFloorPosts = (floor) =>
 
 export const listVenuePosts = (venue) => excludeArchived(venue.floors).flatMap(listFloorPosts);
 
-/** "Gate 12" becomes "G12", and "North concourse" "NC". */
+const isPostNumber = (word) => /^\d{1,3}[a-z]?$/i.test(word);
+
+/** "Gate 12 east" becomes "G12", and "Concourse (north)" becomes "CN". */
 export function abbreviatePostName(name) {
-  const parts = name
-    .split(' ')
-    .map((word) => (/^\d{1,3}[a-z]?$/i.test(word) ? word : [...word][0]));
-  return (parts.length > 1 ? parts[0] + parts.at(-1) : parts[0]).toUpperCase();
+  const [firstWord = name, ...otherWords] = name.split(/[\s(),]+/).filter(Boolean);
+  const secondWord = otherWords.find(isPostNumber) ?? otherWords.at(-1);
+  return [firstWord, secondWord]
+    .filter(Boolean)
+    .map((word) => (isPostNumber(word) ? word : [...word][0]))
+    .join('')
+    .toUpperCase();
 }
 
 /** Flattens `zones` for a virtualised list: a "zone" item, then that zone's "post" items. */

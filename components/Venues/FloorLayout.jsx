@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { abbreviatePostName, listFloorPosts } from '../../utils/venues';
-import { Column, IconButton, Row } from '../common';
+import { Button, Column, Heading, IconButton, Row } from '../common';
 import { FloorSwitcher, PlanView } from '../Plan';
 import { DocumentPanel } from '../Setup';
 import { ZoneList } from './ZoneList';
+
+const STACKED_PLAN_ASPECT_RATIO = 1.5;
 
 function PostPlan({ detail, style }) {
   const { floor, openEditor } = detail;
@@ -23,13 +25,17 @@ function PostPlan({ detail, style }) {
   );
   return (
     <>
+      <Heading
+        title="Floors"
+        action={<Button label="Add floor" tone="brand" size="small" onPress={detail.addFloor} />}
+      />
       <FloorSwitcher floors={detail.floors} value={floor.id} onChange={detail.selectFloor} />
       <PlanView
         floor={floor}
         pins={pins}
         caption={
           hasZones
-            ? 'Tap the plan to add a post, or a pin to edit or move it.'
+            ? 'Tap to add a post, or tap a pin to edit it.'
             : 'Add a zone, then tap here to place posts.'
         }
         onPressPlan={hasZones ? detail.addPostAt : undefined}
@@ -42,6 +48,7 @@ function PostPlan({ detail, style }) {
 /** The selected floor's plan and zones: side by side on a wide screen, otherwise stacked. */
 export function FloorLayout({ detail }) {
   const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
   const { floor } = detail;
   const floorPanel = (
     <DocumentPanel
@@ -52,7 +59,7 @@ export function FloorLayout({ detail }) {
       subtitle={
         floor.planFileId
           ? 'Pins stay in place if you replace the plan.'
-          : 'A JPEG, PNG or WebP, up to 10 MB.'
+          : 'No plan yet. A JPEG, PNG or WebP of up to 10 MB.'
       }
       action={
         <IconButton
@@ -65,9 +72,10 @@ export function FloorLayout({ detail }) {
   );
 
   if (!isWide) {
+    const planHeight = Math.min(width, height) / STACKED_PLAN_ASPECT_RATIO;
     const header = (
       <>
-        <PostPlan detail={detail} style={styles.stackedPlan} />
+        <PostPlan detail={detail} style={[styles.stackedPlan, { height: planHeight }]} />
         {floorPanel}
       </>
     );
@@ -86,7 +94,7 @@ export function FloorLayout({ detail }) {
 }
 
 const styles = StyleSheet.create({
-  stackedPlan: { height: 320 },
+  stackedPlan: { minHeight: 320 },
   widePlan: { flex: 1 },
   planColumn: { paddingBottom: GAP.lg },
   listColumn: { width: 360 },

@@ -1,14 +1,15 @@
 import { ScrollView } from 'react-native';
-import { Button, EmptyMessage, IconButton, Page, QueryBoundary } from '../../components/common';
+import { EmptyMessage, IconButton, Page, QueryBoundary } from '../../components/common';
 import { ArchivedItems, ArchivedNotice } from '../../components/Setup';
 import { FloorLayout, VenueEditors } from '../../components/Venues';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useVenueDetail } from '../../hooks/control/useVenueDetail';
 import { listArchivedVenueItems } from '../../utils/venues';
 
-export function VenueDetail({ route }) {
+export function VenueDetail({ route, navigation }) {
   const detail = useVenueDetail(route.params.venueId);
   const { venue } = detail;
+  const openVenueList = () => navigation.popTo('Events', { section: 'venues' });
 
   function renderVenue() {
     if (!venue) {
@@ -16,7 +17,7 @@ export function VenueDetail({ route }) {
         <EmptyMessage
           icon="business-outline"
           title="That venue can’t be found"
-          message="Go back and choose one from the list."
+          action={{ label: 'Open Venues & posts', onPress: openVenueList }}
         />
       );
     }
@@ -35,16 +36,11 @@ export function VenueDetail({ route }) {
   }
 
   const actions = venue && (
-    <>
-      <IconButton
-        label="Edit venue"
-        icon="create-outline"
-        onPress={() => detail.openEditor({ venue })}
-      />
-      {detail.floor && (
-        <Button label="Add floor" tone="brand" size="small" onPress={detail.addFloor} />
-      )}
-    </>
+    <IconButton
+      label="Edit venue"
+      icon="create-outline"
+      onPress={() => detail.openEditor({ venue })}
+    />
   );
 
   return (
