@@ -11,21 +11,23 @@ const SHEET_WIDTH = 680;
 export function ChecklistSheet({ template, onClose }) {
   const { form, addItem, removeItem, moveItemUp } = useChecklistForm(template, onClose);
   const isWide = useIsWide();
+  const { items } = form.values;
   return (
     <FormSheet
       form={form}
       title={template.id ? 'Edit checklist' : 'New checklist'}
-      subtitle="Checks already submitted keep their wording."
+      subtitle={template.id && 'Checks already submitted keep their wording.'}
       maxWidth={SHEET_WIDTH}
       onClose={onClose}
     >
       <NameField form={form} label="Checklist name" example="Turnstile check" />
-      {form.values.items.map((item, index) => (
+      {items.map((item, index) => (
         <Row key={item.id} gap={null} align="flex-start">
           <TextField
             label={`Item ${index + 1}`}
             multiline={!isWide}
             autoFocus={index > 0 && item.text === ''}
+            onSubmitEditing={item === items.at(-1) && item.text ? addItem : undefined}
             style={styles.itemField}
             inputStyle={!isWide && styles.itemInput}
             {...form.getFieldProps(`items[${index}].text`)}

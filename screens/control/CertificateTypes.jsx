@@ -10,7 +10,7 @@ const NEW_TYPE = { name: '', validityMonths: '', requiredForRole: false, allowOv
 
 const describeType = ({ validityMonths, allowOverride }) =>
   joinParts(
-    validityMonths ? formatCount(validityMonths, 'month') : 'Never expires',
+    validityMonths ? `Valid for ${formatCount(validityMonths, 'month')}` : 'Never expires',
     allowOverride && 'Expiry can be changed',
   );
 
