@@ -21,7 +21,10 @@ import { WarningChips } from './WarningChips';
 const CANDIDATE_SECTIONS = {
   suitable: { title: 'Available, licensed and free' },
   doubtful: { title: 'Check with them first' },
-  movable: { title: 'Already on this rota then', subtitle: 'Their present slot is left open.' },
+  movable: {
+    title: 'Already on this rota',
+    subtitle: 'Choosing one moves them here and leaves an open slot behind.',
+  },
   blocked: { title: 'Can’t be booked' },
 };
 

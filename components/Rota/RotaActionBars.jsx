@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     marginVertical: GAP.sm,
     padding: GAP.sm,
   },
-  summary: { flexGrow: 100 },
+  summary: { flexGrow: 100, flexShrink: 1 },
   actions: { flexGrow: 1, flexShrink: 1 },
   button: { flexGrow: 1 },
 });

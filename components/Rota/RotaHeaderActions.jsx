@@ -8,7 +8,7 @@ export function RotaHeaderActions({ rota, onOpenSheet }) {
     <>
       <Button
         label="Add slots"
-        icon="add"
+        icon={isWide ? 'add' : undefined}
         tone="brand"
         size="small"
         onPress={() => onOpenSheet({ name: 'add' })}
@@ -16,7 +16,7 @@ export function RotaHeaderActions({ rota, onOpenSheet }) {
       <Button
         label={isWide ? 'Fill open slots' : 'Fill'}
         aria-label="Fill open slots"
-        icon="flash-outline"
+        icon={isWide ? 'flash-outline' : undefined}
         tone="brand"
         size="small"
         onPress={() => onOpenSheet({ name: 'fill' })}

@@ -60,7 +60,7 @@ export function RotaNotices({ rotaState, selection, onOpenSheet }) {
               key={id}
               icon="hand-left-outline"
               tone="caution"
-              title={`${absencesByEvent.get(id).length} to replace at another event`}
+              title={`${formatCount(absencesByEvent.get(id).length, 'person', 'people')} to replace at another event`}
               subtitle={joinParts(name, formatDate(date))}
               onPress={() => selection.selectEvent(id)}
             />

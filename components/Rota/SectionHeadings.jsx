@@ -36,17 +36,18 @@ function SectionCheckbox({ name, rows, selectedIds, onToggleRows, children }) {
 }
 
 export function ZoneHeading({ item: { name, floorLabel, rows, counts }, ...selectionProps }) {
+  const filledCount = formatFilledCount(counts);
   return (
-    <Row gap="sm" style={styles.zone}>
-      <SectionCheckbox name={name} rows={rows} {...selectionProps}>
-        <Row gap="sm" align="baseline" flex={1}>
+    <Row style={styles.zone}>
+      <SectionCheckbox name={joinParts(name, filledCount)} rows={rows} {...selectionProps}>
+        <Row flex={1} wraps style={styles.zoneText}>
           <StyledText variant="section">{name}</StyledText>
-          <StyledText variant="support" color="second" numberOfLines={1} style={styles.floor}>
+          <StyledText variant="support" color="second" style={styles.floor}>
             {floorLabel}
           </StyledText>
+          <Chip label={filledCount} tone={getFilledTone(counts)} />
         </Row>
       </SectionCheckbox>
-      <Chip label={formatFilledCount(counts)} tone={getFilledTone(counts)} />
     </Row>
   );
 }
@@ -86,9 +87,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP.sm,
     minHeight: MIN_HEIGHT.button,
+    paddingVertical: GAP.xs,
     paddingLeft: GAP.md + 1,
   },
   disabled: { opacity: 0.3 },
   zone: { paddingTop: GAP.md, paddingHorizontal: GAP.xs + 1 },
-  floor: { flex: 1 },
+  zoneText: { columnGap: GAP.sm, rowGap: 2 },
+  floor: { flexGrow: 1 },
 });

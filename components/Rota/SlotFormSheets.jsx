@@ -49,15 +49,15 @@ export function NewSlotsSheet({ rota, postId, onStage, onClose }) {
   return (
     <FormSheet form={form} title="Add open slots" submitLabel="Add to the rota" onClose={onClose}>
       <PostsField posts={listActivePosts(rota)} {...form.getFieldProps('postIds')} />
-      <Row align="flex-start">
+      <Row align="flex-start" wraps>
         <TextField
           label="Slots at each post"
           inputMode="numeric"
           selectTextOnFocus
-          style={styles.half}
+          style={styles.slotCount}
           {...form.getFieldProps('slotsPerPost')}
         />
-        <TeamField rota={rota} form={form} style={styles.half} />
+        <TeamField rota={rota} form={form} style={styles.team} />
       </Row>
       <SlotTimeFields form={form} />
     </FormSheet>
@@ -111,4 +111,8 @@ export function MoveSheet({ rota, rows, onStage, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  slotCount: { flexGrow: 1, flexBasis: 160 },
+  team: { flexGrow: 1, flexBasis: 240 },
+});
