@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useIsWide } from '../../hooks/common/useIsWide';
@@ -20,7 +21,7 @@ import {
   StyledText,
   VirtualList,
 } from '../common';
-import { FilterBar, FilterFigures } from '../FilterBar';
+import { FilterBar, FilterFigures, NoMatchesMessage } from '../FilterBar';
 
 function AnswerListHeader({ availability }) {
   const { countRows, filters, updateFilters, closedReason, remindedAt, reminder } = availability;
@@ -89,20 +90,26 @@ function AnswerRow({ row }) {
   );
 }
 
+function NoStaffMessage() {
+  const navigation = useNavigation();
+  return (
+    <EmptyMessage
+      icon="people-outline"
+      title="No stewards yet"
+      message="Invite your staff, and their answers will appear here."
+      action={{ label: 'Open Accounts', onPress: () => navigation.navigate('Accounts') }}
+    />
+  );
+}
+
 /** `availability` is the result of useEventAvailability. */
 export function AnswerList({ availability }) {
-  const { rows } = availability;
+  const { rows, hasStaff, clearFilters } = availability;
   return (
     <VirtualList
       data={rows}
       header={<AnswerListHeader availability={availability} />}
-      empty={
-        <EmptyMessage
-          icon="people-outline"
-          title="Nobody to show"
-          message="Clear the search or filter, or invite stewards in Accounts."
-        />
-      }
+      empty={hasStaff ? <NoMatchesMessage onClear={clearFilters} /> : <NoStaffMessage />}
       renderItem={({ item, index }) => (
         <PanelSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           <AnswerRow row={item} />

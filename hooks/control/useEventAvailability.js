@@ -67,6 +67,7 @@ export function useEventAvailability() {
     query: combineQueries(users, answers),
     selection,
     rows,
+    hasStaff: allRows.length > 0,
     countRows: (state) => rowsByState.get(state)?.length ?? 0,
     ...filterState,
     closedReason: event && getClosedReason(event, now),
