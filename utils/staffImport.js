@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from '../rules/roles';
 import { formatDateWithYear } from '../rules/time';
-import { joinParts } from './text';
+import { formatCount, joinParts } from './text';
 import { describeUserRole } from './users';
 
 export const IMPORT_OUTCOMES = {
@@ -28,6 +28,15 @@ export function describeImportChange(change) {
       );
   if (change.certificate) lines.push(describeCertificate(change.certificate));
   return lines.join('\n');
+}
+
+/** "2 accounts added, 1 account changed". A count of zero is omitted. */
+export function describeImportResult({ created, updated }) {
+  const parts = [
+    created > 0 && `${formatCount(created, 'account')} added`,
+    updated > 0 && `${formatCount(updated, 'account')} changed`,
+  ];
+  return parts.filter(Boolean).join(', ') || 'No accounts changed';
 }
 
 /** Lists problems, then changes, then new accounts. A null `outcomeFilter` keeps them all. */

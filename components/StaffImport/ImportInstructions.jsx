@@ -48,7 +48,7 @@ export function ImportInstructions({ staffImport }) {
         {COLUMN_DESCRIPTIONS.map(({ isRequired, ...itemProps }) => (
           <ListItem
             key={itemProps.title}
-            trailing={isRequired && <Chip label="Needed" tone="brand" />}
+            trailing={isRequired && <Chip label="Required" tone="brand" />}
             {...itemProps}
           />
         ))}

@@ -1,6 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
-import { describeImportChange, IMPORT_OUTCOMES } from '../../utils/staffImport';
+import {
+  describeImportChange,
+  describeImportResult,
+  IMPORT_OUTCOMES,
+} from '../../utils/staffImport';
 import { formatCount, joinParts } from '../../utils/text';
 import {
   Button,
@@ -54,8 +58,9 @@ function PreviewSummary({ staffImport }) {
   );
 }
 
-function SavedSummary({ draft: { report, invite } }) {
-  const { created, updated, problems } = report;
+function SavedSummary({ staffImport: { draft, chooseFile } }) {
+  const { report, invite } = draft;
+  const { created, problems } = report;
   const invitationMessage = invite
     ? 'Invitations are on their way.'
     : 'No invitations were sent. Send them from Accounts when you are ready.';
@@ -63,7 +68,7 @@ function SavedSummary({ draft: { report, invite } }) {
     <>
       <Notice
         tone="good"
-        title={`${formatCount(created, 'account')} added, ${formatCount(updated, 'account')} changed`}
+        title={describeImportResult(report)}
         message={created > 0 ? invitationMessage : null}
       />
       {problems.length > 0 && (
@@ -71,7 +76,11 @@ function SavedSummary({ draft: { report, invite } }) {
           tone="caution"
           title={`${formatCount(problems.length, 'row')} left out`}
           message="Correct the file and import it again. Nobody is added twice."
-        />
+        >
+          <Column align="flex-start">
+            <Button label="Choose the corrected file" size="small" onPress={chooseFile} />
+          </Column>
+        </Notice>
       )}
     </>
   );
@@ -95,7 +104,7 @@ export function ImportReport({ staffImport }) {
       header={
         <Column style={styles.header}>
           {draft.isSaved ? (
-            <SavedSummary draft={draft} />
+            <SavedSummary staffImport={staffImport} />
           ) : (
             <PreviewSummary staffImport={staffImport} />
           )}

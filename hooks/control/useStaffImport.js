@@ -35,10 +35,10 @@ export function useStaffImport() {
   const updateDraft = (changes) =>
     setDraft((current) => ({ ...current, ...changes, clientId: randomUUID() }));
 
-  async function loadPreview(file, certificateTypeId) {
+  async function loadPreview({ file, certificateTypeId = null, invite }) {
     const params = { clientId: randomUUID(), dryRun: true, certificateTypeId };
     const previewReport = await postStaffFile(sendRequest, file.bytes, params);
-    updateDraft({ file, certificateTypeId, report: previewReport });
+    updateDraft({ file, certificateTypeId, invite, report: previewReport });
     setOutcomeFilter(null);
   }
 
@@ -46,7 +46,8 @@ export function useStaffImport() {
     const file = await pickDocument(PICKER_OPTIONS);
     if (!file) return;
     setDraft(null);
-    await loadPreview(file, null);
+    // A corrected file keeps the options chosen for the previous one.
+    await loadPreview({ ...draft, file });
   }
 
   async function saveImport() {
@@ -74,7 +75,8 @@ export function useStaffImport() {
     isBusy: step.isRunning,
     error: step.error ?? templateDownload.error,
     chooseFile: () => step.runTask(chooseFile),
-    selectCertificateType: (typeId) => step.runTask(() => loadPreview(draft.file, typeId)),
+    selectCertificateType: (certificateTypeId) =>
+      step.runTask(() => loadPreview({ ...draft, certificateTypeId })),
     setInvite: (invite) => updateDraft({ invite }),
     saveImport: () => step.runTask(saveImport),
     templateDownload,
