@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
 import {
   advanceTime,
   fillField,
   launchSignedIn,
   openTab,
   pressButton,
+  pressByRole,
   server,
   setConnected,
 } from '../../test-utils/app/appDriver';
 import { buildUser } from '../../test-utils/app/fixtures';
+import { stubPickedDocument } from '../../test-utils/app/pickedDocuments';
 import { MemoryApiError } from '../../test-utils/memoryServer/createMemoryServer';
 
 beforeEach(async () => {
@@ -47,12 +47,25 @@ test('a refused deactivation shows the reason', async () => {
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
+test('an account opens Licences with only that person’s rows', async () => {
+  const [asha, sian] = server.state.users;
+  server.state.certificateTypes.push({ id: 'sia', name: 'SIA' }, { id: 'aid', name: 'First aid' });
+  server.state.licenceHolders.push(
+    { ...asha, licences: [{ typeId: 'sia', state: 'missing' }] },
+    { ...sian, licences: [{ typeId: 'aid', state: 'missing' }] },
+  );
+  await pressButton(/Asha Patel/);
+  await pressButton(/^Licences/);
+
+  expect(await screen.findByText('SIA')).toBeOnTheScreen();
+  expect(screen.queryByText('First aid')).toBeNull();
+});
+
 describe('import', () => {
+  const bytes = new TextEncoder().encode('Name,Email\nBen Hughes,ben@example.org');
+
   beforeEach(async () => {
-    const file = new File(Paths.cache, 'staff.csv');
-    file.write(new TextEncoder().encode('Name,Email\nBen Hughes,ben@example.org'));
-    const assets = [{ uri: file.uri, name: file.name, size: 40 }];
-    getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+    stubPickedDocument({ name: 'staff.csv', bytes });
     server.state.importReport = {
       created: 1,
       updated: 0,
@@ -82,6 +95,17 @@ describe('import', () => {
 
     const [, firstAttempt, secondAttempt] = listImportQueries();
     expect(secondAttempt.clientId).toBe(firstAttempt.clientId);
+  });
+
+  test('choosing another file keeps the import options', async () => {
+    await pressButton('Choose a file');
+    await pressByRole('switch', 'Send invitations now');
+    stubPickedDocument({ name: 'corrected.csv', bytes });
+    await pressButton('Change');
+    await screen.findByText('corrected.csv');
+    await pressButton('Import 1 person');
+
+    expect(listImportQueries().at(-1)).toMatchObject({ invite: true });
   });
 
   test('offline, it says that the server cannot be reached', async () => {

@@ -8,7 +8,7 @@ import { AccountListItem, AccountTableHeader, AccountTableRow } from './AccountR
 // The window width at which the table fits between the side bar and the detail column.
 const MIN_TABLE_WINDOW_WIDTH = 1280;
 
-export function AccountList({ users, filters, selectedUser, onSelect, onClearFilters }) {
+export function AccountList({ users, filters, selectedUser, header, onSelect, onClearFilters }) {
   const { tones } = usePalette();
   const listRef = useRef(null);
   const isTable = useWindowDimensions().width >= MIN_TABLE_WINDOW_WIDTH;
@@ -33,6 +33,7 @@ export function AccountList({ users, filters, selectedUser, onSelect, onClearFil
         ref={listRef}
         data={users}
         renderItem={renderItem}
+        header={header}
         empty={<NoMatchesMessage onClear={onClearFilters} />}
       />
     </Column>

@@ -1,39 +1,9 @@
-import { useAccountActions } from '../../hooks/control/useAccountActions';
+import { useNavigation } from '@react-navigation/native';
 import { formatDateWithYear, getLondonDate } from '../../rules/time';
 import { dialPhoneNumber } from '../../utils/phone';
 import { describeUserRole } from '../../utils/users';
 import { Button, Column, ListItem, Panel, Portrait, Row, StyledText } from '../common';
 import { AccountStatusChip } from './AccountStatusChip';
-import { ConfirmTaskSheet } from './ConfirmTaskSheet';
-import { PortraitSheet } from './PortraitSheet';
-import { UserSheet } from './UserSheet';
-
-const buildConfirmations = ({ name, email }) => ({
-  invite: {
-    title: `Invite ${name}?`,
-    message: `We will e-mail ${email} with how to open Tabard and sign in.`,
-    confirmLabel: 'Yes, send it',
-  },
-  signOut: {
-    title: `Sign ${name} out everywhere?`,
-    message:
-      'Their passkeys and calendar address stop working too. They can sign in again with an e-mailed code, and their unsent work is kept.',
-    confirmLabel: 'Yes, sign out',
-    tone: 'danger',
-  },
-  deactivate: {
-    title: `Deactivate ${name}?`,
-    message:
-      'They are signed out and can’t sign in again. Their future shifts become open slots. Their past records are kept.',
-    confirmLabel: 'Yes, deactivate',
-    tone: 'danger',
-  },
-  reactivate: {
-    title: `Reactivate ${name}?`,
-    message: 'They can sign in and be booked again. Their earlier shifts are not given back.',
-    confirmLabel: 'Yes, reactivate',
-  },
-});
 
 function AccessActions({ user, onSelect }) {
   if (!user.active) {
@@ -68,30 +38,35 @@ function AccessActions({ user, onSelect }) {
   );
 }
 
-/** One account's details and the admin's actions on it. */
-export function AccountPanels({ user }) {
-  const { sheetName, setSheetName, confirmAction } = useAccountActions(user);
-  const closeSheet = () => setSheetName(null);
+/** One account's details and the admin's actions. `onOpenSheet` receives an AccountSheets name. */
+export function AccountPanels({ user, onOpenSheet }) {
+  const navigation = useNavigation();
   return (
     <Column gap="lg">
       <Panel>
-        <Row gap="lg">
+        <Column gap="xs" align="center">
           <Portrait name={user.name} photoUrl={user.photoUrl} size={80} />
-          <Column flex={1} gap="xs" align="flex-start">
-            <StyledText role="heading" aria-level={2} variant="name">
-              {user.name}
-            </StyledText>
-            <StyledText color="second">{describeUserRole(user)}</StyledText>
-            <AccountStatusChip user={user} />
-          </Column>
-        </Row>
+          <StyledText
+            role="heading"
+            aria-level={2}
+            variant="name"
+            isCentred
+            maxFontSizeMultiplier={1.3}
+          >
+            {user.name}
+          </StyledText>
+          <StyledText color="second" isCentred>
+            {describeUserRole(user)}
+          </StyledText>
+          <AccountStatusChip user={user} />
+        </Column>
         <Row gap="sm">
           <Column flex={1}>
             <Button
               label="Edit"
               icon="create-outline"
               tone="brand"
-              onPress={() => setSheetName('edit')}
+              onPress={() => onOpenSheet('edit')}
             />
           </Column>
           <Column flex={1}>
@@ -99,7 +74,7 @@ export function AccountPanels({ user }) {
               label="Portrait"
               icon="camera-outline"
               tone="brand"
-              onPress={() => setSheetName('portrait')}
+              onPress={() => onOpenSheet('portrait')}
             />
           </Column>
         </Row>
@@ -114,18 +89,16 @@ export function AccountPanels({ user }) {
             onPress={() => dialPhoneNumber(user.phone)}
           />
         )}
+        {user.active && (
+          <ListItem
+            icon="ribbon-outline"
+            title="Licences"
+            subtitle="See, check or add their certificates"
+            onPress={() => navigation.navigate('Licences', { userId: user.id })}
+          />
+        )}
       </Panel>
-      <AccessActions user={user} onSelect={setSheetName} />
-
-      {sheetName === 'edit' && <UserSheet user={user} onClose={closeSheet} />}
-      {sheetName === 'portrait' && <PortraitSheet user={user} canReplace onClose={closeSheet} />}
-      {confirmAction && (
-        <ConfirmTaskSheet
-          {...buildConfirmations(user)[sheetName]}
-          onConfirm={confirmAction}
-          onClose={closeSheet}
-        />
-      )}
+      <AccessActions user={user} onSelect={onOpenSheet} />
     </Column>
   );
 }

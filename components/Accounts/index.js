@@ -1,6 +1,7 @@
 export { AccountFilters } from './AccountFilters';
 export { AccountList } from './AccountList';
 export { AccountPanels } from './AccountPanels';
+export { AccountSheets } from './AccountSheets';
 export { AddressBox } from './AddressBox';
 export { ConfirmTaskSheet } from './ConfirmTaskSheet';
 export { PortraitSheet } from './PortraitSheet';

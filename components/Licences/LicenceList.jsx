@@ -29,11 +29,11 @@ function LicenceFilters({ licences: { counts, filters, updateFilters, typeOption
 
 /** `licences` is the result of useLicences. */
 export function LicenceList({ licences }) {
-  const { rows, today, selectRow, clearFilters } = licences;
+  const { rows, filteredHolder, today, selectRow, clearFilters } = licences;
   return (
     <VirtualList
       data={rows}
-      header={<LicenceFilters licences={licences} />}
+      header={filteredHolder ? undefined : <LicenceFilters licences={licences} />}
       empty={<NoMatchesMessage onClear={clearFilters} />}
       renderItem={({ item, index }) => (
         <PanelSegment isFirst={index === 0} isLast={index === rows.length - 1}>

@@ -1,8 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { useCertificateReview } from '../../hooks/control/useCertificateReview';
 import { CertificateDetails } from '../Certificates';
 import {
   Button,
-  Column,
   EmptyMessage,
   FormSheet,
   LoadingRows,
@@ -21,17 +21,21 @@ function ReviewPanel({ certificate, today, review }) {
     <Panel>
       <CertificateDetails certificate={certificate} today={today} />
       {certificate.review !== 'rejected' && (
-        <Row gap="sm">
-          <Button label="Reject" tone="danger" onPress={() => startRejection(certificate.id)} />
+        <Row gap="sm" wraps>
+          <Button
+            label="Reject"
+            tone="danger"
+            style={styles.rejectButton}
+            onPress={() => startRejection(certificate.id)}
+          />
           {certificate.review === 'unchecked' && (
-            <Column flex={1}>
-              <Button
-                label="Mark checked"
-                icon="checkmark"
-                isBusy={check.isRunning}
-                onPress={() => check.runTask(certificate.id)}
-              />
-            </Column>
+            <Button
+              label="Mark checked"
+              icon="checkmark"
+              style={styles.checkButton}
+              isBusy={check.isRunning}
+              onPress={() => check.runTask(certificate.id)}
+            />
           )}
         </Row>
       )}
@@ -60,12 +64,8 @@ function RejectionSheet({ holder, form, onClose }) {
 export function ReviewSheet({ row, today, onAdd, onClose }) {
   const review = useCertificateReview(row, onClose);
   const { holder } = row;
-  const footer = (
-    <>
-      <Notice tone="danger" message={review.check.error?.message} />
-      <Button label="Add one for them" icon="add" tone="brand" onPress={onAdd} />
-    </>
-  );
+  const checkError = review.check.error;
+  const footer = checkError && <Notice tone="danger" message={checkError.message} />;
 
   function renderCertificates() {
     if (review.certificates.length === 0) {
@@ -87,6 +87,7 @@ export function ReviewSheet({ row, today, onAdd, onClose }) {
       <QueryBoundary query={review.query} placeholder={<LoadingRows rowCount={3} />}>
         {renderCertificates}
       </QueryBoundary>
+      <Button label="Add one for them" icon="add" tone="brand" onPress={onAdd} />
       {review.isRejecting && (
         <RejectionSheet
           holder={holder}
@@ -97,3 +98,5 @@ export function ReviewSheet({ row, today, onAdd, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ rejectButton: { flexGrow: 1 }, checkButton: { flexGrow: 4 } });

@@ -1,7 +1,9 @@
 import { usersQuery } from '../../services/api/users';
 import { useServerQuery } from '../data/useServerQuery';
+import { useAccountActions } from './useAccountActions';
 
 export function useAccountDetail(userId) {
   const query = useServerQuery(usersQuery);
-  return { query, user: query.data?.items.find((user) => user.id === userId) };
+  const user = query.data?.items.find(({ id }) => id === userId);
+  return { query, user, actions: useAccountActions(user) };
 }

@@ -4,6 +4,7 @@ import { countByAccountStatus, filterAccounts } from '../../utils/accounts';
 import { useServerQuery } from '../data/useServerQuery';
 import { useSession } from '../data/useSession';
 import { useSubmitAction } from '../data/useSubmitAction';
+import { useAccountActions } from './useAccountActions';
 import { useFilters } from './useFilters';
 
 const NO_USERS = [];
@@ -21,6 +22,7 @@ export function useAccounts() {
   const allUsers = query.data?.items ?? NO_USERS;
   const users = useMemo(() => filterAccounts(allUsers, appliedFilters), [allUsers, appliedFilters]);
   const countByStatus = useMemo(() => countByAccountStatus(allUsers), [allUsers]);
+  const selectedUser = allUsers.find((user) => user.id === selectedUserId);
 
   const inviteAll = () =>
     submitAction(
@@ -35,7 +37,8 @@ export function useAccounts() {
     totalCount: allUsers.length,
     countByStatus,
     ...filterState,
-    selectedUser: allUsers.find((user) => user.id === selectedUserId),
+    selectedUser,
+    selectedUserActions: useAccountActions(selectedUser),
     setSelectedUserId,
     sheetName,
     setSheetName,

@@ -24,15 +24,18 @@ function filterRows(allRows, { searchText, status, typeId }) {
   return { counts, rows: status ? rows.filter(LICENCE_FILTERS[status].matchesRow) : rows };
 }
 
-export function useLicences() {
+/** `userId` optionally limits the list to one person. */
+export function useLicences(userId) {
   const holders = useServerQuery(licencesQuery);
   const types = useServerQuery(certificateTypesQuery, {}, { pollMs: licencesQuery.pollMs });
   const { appliedFilters, ...filterState } = useFilters();
   const [selectedRow, selectRow] = useState(null);
 
+  const filteredHolder = holders.data?.items.find(({ id }) => id === userId);
   const allRows = useMemo(
-    () => buildLicenceRows(holders.data?.items, types.data?.items),
-    [holders.data, types.data],
+    () =>
+      buildLicenceRows(filteredHolder ? [filteredHolder] : holders.data?.items, types.data?.items),
+    [filteredHolder, holders.data, types.data],
   );
   const { rows, counts } = useMemo(
     () => filterRows(allRows, appliedFilters),
@@ -42,6 +45,7 @@ export function useLicences() {
   return {
     query: combineQueries(holders, types),
     today: getLondonDate(useNow(60_000)),
+    filteredHolder,
     hasRows: allRows.length > 0,
     rows,
     counts,

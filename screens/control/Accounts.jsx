@@ -3,6 +3,7 @@ import {
   AccountFilters,
   AccountList,
   AccountPanels,
+  AccountSheets,
   ConfirmTaskSheet,
   ServerQrCode,
   UserSheet,
@@ -31,7 +32,7 @@ function describeListSize({ users, totalCount }) {
   return users.length === totalCount ? total : `${formatNumber(users.length)} of ${total}`;
 }
 
-function NextStepPrompt({ accounts, onImport }) {
+function NextStepPrompt({ accounts, onImport, style }) {
   const uninvitedCount = accounts.countByStatus.uninvited;
   if (accounts.totalCount > 1 && uninvitedCount === 0) return null;
   const itemProps =
@@ -50,18 +51,18 @@ function NextStepPrompt({ accounts, onImport }) {
           onPress: onImport,
         };
   return (
-    <Panel isList>
+    <Panel isList style={style}>
       <ListItem {...itemProps} />
     </Panel>
   );
 }
 
-function DetailColumn({ accounts: { selectedUser, serverUrl } }) {
+function DetailColumn({ accounts: { selectedUser, selectedUserActions, serverUrl } }) {
   return (
     <View style={styles.detail}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.detailContent}>
         {selectedUser ? (
-          <AccountPanels key={selectedUser.id} user={selectedUser} />
+          <AccountPanels user={selectedUser} onOpenSheet={selectedUserActions.setSheetName} />
         ) : (
           <Panel title={SERVER_CODE_TITLE}>
             <ServerQrCode serverUrl={serverUrl} />
@@ -75,14 +76,12 @@ function DetailColumn({ accounts: { selectedUser, serverUrl } }) {
 export function Accounts({ navigation }) {
   const accounts = useAccounts();
   const isWide = useIsWide();
-  const { query, sheetName, setSheetName, countByStatus } = accounts;
+  const { query, sheetName, setSheetName, countByStatus, selectedUser } = accounts;
   const closeSheet = () => setSheetName(null);
   const openImport = () => navigation.navigate('StaffImport');
   const openDetail = (userId) => navigation.navigate('AccountDetail', { userId });
 
-  const importButton = (
-    <Button label="Import" icon="document-outline" tone="brand" size="small" onPress={openImport} />
-  );
+  const importButton = <Button label="Import" tone="brand" size="small" onPress={openImport} />;
   const actions = (
     <>
       <IconButton
@@ -92,8 +91,17 @@ export function Accounts({ navigation }) {
         onPress={() => setSheetName('serverCode')}
       />
       {isWide && importButton}
-      <Button label="Invite" icon="add" size="small" onPress={() => setSheetName('invite')} />
+      <Button label="Invite" size="small" onPress={() => setSheetName('invite')} />
     </>
+  );
+
+  // On a phone it scrolls with the list, which would otherwise have little height left.
+  const prompt = (
+    <NextStepPrompt
+      accounts={accounts}
+      onImport={openImport}
+      style={!isWide && styles.listHeader}
+    />
   );
 
   const renderContent = () => (
@@ -106,11 +114,12 @@ export function Accounts({ navigation }) {
         >
           {!isWide && <View style={styles.trailing}>{importButton}</View>}
         </AccountFilters>
-        <NextStepPrompt accounts={accounts} onImport={openImport} />
+        {isWide && prompt}
         <AccountList
+          header={isWide ? undefined : prompt}
           users={accounts.users}
           filters={accounts.appliedFilters}
-          selectedUser={isWide && accounts.selectedUser}
+          selectedUser={isWide && selectedUser}
           onSelect={isWide ? accounts.setSelectedUserId : openDetail}
           onClearFilters={accounts.clearFilters}
         />
@@ -128,6 +137,7 @@ export function Accounts({ navigation }) {
       actions={actions}
     >
       <QueryBoundary query={query}>{renderContent}</QueryBoundary>
+      {selectedUser && <AccountSheets user={selectedUser} actions={accounts.selectedUserActions} />}
       {sheetName === 'invite' && <UserSheet onClose={closeSheet} />}
       {sheetName === 'serverCode' && (
         <Sheet title={SERVER_CODE_TITLE} onClose={closeSheet}>
@@ -149,6 +159,7 @@ export function Accounts({ navigation }) {
 
 const styles = StyleSheet.create({
   trailing: { marginLeft: 'auto' },
+  listHeader: { marginBottom: GAP.md },
   detail: { width: 340 },
   detailContent: { paddingBottom: GAP.section },
 });

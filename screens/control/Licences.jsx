@@ -3,10 +3,10 @@ import { LicenceList, ReviewSheet } from '../../components/Licences';
 import { useLicences } from '../../hooks/control/useLicences';
 import { useIsWide } from '../../hooks/common/useIsWide';
 
-export function Licences({ navigation }) {
-  const licences = useLicences();
+export function Licences({ navigation, route }) {
+  const licences = useLicences(route.params?.userId);
   const isWide = useIsWide();
-  const { selectedRow, selectRow } = licences;
+  const { filteredHolder, selectedRow, selectRow } = licences;
 
   function openForm(params) {
     selectRow(null);
@@ -19,7 +19,11 @@ export function Licences({ navigation }) {
       <EmptyMessage
         icon="ribbon-outline"
         title="No licences yet"
-        message="People appear here when they add a certificate, or when you make a type required."
+        message={
+          filteredHolder
+            ? 'They can add one from their profile, or you can add it here.'
+            : 'People appear here when they add a certificate, or when you make a type required.'
+        }
       />
     );
   }
@@ -32,12 +36,22 @@ export function Licences({ navigation }) {
         size="small"
         onPress={() => navigation.navigate('CertificateTypes')}
       />
-      <Button label="Add" icon="add" size="small" onPress={openForm} />
+      <Button
+        label="Add"
+        size="small"
+        onPress={() => openForm(filteredHolder && { userId: filteredHolder.id })}
+      />
     </>
   );
 
   return (
-    <Page title="Licences" actions={actions} isFullWidth scrolls={false}>
+    <Page
+      title="Licences"
+      subtitle={filteredHolder?.name}
+      actions={actions}
+      isFullWidth
+      scrolls={false}
+    >
       <QueryBoundary query={licences.query} placeholder={<LoadingRows headerHeight={76} />}>
         {renderList}
       </QueryBoundary>
