@@ -1,5 +1,6 @@
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useIsWide } from '../../hooks/common/useIsWide';
-import { formatInterval } from '../../rules/time';
+import { formatDate, formatInterval } from '../../rules/time';
 import { describeStaffing } from '../../utils/eventPlanning';
 import { joinParts } from '../../utils/text';
 import { Chip, ListItem, Row } from '../common';
@@ -12,6 +13,7 @@ function getStaffingTone({ shiftCount, filledCount }) {
 
 export function EventItem({ event, onOpen }) {
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   // Events from the history query have no staffing totals.
   const hasTotals = event.shiftCount !== undefined && !event.cancelled;
   const chips = (
@@ -25,7 +27,10 @@ export function EventItem({ event, onOpen }) {
   );
   return (
     <ListItem
-      leading={<DateWell date={event.date} tone={event.cancelled ? 'neutral' : 'brand'} />}
+      leading={
+        !isNarrow && <DateWell date={event.date} tone={event.cancelled ? 'neutral' : 'brand'} />
+      }
+      overline={isNarrow && formatDate(event.date)}
       title={event.name}
       subtitle={joinParts(event.start && formatInterval(event), event.venueName)}
       trailing={isWide && chips}

@@ -8,7 +8,7 @@ export function RotaHeaderActions({ rota, onOpenSheet }) {
     <>
       <Button
         label="Add slots"
-        icon={isWide ? 'add' : undefined}
+        icon="add"
         tone="brand"
         size="small"
         onPress={() => onOpenSheet({ name: 'add' })}
@@ -16,7 +16,7 @@ export function RotaHeaderActions({ rota, onOpenSheet }) {
       <Button
         label={isWide ? 'Fill open slots' : 'Fill'}
         aria-label="Fill open slots"
-        icon={isWide ? 'flash-outline' : undefined}
+        icon="flash-outline"
         tone="brand"
         size="small"
         onPress={() => onOpenSheet({ name: 'fill' })}
