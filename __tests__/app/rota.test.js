@@ -14,6 +14,7 @@ import {
   setConnected,
 } from '../../test-utils/app/appDriver';
 import { buildUser, EVENT_DATE } from '../../test-utils/app/fixtures';
+import { MemoryApiError } from '../../test-utils/memoryServer/createMemoryServer';
 
 const buildPerson = (overrides) => ({
   ...buildUser({ phone: '07700 900114', availability: { state: 'available' } }),
@@ -112,6 +113,31 @@ test('an overlap that arises after staging blocks the save', async () => {
   await pressButton('Review and save');
   expect(screen.getByText(/Asha Patel would have two shifts at once/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+describe('a save refused for a stale version', () => {
+  const message = 'Someone else has changed Gate 4.';
+  let shift;
+
+  beforeEach(async () => {
+    ({ shift } = await launchRota());
+    await assignPerson();
+    server.injectFaults('POST /events/:id/rota', [
+      new MemoryApiError(409, 'stale_version', message),
+    ]);
+    await saveRota();
+  });
+
+  test('shows the reason before the newer version has loaded', () => {
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('clears the reason once a version is chosen', async () => {
+    shift.version += 1;
+    await advanceTime(10_000);
+    await pressButton('Keep mine');
+    expect(screen.queryByText(message)).toBeNull();
+  });
 });
 
 test('staged edits survive a restart while offline', async () => {

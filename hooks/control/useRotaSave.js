@@ -57,17 +57,22 @@ export function useRotaSave(rotaState, onSaved) {
     await saveRows(currentReview.stagedRows);
     onSaved();
   });
+  const clearSaveError = () => setSubmittedReview(null);
 
   return {
     ...(isRunning ? submittedReview : currentReview),
     isSaving: isRunning,
-    // Stale shifts are listed with their own choices instead.
-    errorMessage: error?.code === 'stale_version' ? null : error?.message,
+    errorMessage: submittedReview && error?.message,
     saveRota: runTask,
-    keepOwnEdits: (rows) =>
+    keepOwnEdits(rows) {
+      clearSaveError();
       editor.stageChanges(
         rows.map(({ id, cancelled, stored }) => ({ id, cancelled, version: stored.version })),
-      ),
-    discardOwnEdits: (rows) => editor.discardEdits(rows.map((row) => row.id)),
+      );
+    },
+    discardOwnEdits(rows) {
+      clearSaveError();
+      editor.discardEdits(rows.map((row) => row.id));
+    },
   };
 }
