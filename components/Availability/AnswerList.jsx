@@ -25,6 +25,7 @@ import { FilterBar, FilterFigures, NoMatchesMessage } from '../FilterBar';
 
 function AnswerListHeader({ availability }) {
   const { countRows, filters, updateFilters, closedReason, remindedAt, reminder } = availability;
+  const isWide = useIsWide();
   const unansweredCount = countRows('unanswered');
   const figures = Object.entries(ANSWER_CHIPS).map(([state, { label, tone }]) => ({
     label,
@@ -42,6 +43,7 @@ function AnswerListHeader({ availability }) {
           <Button
             label={`Remind ${formatCount(unansweredCount, 'person', 'people')}`}
             icon="notifications-outline"
+            style={!isWide && styles.stretched}
             onPress={() => reminder.setIsConfirming(true)}
           />
         )}
@@ -120,5 +122,6 @@ export function AnswerList({ availability }) {
 }
 
 const styles = StyleSheet.create({
+  stretched: { flexGrow: 1 },
   header: { paddingBottom: GAP.md },
 });

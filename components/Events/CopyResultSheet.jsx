@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeReopenedShifts, describeStaffing } from '../../utils/eventPlanning';
 import { formatCount } from '../../utils/text';
-import { Button, ListItem, Notice, Panel, Sheet, StyledText } from '../common';
-import { DateWell } from './DateWell';
+import { Button, Notice, Panel, Sheet, StyledText } from '../common';
+import { DatedListItem } from './DatedListItem';
 
 /** `result` is the response of POST /events/:id/copies. */
 export function CopyResultSheet({ result, onClose }) {
@@ -37,9 +37,9 @@ export function CopyResultSheet({ result, onClose }) {
         {items.map((event) => {
           const warning = describeReopenedShifts(event.reopenedCounts);
           return (
-            <ListItem
+            <DatedListItem
               key={event.id}
-              leading={<DateWell date={event.date} />}
+              date={event.date}
               title={event.name}
               subtitle={describeStaffing(event)}
               onPress={() => openEvent(event.id)}
@@ -49,7 +49,7 @@ export function CopyResultSheet({ result, onClose }) {
                   {warning}
                 </StyledText>
               )}
-            </ListItem>
+            </DatedListItem>
           );
         })}
       </Panel>

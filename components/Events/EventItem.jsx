@@ -1,10 +1,9 @@
-import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useIsWide } from '../../hooks/common/useIsWide';
-import { formatDate, formatInterval } from '../../rules/time';
+import { formatInterval } from '../../rules/time';
 import { describeStaffing } from '../../utils/eventPlanning';
 import { joinParts } from '../../utils/text';
-import { Chip, ListItem, Row } from '../common';
-import { DateWell } from './DateWell';
+import { Chip, Row } from '../common';
+import { DatedListItem } from './DatedListItem';
 
 function getStaffingTone({ shiftCount, filledCount }) {
   if (shiftCount === 0) return 'neutral';
@@ -13,7 +12,6 @@ function getStaffingTone({ shiftCount, filledCount }) {
 
 export function EventItem({ event, onOpen }) {
   const isWide = useIsWide();
-  const isNarrow = useIsNarrow();
   // Events from the history query have no staffing totals.
   const hasTotals = event.shiftCount !== undefined && !event.cancelled;
   const chips = (
@@ -26,17 +24,15 @@ export function EventItem({ event, onOpen }) {
     </Row>
   );
   return (
-    <ListItem
-      leading={
-        !isNarrow && <DateWell date={event.date} tone={event.cancelled ? 'neutral' : 'brand'} />
-      }
-      overline={isNarrow && formatDate(event.date)}
+    <DatedListItem
+      date={event.date}
+      tone={event.cancelled ? 'neutral' : 'brand'}
       title={event.name}
       subtitle={joinParts(event.start && formatInterval(event), event.venueName)}
       trailing={isWide && chips}
       onPress={() => onOpen(event.id)}
     >
       {!isWide && chips}
-    </ListItem>
+    </DatedListItem>
   );
 }

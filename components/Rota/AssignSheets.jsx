@@ -108,7 +108,7 @@ export function ReplaceSheet({ rotaState, rota, row, onClose }) {
   });
   const noticeProps = error
     ? { tone: 'danger', message: error.message }
-    : { message: `Your choice is saved at once. They and ${row.name} will be told.` };
+    : { message: 'Your choice is saved at once, and both people are told.' };
 
   return (
     <Sheet

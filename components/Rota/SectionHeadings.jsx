@@ -40,7 +40,7 @@ export function ZoneHeading({ item: { name, floorLabel, rows, counts }, ...selec
   return (
     <Row style={styles.zone}>
       <SectionCheckbox name={joinParts(name, filledCount)} rows={rows} {...selectionProps}>
-        <Row flex={1} wraps style={styles.zoneText}>
+        <Row flex={1} gap={null} wraps style={styles.zoneText}>
           <StyledText variant="section">{name}</StyledText>
           <StyledText variant="support" color="second" style={styles.floor}>
             {floorLabel}

@@ -77,7 +77,7 @@ function SavedSummary({ staffImport: { draft, chooseFile } }) {
           title={`${formatCount(problems.length, 'row')} left out`}
           message="Correct the file and import it again. Nobody is added twice."
         >
-          <Column align="flex-start">
+          <Column align="flex-start" style={styles.noticeAction}>
             <Button label="Choose the corrected file" size="small" onPress={chooseFile} />
           </Column>
         </Notice>
@@ -119,4 +119,7 @@ export function ImportReport({ staffImport }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: GAP.md } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: GAP.md },
+  noticeAction: { paddingTop: GAP.xs },
+});

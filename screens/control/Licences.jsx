@@ -1,4 +1,11 @@
-import { Button, EmptyMessage, LoadingRows, Page, QueryBoundary } from '../../components/common';
+import {
+  Button,
+  EmptyMessage,
+  LoadingRows,
+  Page,
+  QueryBoundary,
+  Row,
+} from '../../components/common';
 import { LicenceList, ReviewSheet } from '../../components/Licences';
 import { useLicences } from '../../hooks/control/useLicences';
 import { useIsWide } from '../../hooks/common/useIsWide';
@@ -52,6 +59,17 @@ export function Licences({ navigation, route }) {
       isFullWidth
       scrolls={false}
     >
+      {filteredHolder && (
+        <Row>
+          <Button
+            label="Show everyone"
+            icon="close"
+            tone="brand"
+            size="small"
+            onPress={() => navigation.setParams({ userId: undefined })}
+          />
+        </Row>
+      )}
       <QueryBoundary query={licences.query} placeholder={<LoadingRows headerHeight={76} />}>
         {renderList}
       </QueryBoundary>

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatDate } from '../../rules/time';
-import { StyledText } from '../common';
+import { ListItem, StyledText } from '../common';
 
-export function DateWell({ date, tone = 'brand' }) {
+function DateWell({ date, tone = 'brand' }) {
   const { fill } = usePalette().tones[tone];
   return (
     <View style={[styles.well, { backgroundColor: fill }]}>
@@ -16,6 +17,12 @@ export function DateWell({ date, tone = 'brand' }) {
       </StyledText>
     </View>
   );
+}
+
+/** A ListItem that leads with `date`, or has it above the title when the text is large. */
+export function DatedListItem({ date, tone, ...itemProps }) {
+  if (useIsNarrow()) return <ListItem overline={formatDate(date)} {...itemProps} />;
+  return <ListItem leading={<DateWell date={date} tone={tone} />} {...itemProps} />;
 }
 
 const styles = StyleSheet.create({
