@@ -48,17 +48,13 @@ test('a refused deactivation shows the reason', async () => {
 });
 
 test('an account opens Licences with only that person’s rows', async () => {
-  const [asha, sian] = server.state.users;
-  server.state.certificateTypes.push({ id: 'sia', name: 'SIA' }, { id: 'aid', name: 'First aid' });
-  server.state.licenceHolders.push(
-    { ...asha, licences: [{ typeId: 'sia', state: 'missing' }] },
-    { ...sian, licences: [{ typeId: 'aid', state: 'missing' }] },
-  );
+  const licences = [{ typeId: 'sia', state: 'missing' }];
+  server.state.licenceHolders = server.state.users.map((user) => ({ ...user, licences }));
   await pressButton(/Asha Patel/);
   await pressButton(/^Licences/);
 
-  expect(await screen.findByText('SIA')).toBeOnTheScreen();
-  expect(screen.queryByText('First aid')).toBeNull();
+  expect(await screen.findByRole('button', { name: /Asha Patel/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Siân Price/ })).toBeNull();
 });
 
 describe('import', () => {

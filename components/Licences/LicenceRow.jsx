@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GAP, MIN_HEIGHT } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { formatDate } from '../../rules/time';
 import { formatExpiry, getStateChip } from '../../utils/certificates';
@@ -41,6 +42,7 @@ function TableCell({ flex, title, detail, variant }) {
 export function LicenceRow({ row, today, onPress }) {
   const { holder, typeName, state } = row;
   const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
   const expiry = ['missing', 'rejected'].includes(state)
     ? null
     : formatExpiry(row.expiresOn, today);
@@ -53,9 +55,19 @@ export function LicenceRow({ row, today, onPress }) {
 
   if (!isWide) {
     return (
-      <ListItem title={holder.name} subtitle={typeName} trailing={chips} onPress={onPress}>
+      <ListItem
+        title={holder.name}
+        subtitle={typeName}
+        trailing={!isNarrow && chips}
+        onPress={onPress}
+      >
         {expiry && <StyledText variant="support">{expiry}</StyledText>}
         <BookingText row={row} />
+        {isNarrow && (
+          <Row gap="xs" wraps>
+            {chips}
+          </Row>
+        )}
       </ListItem>
     );
   }
