@@ -14,7 +14,7 @@ export function BoardRowSheet({ row, now, renderAction, children, ...sheetProps 
       subtitle={joinParts(formatShiftTimes(row), formatTabardNumber(row))}
       {...sheetProps}
     >
-      <StyledText>{joinParts(row.postName, row.zoneName, row.teamName)}</StyledText>
+      <StyledText>{joinParts(row.postName, row.teamName)}</StyledText>
       <Row gap="xs" wraps>
         <AttendanceChip status={getRowStatus(row, now)} />
         <LicenceChip state={row.licenceState} />

@@ -51,13 +51,7 @@ export function PastBoard({ eventId, currentRows }) {
     }
     if (view === 'map')
       return (
-        <ScrollView contentContainerStyle={styles.map}>
-          <StaffingMap
-            mapData={mapData}
-            onPressConcern={openConcern}
-            onPressRow={board.selectRow}
-          />
-        </ScrollView>
+        <StaffingMap mapData={mapData} onPressConcern={openConcern} onPressRow={board.selectRow} />
       );
     return (
       <BoardList
@@ -88,12 +82,17 @@ export function PastBoard({ eventId, currentRows }) {
     </Row>
   );
 
+  // The views scroll themselves. The failure message must too, or large text hides its button.
+  const content = (
+    <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={76} />}>
+      {renderContent}
+    </QueryBoundary>
+  );
+
   return (
     <>
       <TimeControl {...timeControl} />
-      <QueryBoundary query={query} placeholder={<LoadingRows headerHeight={76} />}>
-        {renderContent}
-      </QueryBoundary>
+      {query.data ? content : <ScrollView>{content}</ScrollView>}
       {board.selectedRow && (
         <PastRowSheet row={board.selectedRow} at={pastBoard.at} onClose={board.deselectRow} />
       )}
@@ -101,8 +100,4 @@ export function PastBoard({ eventId, currentRows }) {
   );
 }
 
-const styles = StyleSheet.create({
-  stale: { opacity: 0.4 },
-  // With large text, the controls above would otherwise leave the plan no height.
-  map: { flexGrow: 1, minHeight: 380 },
-});
+const styles = StyleSheet.create({ stale: { opacity: 0.4 } });
