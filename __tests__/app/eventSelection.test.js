@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { addDaysToDate, HOUR_MS } from '../../rules/time';
-import { pressButton, pressByRole, server } from '../../test-utils/app/appDriver';
+import { launchSignedIn, pressButton, pressByRole, server } from '../../test-utils/app/appDriver';
 import { launchControlScreen, storeStaffedEvent } from '../../test-utils/app/boardFixtures';
+import { openCaptainTool } from '../../test-utils/app/captainDriver';
+import { buildUser } from '../../test-utils/app/fixtures';
 
 const getEventSelector = () => screen.getByRole('button', { name: /^Event:/ });
 
@@ -63,4 +65,10 @@ test('an organisation with no events is offered no selector', async () => {
   await launchControlScreen('Live Board');
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Event:/ })).toBeNull();
+});
+
+test('a captain’s empty inbox does not claim that the event has no concerns', async () => {
+  await launchSignedIn(buildUser({ role: 'captain' }));
+  await openCaptainTool(/Concern Inbox/);
+  expect(await screen.findByText('No concerns to show')).toBeOnTheScreen();
 });

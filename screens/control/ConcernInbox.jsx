@@ -5,6 +5,7 @@ import {
   InboxFigures,
   InboxFilters,
   InboxList,
+  NoConcernsMessage,
   OtherEventsButton,
 } from '../../components/ConcernInbox';
 import { EventPage } from '../../components/EventSelector';
@@ -12,16 +13,7 @@ import { GAP } from '../../constants/tokens';
 import { useConcernInbox } from '../../hooks/control/useConcernInbox';
 
 function InboxContent({ inbox }) {
-  if (inbox.allConcerns.length === 0) {
-    return (
-      <EmptyMessage
-        icon="shield-checkmark-outline"
-        tone="good"
-        title="No concerns reported"
-        message="Stewards’ reports and pre-check issues appear here within seconds."
-      />
-    );
-  }
+  if (inbox.allConcerns.length === 0) return <NoConcernsMessage />;
   if (!inbox.isWide) {
     const header = (
       <Column style={styles.listHeader}>
