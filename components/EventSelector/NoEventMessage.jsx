@@ -8,7 +8,7 @@ export function NoEventMessage({ hasEvents }) {
   const navigation = useNavigation();
   const canAddEvent = isAdmin(useCurrentUser());
   const firstEventMessage = canAddEvent
-    ? 'Add your first event, then book people on its posts.'
+    ? 'Add your venue and its posts, then your first event.'
     : 'Events appear here once control has added them.';
   return (
     <EmptyMessage
@@ -17,8 +17,8 @@ export function NoEventMessage({ hasEvents }) {
       message={hasEvents ? 'Choose an event above.' : firstEventMessage}
       action={
         canAddEvent && {
-          label: 'Add an event',
-          onPress: () => navigation.navigate('Events', { opensForm: true }),
+          label: 'Open Events & Posts',
+          onPress: () => navigation.navigate('Events'),
         }
       }
     />
