@@ -86,3 +86,10 @@ test('a denied camera points to the Team screen', async () => {
   await openScanner();
   expect(await screen.findByText(/mark arrivals on the Team screen/)).toBeVisible();
 });
+
+test('a denied camera does not ask for a badge', async () => {
+  cameraState.isGranted = false;
+  await openScanner();
+  await screen.findByText('Tabard can’t use the camera');
+  expect(screen.queryByText('Ready for a badge')).toBeNull();
+});

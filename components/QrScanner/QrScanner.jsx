@@ -12,8 +12,11 @@ import { QrCamera } from './QrCamera';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
-/** Calls `onScan(text)` for every camera frame that contains a QR code. */
-export function QrScanner({ height = 320, deniedMessage, onScan }) {
+/**
+ * Calls `onScan(text)` for every camera frame that contains a QR code.
+ * `children` go below the viewfinder, unless the camera is unavailable.
+ */
+export function QrScanner({ height = 320, deniedMessage, onScan, children }) {
   const [permission] = useCameraPermissions({ request: true });
   const isFocused = useIsScreenFocused();
   const [hasMountError, setHasMountError] = useState(false);
@@ -27,21 +30,24 @@ export function QrScanner({ height = 320, deniedMessage, onScan }) {
     return <Notice tone="caution" title="Tabard can’t use the camera" message={deniedMessage} />;
   }
   return (
-    <View style={[styles.viewfinder, { height }]}>
-      {permission?.granted && isFocused && (
-        <Suspense>
-          <QrCamera
-            style={StyleSheet.absoluteFill}
-            enableTorch={isTorchOn}
-            barcodeScannerSettings={SCANNER_SETTINGS}
-            onBarcodeScanned={handleBarcode}
-            onMountError={() => setHasMountError(true)}
-          />
-        </Suspense>
-      )}
-      <View style={styles.target} />
-      <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} style={styles.torchButton} />
-    </View>
+    <>
+      <View style={[styles.viewfinder, { height }]}>
+        {permission?.granted && isFocused && (
+          <Suspense>
+            <QrCamera
+              style={StyleSheet.absoluteFill}
+              enableTorch={isTorchOn}
+              barcodeScannerSettings={SCANNER_SETTINGS}
+              onBarcodeScanned={handleBarcode}
+              onMountError={() => setHasMountError(true)}
+            />
+          </Suspense>
+        )}
+        <View style={styles.target} />
+        <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} style={styles.torchButton} />
+      </View>
+      {children}
+    </>
   );
 }
 

@@ -38,12 +38,11 @@ export function BadgeScan({ route }) {
         placeholder={<LoadingRows headerHeight={viewfinderHeight} rowCount={1} />}
       >
         {() => (
-          <>
-            <QrScanner
-              height={viewfinderHeight}
-              deniedMessage="Allow it in Settings, or mark arrivals on the Team screen instead."
-              onScan={scan.handleScan}
-            />
+          <QrScanner
+            height={viewfinderHeight}
+            deniedMessage="Allow it in Settings, or mark arrivals on the Team screen instead."
+            onScan={scan.handleScan}
+          >
             {scan.outcome ? (
               <ScanResult outcome={scan.outcome} row={scan.row} />
             ) : (
@@ -53,7 +52,7 @@ export function BadgeScan({ route }) {
                 message="Ask each steward to open their badge and hold it up to the camera."
               />
             )}
-          </>
+          </QrScanner>
         )}
       </QueryBoundary>
     </Page>
