@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { usePalette } from '../../hooks/common/usePalette';
 import { Row } from './Layout';
@@ -7,11 +8,13 @@ import { StyledText } from './StyledText';
 import { Tappable } from './Tappable';
 
 const MIN_FIGURE_WIDTH = 66;
+const TWO_COLUMN_BASIS = '40%';
 
 function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
   const { surface, edge, tones } = usePalette();
   const isWide = useIsWide();
-  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = useIsNarrow() ? TWO_COLUMN_BASIS : MIN_FIGURE_WIDTH * fontScale;
   const Container = onPress ? Tappable : View;
   const colours = isSelected
     ? { backgroundColor: tones[tone].fill, borderColor: tones[tone].ink }
