@@ -37,10 +37,7 @@ export function useHours() {
     setSearchText,
     selectedShift,
     selectShift: setSelectedShift,
-    deselectShift() {
-      setSelectedShift(null);
-      query.refetch();
-    },
+    deselectShift: () => setSelectedShift(null),
     download: useExportDownload(describeHoursFile(range)),
     periodProps: {
       options: periods.map(({ label }) => ({ value: label, label })),

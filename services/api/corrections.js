@@ -11,6 +11,6 @@ export const correctionActions = {
   correctAttendance: definePostAction('/corrections', {
     getOrderingKey: ({ shiftId }) => shiftId,
     applyTo: { board: applyCorrection },
-    invalidates: ['pastBoard', 'eventLog'],
+    invalidates: ['pastBoard', 'eventLog', 'hours'],
   }),
 };
