@@ -7,7 +7,7 @@ import {
 } from '../rules/attendance';
 import { CLOCK_FLAG_LABELS, wasSentLate } from '../rules/clockSkew';
 import { compareText, getDistinctValues, groupBy } from '../rules/collections';
-import { formatTimeRelativeTo } from '../rules/time';
+import { formatTimeRelativeTo, toMillis } from '../rules/time';
 
 /** The display status of a board row, or "open" for an open slot. */
 export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
@@ -29,11 +29,18 @@ export const buildStatusFigures = ({ arrived, expected, late, open }) => [
   { status: 'open', label: 'Open slots', value: open, tone: 'caution' },
 ];
 
+/** Orders by start, then by name, with open slots last. */
+const compareRows = (a, b) =>
+  toMillis(a.start) - toMillis(b.start) ||
+  Number(!a.userId) - Number(!b.userId) ||
+  compareText(a.name ?? '', b.name ?? '');
+
 /** Flattens `rows` for a virtualised list: a "post" item, then that post's "row" items. */
 export function buildPostListItems(rows) {
   const postGroups = [...groupBy(rows, (row) => row.postId).values()].sort(
     ([a], [b]) => compareText(a.zoneName, b.zoneName) || compareText(a.postName, b.postName),
   );
+  for (const postRows of postGroups) postRows.sort(compareRows);
   return postGroups.flatMap((postRows) => [
     { type: 'post', key: postRows[0].postId, rows: postRows },
     ...postRows.map((row, index) => ({

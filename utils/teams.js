@@ -1,6 +1,6 @@
 import { getEffectiveEntries, isBadgeAction } from '../rules/attendance';
-import { compareByName, compareText, getDistinctValues, groupBy } from '../rules/collections';
-import { formatInterval, toMillis } from '../rules/time';
+import { compareByName, getDistinctValues, groupBy } from '../rules/collections';
+import { formatInterval } from '../rules/time';
 import { getRowStatus } from './board';
 import { formatAttendanceTimes } from './shifts';
 import { joinParts } from './text';
@@ -16,12 +16,6 @@ export const canMarkArrived = (row) => isBookedRow(row) && row.status !== 'arriv
 /** The tabard number, then the recorded times or, before any, the booked ones. */
 export const describeRowTimes = (row) =>
   joinParts(formatTabardNumber(row), formatAttendanceTimes(row) || formatInterval(row));
-
-/** Orders by start, then by name, with open slots last. */
-export const compareRows = (a, b) =>
-  toMillis(a.start) - toMillis(b.start) ||
-  Number(!a.userId) - Number(!b.userId) ||
-  compareText(a.name ?? '', b.name ?? '');
 
 /** `(row, now) => boolean` by filter name. */
 export const ROW_FILTERS = {

@@ -47,6 +47,14 @@ test('a correction with a future time is refused in the form', async () => {
   expect(server.getWrites('POST /corrections')).toEqual([]);
 });
 
+test('the board lists the people of a post by name', async () => {
+  storeStaffedEvent().rows.reverse();
+  await launchControlScreen('Live Board');
+
+  const [firstName] = screen.getAllByText(/^(Asha Patel|Ben Hughes)$/);
+  expect(firstName).toHaveTextContent('Asha Patel');
+});
+
 test('searching for a post does not match the digits of a tabard number', async () => {
   const { rows } = storeStaffedEvent();
   Object.assign(rows[1], { postId: 'gate-1', postName: 'Gate 1', tabardNumber: '114' });

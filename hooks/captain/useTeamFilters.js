@@ -5,7 +5,6 @@ import { groupBy } from '../../rules/collections';
 import { createSearchMatcher } from '../../rules/search';
 import { buildPostListItems } from '../../utils/board';
 import {
-  compareRows,
   countRows,
   getIntervalKey,
   listShiftIntervals,
@@ -33,7 +32,7 @@ export function useTeamFilters(rows, now, teamId) {
     const counts = countRows(scopedRows, now);
     return { teams, team, intervals, interval, scopedRows, rowsByPost, counts };
   }, [rows, teamId, intervalKey, now]);
-  const { rowsByPost } = scoped;
+  const { scopedRows } = scoped;
 
   const listItems = useMemo(() => {
     const matchesSearch = createSearchMatcher(searchText);
@@ -41,9 +40,8 @@ export function useTeamFilters(rows, now, teamId) {
       ROW_FILTERS[status.filterName](row, now) || status.retainedKeys.has(getAssignmentKey(row));
     const isListed = (row) =>
       matchesStatus(row) && matchesSearch(row.name, row.postName, row.tabardNumber);
-    const listPostRows = (postRows) => postRows.filter(isListed).sort(compareRows);
-    return buildPostListItems([...rowsByPost.values()].flatMap(listPostRows));
-  }, [rowsByPost, searchText, status, now]);
+    return buildPostListItems(scopedRows.filter(isListed));
+  }, [scopedRows, searchText, status, now]);
 
   // Rows that match now stay listed once marked, so the list never moves under a thumb.
   function selectStatusFilter(filterName) {
