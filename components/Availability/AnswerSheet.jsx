@@ -1,25 +1,20 @@
-import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useAnswerForm } from '../../hooks/steward/useAnswerForm';
 import { formatDate } from '../../rules/time';
-import { Column, FormSheet, Row, TextField, TimeField } from '../common';
+import { FormSheet, Grid, TextField, TimeField } from '../common';
 import { AnswerSegments } from './AnswerSegments';
 
 function TimeRangeFields({ form }) {
-  const isNarrow = useIsNarrow();
-  const Layout = isNarrow ? Column : Row;
-  const fieldStyle = isNarrow ? null : { flex: 1 };
   const { from, to } = form.values;
   const endsNextDay = Boolean(from && to) && to < from;
   return (
-    <Layout align="stretch">
-      <TimeField label="From" style={fieldStyle} {...form.getFieldProps('from')} />
+    <Grid minColumnWidth={140} maxColumnCount={2}>
+      <TimeField label="From" {...form.getFieldProps('from')} />
       <TimeField
         label="To"
         hint={endsNextDay ? 'The next day' : null}
-        style={fieldStyle}
         {...form.getFieldProps('to')}
       />
-    </Layout>
+    </Grid>
   );
 }
 
