@@ -1,3 +1,4 @@
+import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useConcernAnswer } from '../../hooks/control/useConcernAnswer';
 import { isTransitionAllowed, isUnresolved } from '../../rules/concerns';
 import { Button, Column, Notice, Row, TextField } from '../common';
@@ -6,6 +7,8 @@ export function AnswerForm({ concern }) {
   const { form, submitAnswer, runningTransition } = useConcernAnswer(concern);
   const canAcknowledge = isTransitionAllowed(concern, 'acknowledge');
   const canResolve = isTransitionAllowed(concern, 'resolve');
+  // A small button limits its font scale, so both labels fit on one row.
+  const buttonSize = useIsNarrow() ? 'small' : 'medium';
 
   return (
     <>
@@ -28,18 +31,20 @@ export function AnswerForm({ concern }) {
       {canResolve && (
         // Both buttons keep their positions, so that a double tap on Acknowledge cannot resolve.
         <Row gap="sm">
-          <Column flex={1}>
+          <Column flex={3}>
             <Button
               label={canAcknowledge ? 'Acknowledge' : 'Acknowledged'}
               disabled={!canAcknowledge}
+              size={buttonSize}
               isBusy={runningTransition === 'acknowledge'}
               onPress={() => submitAnswer('acknowledge')}
             />
           </Column>
-          <Column flex={1}>
+          <Column flex={2}>
             <Button
               label="Resolve"
               tone={canAcknowledge ? 'brand' : 'primary'}
+              size={buttonSize}
               isBusy={runningTransition === 'resolve'}
               onPress={() => submitAnswer('resolve')}
             />
