@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { getLondonDate } from '../../../rules/time.js';
 import { getOrgRow, queryOrgRows } from '../../db/orgScope.js';
 import { FileResponse } from '../../http/responses.js';
@@ -110,5 +110,5 @@ export const getImportTemplate = () =>
   new FileResponse({
     contentType: 'text/csv',
     fileName: 'staff-template.csv',
-    body: stringify([TEMPLATE_HEADINGS], { bom: true, record_delimiter: 'windows' }),
+    body: `${Papa.BYTE_ORDER_MARK}${Papa.unparse([TEMPLATE_HEADINGS])}\r\n`,
   });

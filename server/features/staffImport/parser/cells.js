@@ -100,6 +100,8 @@ function convertToDate(text) {
 // Memoised because date-fns is slow to parse, and a long list repeats its dates.
 const dateByText = new Map();
 
+export const clearDateCache = () => dateByText.clear();
+
 /** Returns YYYY-MM-DD. Numeric dates are read day first, and five digits as an Excel serial date. */
 export function parseDate(text) {
   if (!dateByText.has(text)) dateByText.set(text, convertToDate(text));
