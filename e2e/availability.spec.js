@@ -2,14 +2,12 @@ import { fillFields, getText, pressButton, submitSheet } from './support/actions
 import { goOffline, goOnline } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ serviceWorkers: 'allow' });
-
 test('an offline answer reaches control, who reminds the rest by e-mail', async ({
   openApp,
   server,
   liveEvent: { admin, captain, steward },
 }) => {
-  const phone = await openApp(steward, { path: '/availability' });
+  const phone = await openApp(steward, { path: '/availability', goesOffline: true });
   await expect(getText(phone, '1 event to answer')).toBeVisible();
   await goOffline(phone);
   await phone.getByRole('radio', { name: 'Partial' }).click();

@@ -26,7 +26,14 @@ async function openOfflineScanner(page) {
   return showToCamera;
 }
 
-test.use({ serviceWorkers: 'allow' });
+/** How far the app has measured its clock to be ahead of the server's. */
+async function readClockErrorMinutes(page) {
+  const timeSync = await page.evaluate(() => {
+    const storageKey = Object.keys(localStorage).find((key) => key.endsWith('.timeSync'));
+    return JSON.parse(localStorage.getItem(storageKey));
+  });
+  return timeSync && Math.round(-timeSync.clockOffset / MINUTE_MS);
+}
 
 test('an offline captain scans an offline steward, and the board gets one arrival', async ({
   openApp,
@@ -35,9 +42,9 @@ test('an offline captain scans an offline steward, and the board gets one arriva
 }) => {
   const { steward, captain, admin } = liveEvent;
   await liveEvent.saveShift();
-  const stewardPage = await openApp(steward);
+  const stewardPage = await openApp(steward, { goesOffline: true });
   await disconnectSteward(stewardPage, server, steward);
-  const captainPage = await openApp(captain);
+  const captainPage = await openApp(captain, { goesOffline: true });
   const showToCamera = await openOfflineScanner(captainPage);
 
   await showToCamera(await captureBadgeQrCode(stewardPage));
@@ -56,10 +63,10 @@ test('an offline captain scans an offline steward, and the board gets one arriva
 test('the camera stays open for the next steward', async ({ openApp, liveEvent, server }) => {
   const stewardPages = [];
   for (const steward of await bookStewards(liveEvent, 2)) {
-    stewardPages.push(await openApp(steward));
+    stewardPages.push(await openApp(steward, { goesOffline: true }));
     await disconnectSteward(stewardPages.at(-1), server, steward);
   }
-  const captainPage = await openApp(liveEvent.captain);
+  const captainPage = await openApp(liveEvent.captain, { goesOffline: true });
   const showToCamera = await openOfflineScanner(captainPage);
 
   for (const [index, stewardPage] of stewardPages.entries()) {
@@ -74,9 +81,10 @@ test('a badge is accepted when both phones’ clocks are wrong', async ({
   server,
 }) => {
   async function openWithClockError(user, errorMs) {
-    const page = await openApp(user);
+    const page = await openApp(user, { goesOffline: true });
     await page.clock.setSystemTime(Date.now() + errorMs);
-    await Promise.all([page.waitForResponse(/\/api\/me\/shifts/), page.reload()]);
+    await page.reload();
+    await expect.poll(() => readClockErrorMinutes(page)).toBe(errorMs / MINUTE_MS);
     return page;
   }
 

@@ -18,8 +18,6 @@ async function listEventItems({ admin, event }, subject) {
   return (await admin.ok.get(`/events/${event.id}/${subject}`)).items;
 }
 
-test.use({ serviceWorkers: 'allow' });
-
 test('Acceptance 5, Expired licence flag', async ({ openApp, liveEvent }) => {
   const { admin, steward, captain } = liveEvent;
   const type = await admin.ok.post('/certificate-types', {
@@ -106,7 +104,7 @@ test('25 stewards are marked and briefed offline in at most 32 taps', async ({
 }) => {
   const fileId = await attachBriefingPdf(liveEvent, [PDF_TEXT]);
   const stewards = await bookStewards(liveEvent, 25);
-  const page = await openApp(liveEvent.captain);
+  const page = await openApp(liveEvent.captain, { goesOffline: true });
   await goOfflineAfterPrefetch(page, [fileId]);
   const tapCounter = await page.evaluateHandle(() => {
     const counter = { tapCount: 0 };

@@ -3,11 +3,9 @@ import { getText, pressButton } from './support/actions.js';
 import { goOffline, goOnline, POSITION } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
-test.use({ serviceWorkers: 'allow' });
-
 test('Acceptance 1, Badge with biometrics', async ({ openApp, liveEvent }) => {
   await liveEvent.saveShift();
-  const page = await openApp(liveEvent.steward);
+  const page = await openApp(liveEvent.steward, { goesOffline: true });
   await pressButton(page, 'Open badge to check in');
 
   const qrCode = page.getByRole('img', { name: 'Badge QR code' });
@@ -23,7 +21,7 @@ test('Acceptance 1, Badge with biometrics', async ({ openApp, liveEvent }) => {
 
 test('Acceptance 2, Offline check-in', async ({ openApp, liveEvent, server }) => {
   const shift = await liveEvent.saveShift();
-  const phone = await openApp(liveEvent.steward);
+  const phone = await openApp(liveEvent.steward, { goesOffline: true });
   await expect(getText(phone, 'Check-in is open')).toBeVisible();
   await goOffline(phone);
   await pressButton(phone, 'Open badge to check in');

@@ -70,7 +70,8 @@ test('a missing check-out can be added from Hours', async ({ openApp, liveEvent 
   await fillFields(page, { Time: '18:15', Reason: 'Paper sheet' });
   await pressButton(page, 'Save');
   await expect(getButton(page, 'Save')).toHaveCount(0);
-  await page.keyboard.press('Escape');
+  // The sheet beneath ignores keys until it has the dialog role again.
+  await page.getByRole('dialog').press('Escape');
 
   await expect(page.getByRole('group', { name: 'Asha Patel' })).toContainText('5.25 h worked');
 });

@@ -33,20 +33,18 @@ const test = sharedServerTest.extend({
   ],
 });
 
-test.use({ serviceWorkers: 'allow' });
-
 test('from an empty database to an offline check-in on the Live Board', async ({
   openApp,
   server,
 }) => {
   const startMs = Date.now();
-  const laptop = await openApp(ADMIN);
+  const laptop = await openApp(ADMIN, { usesSignInScreens: true });
   await createVenue(laptop);
   await inviteSteward(laptop, STEWARD.email);
   await createEvent(laptop, startMs);
   await bookSteward(laptop, startMs);
 
-  const phone = await openApp(STEWARD);
+  const phone = await openApp(STEWARD, { usesSignInScreens: true, goesOffline: true });
   await expect(getText(phone, 'Check-in is open')).toBeVisible();
   await goOffline(phone);
   await phone.reload();

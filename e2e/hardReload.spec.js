@@ -14,10 +14,8 @@ async function hardReload(page) {
   ]);
 }
 
-test.use({ serviceWorkers: 'allow' });
-
 test('the PDF reader loads offline after a hard reload', async ({ openApp, liveEvent }) => {
-  const page = await openApp(liveEvent.steward);
+  const page = await openApp(liveEvent.steward, { goesOffline: true });
   await page.evaluate(() => navigator.serviceWorker.ready);
   const pdfFileId = await attachBriefingPdf(liveEvent, [PDF_TEXT]);
   await liveEvent.saveShift();

@@ -22,7 +22,7 @@ async function listRecordedActions(server, { steward }) {
 
 async function openReportForm({ openApp, liveEvent }) {
   const shift = await liveEvent.saveShift();
-  const page = await openApp(liveEvent.steward, { path: '/report' });
+  const page = await openApp(liveEvent.steward, { path: '/report', goesOffline: true });
   await getButton(page, 'Send report').waitFor();
   return { page, shift };
 }
@@ -37,8 +37,6 @@ function padPhotos(page, paddingBytes) {
     };
   }, paddingBytes);
 }
-
-test.use({ serviceWorkers: 'allow' });
 
 test('Restart: each offline action lands once, in order', async ({
   openApp,

@@ -14,7 +14,7 @@ async function signOutFromPasskeys(page) {
 }
 
 test('a passkey that is added in Profile signs its owner in', async ({ openApp, liveEvent }) => {
-  const page = await openApp(liveEvent.steward, { path: '/profile' });
+  const page = await openApp(liveEvent.steward, { path: '/profile', usesSignInScreens: true });
   await addPasskey(page);
   await signOutFromPasskeys(page);
   await pressButton(page, 'Sign in with a passkey');
@@ -24,7 +24,7 @@ test('a passkey that is added in Profile signs its owner in', async ({ openApp, 
 });
 
 test('a removed passkey is refused', async ({ openApp, liveEvent }) => {
-  const page = await openApp(liveEvent.steward, { path: '/profile' });
+  const page = await openApp(liveEvent.steward, { path: '/profile', usesSignInScreens: true });
   await addPasskey(page);
   await pressButton(page, /^Remove /);
   await submitSheet(page, 'Yes, remove it');

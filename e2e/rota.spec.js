@@ -9,7 +9,7 @@ import {
   selectOption,
   submitSheet,
 } from './support/actions.js';
-import { goOffline, goOnline, PHONE_VIEWPORT } from './support/device.js';
+import { goOffline, goOnline, PHONE_VIEWPORT, waitForStoredDraft } from './support/device.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 import { addSlots, assignOpenSlot, getSlot, openReview, saveRota } from './support/rotaSteps.js';
 
@@ -40,8 +40,6 @@ async function retimeShift(page, name, fields) {
   await submitSheet(page, 'Apply');
 }
 
-test.use({ serviceWorkers: 'allow' });
-
 test('several slots are added to several posts at once', async ({ rota }) => {
   const page = await rota.openRota({ viewport: PHONE_VIEWPORT });
   await addSlots(page, ['All of North Stand'], { 'Slots at each post': '3' });
@@ -54,6 +52,7 @@ test('staged edits survive a reload without being saved', async ({ rota }) => {
   const page = await rota.openRota();
   await assignOpenSlot(page, 'Gate 5', 'Carys Morgan');
   await expect(getText(page, '1 unsaved change')).toBeVisible();
+  await waitForStoredDraft(page, rota.captain.id);
   await page.reload();
   await expect(getSlot(page, 'Carys Morgan')).toContainText('Unsaved');
   expect(await rota.loadShift(rota.slot)).toMatchObject({ userId: null });
@@ -146,7 +145,7 @@ test('a stale save names the shift and loses no staged work', async ({ rota }) =
 });
 
 test('the edits of an offline save that is later refused can be restored', async ({ rota }) => {
-  const page = await rota.openRota();
+  const page = await rota.openRota({ goesOffline: true });
   await assignOpenSlot(page, 'Gate 5', 'Carys Morgan');
   await goOffline(page);
   await retimeShift(page, 'Asha Patel', { End: '23:00' });

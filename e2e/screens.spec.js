@@ -65,10 +65,12 @@ for (const role of ALL_ROLES) {
     openApp,
     server,
   }) => {
-    const email = TEST_LOGINS[role];
-    const params = await loadPathParams(server.db, email);
+    const params = await loadPathParams(server.db, TEST_LOGINS[role]);
     const colorScheme = role === 'captain' ? 'dark' : 'light';
-    const page = await openApp({ email, role }, { colorScheme, reducedMotion: 'reduce' });
+    const page = await openApp(
+      { id: params.userId, role },
+      { colorScheme, reducedMotion: 'reduce' },
+    );
     const routes = readRouteDefinitions().filter(
       ({ path, roles }) => roles.includes(role) && !(role === 'admin' && path.includes(':shiftId')),
     );

@@ -30,7 +30,7 @@ test('a deactivated account is signed out and its cache is cleared', async ({
 }) => {
   const { admin, steward, saveShift } = liveEvent;
   await saveShift();
-  const page = await openApp(steward);
+  const page = await openApp(steward, { usesSignInScreens: true });
   await expect(getText(page, 'Check-in is open')).toBeVisible();
 
   await admin.ok.patch(`/users/${steward.id}`, { active: false });

@@ -46,14 +46,12 @@ async function triggerFailedPoll(page) {
   await failure;
 }
 
-test.use({ serviceWorkers: 'allow' });
-
 test('Two days dark: a steward’s shift, badge, checklist, plan and PDF open', async ({
   openApp,
   server,
 }) => {
   const { steward, fileIds } = await createUpcomingEvent(server);
-  const page = await openApp(steward);
+  const page = await openApp(steward, { goesOffline: true });
   await goOfflineAfterPrefetch(page, fileIds, STEWARD_QUERY_NAMES);
   await triggerFailedPoll(page);
   await restartTwoDaysLater(page);
@@ -80,7 +78,7 @@ test('Two days dark: a steward’s shift, badge, checklist, plan and PDF open', 
 
 test('Two days dark: a captain’s team, zones and PDF open', async ({ openApp, server }) => {
   const { captain, fileIds } = await createUpcomingEvent(server);
-  const page = await openApp(captain);
+  const page = await openApp(captain, { goesOffline: true });
   await goOfflineAfterPrefetch(page, fileIds);
   await restartTwoDaysLater(page);
 

@@ -6,13 +6,13 @@ import {
   sendReport,
   takePhoto,
 } from './support/concernSteps.js';
-import { goOffline, goOnline } from './support/device.js';
+import { goOffline, goOnline, waitForStoredDraft } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Opens Report Concern in two offline tabs of one browser. */
 async function openTwoTabs({ openApp, liveEvent }) {
   const shift = await liveEvent.saveShift();
-  const firstTab = await openApp(liveEvent.steward, { path: '/report' });
+  const firstTab = await openApp(liveEvent.steward, { path: '/report', goesOffline: true });
   await getButton(firstTab, 'Send report').waitFor();
   await goOffline(firstTab);
   const secondTab = await firstTab.context().newPage();
@@ -33,8 +33,6 @@ async function signOut(page) {
   await getField(page, 'Work e-mail').waitFor();
 }
 
-test.use({ serviceWorkers: 'allow' });
-
 test('two tabs keep each other’s queued items', async ({ openApp, liveEvent }) => {
   const { firstTab, secondTab } = await openTwoTabs({ openApp, liveEvent });
   await queueReport(firstTab, 'From the first tab');
@@ -52,8 +50,9 @@ test('two tabs keep each other’s drafts', async ({ openApp, liveEvent }) => {
   await secondTab.goto(`/shifts/${shift.id}/absence`);
   await secondTab.getByRole('textbox').waitFor();
   await fillReport(firstTab, 'From the first tab');
+  await waitForStoredDraft(firstTab, 'From the first tab');
   await secondTab.getByRole('textbox').fill('From the second tab');
-  await secondTab.waitForFunction(() => JSON.stringify(localStorage).includes('second tab'));
+  await waitForStoredDraft(secondTab, 'From the second tab');
 
   await firstTab.reload();
   await expect(getField(firstTab, 'Description')).toHaveValue('From the first tab');

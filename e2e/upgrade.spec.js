@@ -30,8 +30,6 @@ const listStoredActions = (page) =>
       .map(({ kind, state, error }) => ({ kind, state, error })),
   );
 
-test.use({ serviceWorkers: 'allow' });
-
 test('a new web release is picked up without losing the queue', async ({
   browser,
   server,
@@ -66,7 +64,7 @@ test('the server accepts a stored version 1 action of every kind', async ({
   liveEvent,
   server,
 }) => {
-  const page = await openApp(liveEvent.admin, { path: '/profile/passkeys' });
+  const page = await openApp(liveEvent.admin, { path: '/profile/passkeys', goesOffline: true });
   await pressButton(page, 'Add a passkey');
   const listPasskeyIds = () =>
     server.db('passkeys').where({ userId: liveEvent.admin.id }).pluck('id');

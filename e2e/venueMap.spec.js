@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures.js';
 
 const getPlan = (page, floorLabel) => page.getByRole('group', { name: `Plan of ${floorLabel}` });
 
-test.use({ serviceWorkers: 'allow' });
+test.use({ animationRate: 1 });
 
 test('Acceptance 10, Floor switcher', async ({ openApp, liveEvent }) => {
   const { admin, steward, venue } = liveEvent;
@@ -40,7 +40,7 @@ test('a map that was never opened works offline and counts a queued check-in', a
   const captainShift = await saveShift({ userId: captain.id });
   await captain.ok.postFieldWrite('/attendance', { shiftId: captainShift.id, action: 'check_in' });
   const shift = await saveShift();
-  const page = await openApp(steward);
+  const page = await openApp(steward, { goesOffline: true });
   await page.waitForFunction(() =>
     Object.keys(localStorage).some((key) => key.includes('coverage')),
   );

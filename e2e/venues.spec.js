@@ -28,6 +28,8 @@ test.beforeEach(async ({ server, openApp }) => {
 });
 
 test.describe('a 2000 x 1000 plan in a 400 x 600 view', () => {
+  test.use({ animationRate: 1 });
+
   test.beforeEach(async () => {
     for (const { id } of [fixture.post, fixture.otherPost]) {
       await fixture.admin.ok.patch(`/posts/${id}`, { archived: true });

@@ -45,7 +45,8 @@ export const openSection = (page, title) =>
 
 export async function submitSheet(page, buttonName = 'Save') {
   await pressButton(page.getByRole('dialog'), buttonName);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  // Not by role: a sheet that is still fading in has no dialog role yet.
+  await expect(page.locator('[aria-modal=true]')).toHaveCount(0);
 }
 
 /** Navigates as the Back button does, which is quicker than loading the page again. */

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { waitUntil } from '../../test-utils/server/waitUntil.js';
 import { getText, pressButton } from './actions.js';
 import { goOffline } from './device.js';
 
@@ -38,11 +39,21 @@ export async function readBriefingPdf(page, expectedText) {
   await pressButton(page, 'Back');
 }
 
-const waitForFileDownload = (page, fileId) =>
-  page.waitForFunction(
-    (id) => performance.getEntriesByType('resource').some(({ name }) => name.includes(id)),
-    fileId,
-  );
+/** Runs in the page. A download ends before its bytes are in IndexedDB. */
+async function listStoredFileIds() {
+  const getResult = (request) =>
+    new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+  const fileIds = [];
+  for (const { name } of await indexedDB.databases()) {
+    const database = await getResult(indexedDB.open(name));
+    if (database.objectStoreNames.contains('files')) {
+      const store = database.transaction('files').objectStore('files');
+      fileIds.push(...(await getResult(store.getAllKeys())));
+    }
+    database.close();
+  }
+  return fileIds;
+}
 
 /** Goes offline once the background prefetch has stored `queryNames` and `fileIds`. */
 export async function goOfflineAfterPrefetch(page, fileIds = [], queryNames = CAPTAIN_QUERY_NAMES) {
@@ -50,7 +61,9 @@ export async function goOfflineAfterPrefetch(page, fileIds = [], queryNames = CA
     (names) => names.every((name) => Object.keys(localStorage).join().includes(`["${name}"`)),
     queryNames,
   );
-  for (const fileId of fileIds) await waitForFileDownload(page, fileId);
+  for (const fileId of fileIds) {
+    await waitUntil(async () => (await page.evaluate(listStoredFileIds)).includes(fileId));
+  }
   await goOffline(page);
 }
 

@@ -38,6 +38,21 @@ export async function createDevicePage(
   return page;
 }
 
+export async function setAnimationRate(page, playbackRate) {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Animation.setPlaybackRate', { playbackRate });
+}
+
+/** A draft is stored a moment after it is shown, so a reload must wait for this. */
+export const waitForStoredDraft = (page, text) =>
+  page.waitForFunction(
+    (expectedText) =>
+      Object.entries(localStorage).some(
+        ([key, json]) => key.startsWith('draft.') && json.includes(expectedText),
+      ),
+    text,
+  );
+
 /** Waits for the service worker to cache the app, so that the page can reload while offline. */
 export async function goOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);

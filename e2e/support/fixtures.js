@@ -3,7 +3,8 @@ import { getLondonDate, HOUR_MS, MINUTE_MS, toIso } from '../../rules/time.js';
 import { createEventFixture } from '../../test-utils/server/fixtures.js';
 import { startProductionServer } from '../../test-utils/server/productionServer.js';
 import { pressButton, signIn } from './actions.js';
-import { createDevicePage, LAPTOP_VIEWPORT, PHONE_VIEWPORT } from './device.js';
+import { createDevicePage, LAPTOP_VIEWPORT, PHONE_VIEWPORT, setAnimationRate } from './device.js';
+import { storeSession } from './storedSession.js';
 
 export { expect };
 
@@ -21,6 +22,9 @@ function collectProblems(page, serverUrl, problems) {
 }
 
 export const test = baseTest.extend({
+  /** Frames are rendered in software, so animations run fast unless a test is about movement. */
+  animationRate: [100, { option: true }],
+
   server: [
     async ({}, provide) => {
       const server = await startProductionServer();
@@ -37,23 +41,36 @@ export const test = baseTest.extend({
     await provide(await createEventFixture(server, { date: getLondonDate(startMs), interval }));
   },
 
-  /** `openApp(user, { path, ...deviceOptions })` signs in on a new device. `user` may be null. */
-  openApp: async ({ browser, server, serviceWorkers }, provide) => {
+  /**
+   * `openApp(user, options)` opens `path` on a new device, signed in as `user` unless that is null.
+   * - `goesOffline` allows the service worker, which takes about a second to cache the app.
+   * - `usesSignInScreens` passes the introduction and signs in by e-mail, instead of storing a session.
+   * Other options are those of createDevicePage.
+   */
+  openApp: async ({ browser, server, animationRate }, provide) => {
     const pages = [];
     const problems = [];
 
-    await provide(async (user, { path = '/', ...deviceOptions } = {}) => {
+    await provide(async (user, options = {}) => {
+      const { path = '/', goesOffline, usesSignInScreens = !user, ...deviceOptions } = options;
       const viewport = user?.role === 'admin' ? LAPTOP_VIEWPORT : PHONE_VIEWPORT;
       const page = await createDevicePage(browser, server, {
         viewport,
-        serviceWorkers,
+        serviceWorkers: goesOffline ? 'allow' : 'block',
         ...deviceOptions,
       });
       pages.push(page);
       collectProblems(page, server.url, problems);
-      await page.goto(path);
-      await pressButton(page, 'Get started');
-      if (user) await signIn(page, server, user.email);
+      await setAnimationRate(page, animationRate);
+      if (usesSignInScreens) {
+        await page.goto(path);
+        await pressButton(page, 'Get started');
+        if (user) await signIn(page, server, user.email);
+      } else {
+        await storeSession(page, server, user);
+        await page.goto(path);
+        await page.getByRole('heading', { level: 1 }).waitFor();
+      }
       return page;
     });
 

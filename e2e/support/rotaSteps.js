@@ -24,7 +24,6 @@ export async function assignOpenSlot(page, postName, personName) {
   await pressButton(page.getByRole('dialog'), new RegExp(`^${personName}`));
 }
 
-/** A sheet gets the dialog role only after fading in. Until then submitSheet takes it as closed. */
 export async function openReview(page) {
   await pressButton(page, 'Review and save');
   await page.getByRole('dialog').waitFor();

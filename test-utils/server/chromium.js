@@ -17,6 +17,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'PreloadTopChromeWebUI',
+  // So does the spare renderer.
+  'SpareRendererForSitePerProcess',
   // This flag replaces Playwright's own, so its entries are repeated here.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',

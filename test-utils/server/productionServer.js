@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
-import waitOn from 'wait-on';
 import { createApiAgent } from '../../dev/server/apiAgent.js';
 import { createTemporaryDatabase, runAdminQuery } from '../../dev/server/databases.js';
 import { toIso } from '../../rules/time.js';
@@ -12,6 +11,7 @@ import { createSession } from '../../server/features/auth/sessions.js';
 import { createOrganisation } from '../../server/features/organisations/service.js';
 import { createLogger } from '../../server/logger.js';
 import { startSmtpListener } from './smtpListener.js';
+import { waitUntil } from './waitUntil.js';
 
 export async function findFreePort() {
   const netServer = createServer().listen(0, '127.0.0.1');
@@ -21,7 +21,7 @@ export async function findFreePort() {
   return port;
 }
 
-/** Runs `npm start`'s entry point with `env`, and resolves to the child process once it is healthy. */
+/** Runs `npm start`'s entry point with `env`, and resolves to the child process once it listens. */
 export async function spawnServerProcess(env) {
   const child = spawn(process.execPath, ['server/main.js'], {
     env,
@@ -29,8 +29,10 @@ export async function spawnServerProcess(env) {
   });
   child.logLines = [];
   createInterface(child.stdout).on('line', (line) => child.logLines.push(line));
-  const healthUrl = `http-get://127.0.0.1:${env.PORT}/api/health`;
-  await waitOn({ resources: [healthUrl], interval: 100, window: 0, timeout: 60_000, proxy: false });
+  await waitUntil(() => {
+    if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
+    return child.logLines.some((line) => line.includes('Tabard is listening'));
+  });
   return child;
 }
 
