@@ -14,9 +14,8 @@ const fetchFeed = (feedToken = token) =>
   server.createAgent().get(`/calendar/${feedToken}/shifts.ics`);
 
 async function readProperty(name) {
-  const { text } = await fetchFeed()
-    .expect(200)
-    .expect('Content-Type', /^text\/calendar/);
+  const { text, headers } = await fetchFeed().expect(200);
+  expect(headers['content-type']).toMatch(/^text\/calendar/);
   const lines = text.replaceAll('\r\n ', '').split('\r\n');
   return lines
     .filter((line) => line.startsWith(`${name}:`))

@@ -1,5 +1,7 @@
-import { routes } from '../../server/features/index.js';
 import { importModules } from '../../server/importModules.js';
+import { importUnsandboxed } from '../../test-utils/server/importUnsandboxed.js';
+
+const { routes } = await importUnsandboxed('server/features/index.js');
 
 test('every endpoint of the in-memory server exists on the real server', async () => {
   const routeModules = await importModules(

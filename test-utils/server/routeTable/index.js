@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '../../../rules/time.js';
-import { routes } from '../../../server/features/index.js';
+import { importUnsandboxed } from '../importUnsandboxed.js';
 import { ACCOUNT_WRITE_ROWS } from './accountWrites.js';
 import { CONTROL_WRITE_ROWS } from './controlWrites.js';
 import { FIELD_WRITE_ROWS } from './fieldWrites.js';
 import { PUBLIC_ROWS } from './publicRoutes.js';
 import { READ_ROWS } from './reads.js';
+
+const { routes } = await importUnsandboxed('server/features/index.js');
 
 /**
  * One row per "METHOD /path". A "?name" suffix marks a second row for the same route.
