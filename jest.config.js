@@ -4,13 +4,15 @@ const expoPreset = require('jest-expo/jest-preset');
 const ESM_PACKAGES = '@noble|@reduxjs|@formatjs|immer|react-redux|@shopify/flash-list';
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first app test also compiles the app.
+  testTimeout: 180_000,
   // The default leaves one core free, so a two-core machine would run the files serially.
   maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
       testMatch: ['<rootDir>/__tests__/{rules,server}/**/*.test.js'],
+      testEnvironment: '<rootDir>/test-utils/server/jestEnvironment.js',
       transform: {},
     },
     {
@@ -19,6 +21,9 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/app/**/*.test.{js,jsx}'],
       setupFilesAfterEnv: ['<rootDir>/test-utils/app/setup.js'],
       resolver: 'react-native-worklets/jest/resolver',
+      // Looking up a global in Jest's sandbox is slow, and React does so for every element.
+      sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Set', 'String'],
+      transform: { '\\.[jt]sx?$': '<rootDir>/test-utils/app/babelTransformer.js' },
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ),

@@ -11,6 +11,9 @@ for (const fileName of readdirSync(mockDirectory))
 // Jest raises this to 100, and React's development build captures a stack for each element.
 Error.stackTraceLimit = 10;
 
+// React Native's preset makes this a jest.fn, which records each of the scheduler's many calls.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => {
