@@ -1,29 +1,31 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-async function runScript(name) {
-  // Piped, so that concurrent scripts do not redraw each other's progress on a terminal.
-  const child = spawn(`npm run ${name}`, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
-  child.stdout.pipe(process.stdout);
-  child.stderr.pipe(process.stderr);
-  const [exitCode] = await once(child, 'close');
-  return exitCode === 0;
+const failedCommands = [];
+
+/** Runs the npm scripts `names` in order. None starts once any script has failed. */
+async function runScripts(...names) {
+  for (const name of names) {
+    if (failedCommands.length > 0) return;
+    const command = `npm run ${name}`;
+    // Piped, so that concurrent scripts do not redraw each other's progress on a terminal.
+    const child = spawn(command, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+    child.stdout.pipe(process.stdout);
+    child.stderr.pipe(process.stderr);
+    const [exitCode] = await once(child, 'close');
+    if (exitCode !== 0) failedCommands.push(command);
+  }
 }
 
-/** Resolves to the first of `names` that fails, or null. */
-async function runSerially(names) {
-  for (const name of names) if (!(await runScript(name))) return name;
-  return null;
+async function runServerAndBrowserTests() {
+  await Promise.all([runScripts('test:rules', 'test:server'), runScripts('build')]);
+  await runScripts('test:browser');
 }
 
-/** Runs each list of script names at the same time. Exits this process if any script fails. */
-async function runConcurrently(...nameLists) {
-  const failedNames = (await Promise.all(nameLists.map(runSerially))).filter(Boolean);
-  if (failedNames.length === 0) return;
-  console.error(`Failed: ${failedNames.map((name) => `npm run ${name}`).join(', ')}`);
-  process.exit(1);
-}
+// Every worker of test:app compiles the same modules, so it gets fewer and runs beside the rest.
+await Promise.all([runScripts('test:app -- --maxWorkers=50%'), runServerAndBrowserTests()]);
 
-// Every worker of test:app compiles the same modules, so it gets fewer and runs beside the others.
-await runConcurrently(['test:server', 'test:rules'], ['test:app -- --maxWorkers=50%'], ['build']);
-await runConcurrently(['test:browser']);
+if (failedCommands.length > 0) {
+  console.error(`Failed: ${failedCommands.join(', ')}`);
+  process.exitCode = 1;
+}
