@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { addDaysToDate, buildInterval, getLondonDate } from '../rules/time.js';
 import { createEventFixture } from '../test-utils/server/fixtures.js';
+import { findViolations } from './support/accessibility.js';
 import {
   fillFields,
   getButton,
@@ -185,7 +185,6 @@ for (const colorScheme of ['light', 'dark']) {
     await getSlot(page, 'Asha Patel').click();
     await expect(getText(page, '1 slot selected')).toBeVisible();
     await expect(getSlot(page, 'Asha Patel')).toHaveCSS('opacity', '1');
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-    expect(violations).toEqual([]);
+    expect(await findViolations(page, { runOnly: ['wcag2a', 'wcag2aa'] })).toEqual([]);
   });
 }

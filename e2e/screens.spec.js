@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { seedDatabase } from '../dev/seed/index.js';
 import { TEST_LOGINS } from '../dev/seed/users.js';
 import { ALL_ROLES } from '../rules/roles.js';
 import { toIso } from '../rules/time.js';
 import { createLogger } from '../server/logger.js';
 import { startProductionServer } from '../test-utils/server/productionServer.js';
+import { findViolations } from './support/accessibility.js';
 import { getButton, openPath } from './support/actions.js';
 import { test as sharedServerTest, expect } from './support/fixtures.js';
 import { readRouteDefinitions } from './support/routeDefinitions.js';
@@ -51,10 +51,7 @@ async function loadPathParams(db, email) {
 }
 
 async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const violations = await findViolations(page);
   return violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
