@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { LRUCache } from 'lru-cache';
-import { groupBy } from '../../../rules/collections.js';
+import { groupBy, indexById } from '../../../rules/collections.js';
 import { MEGABYTE } from '../../../rules/limits.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
@@ -8,7 +8,7 @@ import { limitConcurrency } from '../../http/concurrency.js';
 import { FileResponse } from '../../http/responses.js';
 import { ORGANISATION_TOPIC } from '../../http/revisions.js';
 import { loadPostLocations } from '../venues/locations.js';
-import { selectVersionedOwnTeams, selectVersionedTeams } from './queries.js';
+import { selectAllTeams, selectOwnTeams, selectTeamEntryCounts } from './queries.js';
 import { loadBoardRows } from './liveRows.js';
 
 // These topics cover every input of a board row except its attendance entries.
@@ -26,9 +26,18 @@ const fragmentCache = new LRUCache({
   sizeCalculation: ({ json }) => json.length + 1,
 });
 
+async function addVersions({ db }, { eventId, teams }) {
+  const teamIds = teams.map((team) => team.id);
+  const countsById = indexById(await selectTeamEntryCounts(db, { eventId, teamIds }));
+  return teams.map((team) => ({
+    ...team,
+    version: `${team.revision} ${countsById.get(team.id)?.entryCount ?? 0}`,
+  }));
+}
+
 /** Returns each team's rows as comma-separated JSON objects, rebuilding only stale teams. */
 async function loadFragments(context, board) {
-  const { teams } = board;
+  const teams = await addVersions(context, board);
   const cachedFragments = teams.map((team) => fragmentCache.get(team.id));
   const isStale = (team, index) => cachedFragments[index]?.version !== team.version;
   const staleTeams = teams.filter(isStale);
@@ -72,14 +81,16 @@ async function* generateBoardJson(context, board) {
 export async function getLiveBoard(context) {
   const { db, actor, params } = context;
   const { id: eventId, venueId } = await getOrgRow(context, 'events', params.id);
-  const selectTeams = isAdmin(actor) ? selectVersionedTeams : selectVersionedOwnTeams;
+  const selectTeams = isAdmin(actor) ? selectAllTeams : selectOwnTeams;
   const teams = await selectTeams(db, {
     orgId: actor.orgId,
     eventId,
     userId: actor.id,
     topics: SETUP_TOPICS,
   });
-  const locations = await loadPostLocations(context, venueId);
-  const body = generateBoardJson(context, { eventId, teams, locations });
+  // Loaded at most once, and only if a team is stale.
+  let locationsPromise;
+  const loadLocations = () => (locationsPromise ??= loadPostLocations(context, venueId));
+  const body = generateBoardJson(context, { eventId, teams, loadLocations });
   return new FileResponse({ contentType: 'application/json', body });
 }

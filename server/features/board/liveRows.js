@@ -21,9 +21,10 @@ async function addLicences(context, staffing) {
 
 /**
  * Returns a board row for each shift of `teams`, including open slots. A removed assignment is
- * included only if it has attendance entries. `locations` is the result of loadPostLocations.
+ * included only if it has attendance entries. `loadLocations` wraps loadPostLocations.
  */
-export async function loadBoardRows(context, { eventId, teams, locations }) {
+export async function loadBoardRows(context, { eventId, teams, loadLocations }) {
+  const locations = await loadLocations();
   const teamIds = teams.map((team) => team.id);
   const assignments = await selectTeamAssignments(context.db, { eventId, teamIds });
   const userIds = getDistinctValues(assignments.map((assignment) => assignment.userId));

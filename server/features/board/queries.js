@@ -16,17 +16,21 @@ export const selectEventAttendance = prepareStatement(`
     and "userId" in (select unnest(cast(:userIds as uuid[])))
   order by number`);
 
-/** Entries are append-only, so their count changes whenever a team's attendance does. */
-const prepareVersionedTeamsQuery = (teamConditionSql) =>
-  prepareStatement(`
-    select t.id, t.name, concat(count(e."userId"), ' ', 
-      ${buildRevisionSql(':orgId', 'cast(:topics as text[])')}) as version
-    from teams t
-    left join assignments a on a."eventId" = :eventId and a."teamId" = t.id
-    left join entries e on e."eventId" = :eventId and e.kind = 'attendance' and e."userId" = a."userId"
-    where t."eventId" = :eventId and ${teamConditionSql}
-    group by t.id
-    order by t.name, t.id`);
+/** Entries are append-only, so `entryCount` changes whenever a team's attendance does. */
+export const selectTeamEntryCounts = prepareStatement(`
+  select a."teamId" as id, sum((
+    select count(*) from entries
+    where "eventId" = :eventId and kind = 'attendance' and "userId" = a."userId")) as "entryCount"
+  from assignments a
+  where a."eventId" = :eventId and a."teamId" = any(:teamIds)
+  group by a."teamId"`);
 
-export const selectVersionedTeams = prepareVersionedTeamsQuery('true');
-export const selectVersionedOwnTeams = prepareVersionedTeamsQuery('t."captainId" = :userId');
+const prepareTeamsQuery = (teamConditionSql) =>
+  prepareStatement(`
+    select id, name, ${buildRevisionSql(':orgId', 'cast(:topics as text[])')} as revision
+    from teams
+    where "eventId" = :eventId and ${teamConditionSql}
+    order by name, id`);
+
+export const selectAllTeams = prepareTeamsQuery('true');
+export const selectOwnTeams = prepareTeamsQuery('"captainId" = :userId');

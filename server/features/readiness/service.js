@@ -39,7 +39,7 @@ async function assertNothingOutstanding(context, event) {
   const rows = await loadBoardRows(context, {
     eventId: event.id,
     teams: await listTeams(context, event.id),
-    locations: await loadPostLocations(context, event.venueId),
+    loadLocations: () => loadPostLocations(context, event.venueId),
   });
   const [firstItem] = listOutstandingItems(rows, await getReadiness(context), context.now);
   if (!firstItem) return;
