@@ -1,5 +1,5 @@
 import { createSolidImage } from '../test-utils/server/fixtures.js';
-import { getButton, getText, pressButton } from './support/actions.js';
+import { getButton, getSheets, getText, pressButton } from './support/actions.js';
 import { goOffline } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -102,7 +102,7 @@ test('dragging the plan by a pin does not open the pin', async ({ openApp, liveE
   await page.mouse.move(x + 150, y + 20, { steps: 30 });
   await page.mouse.up();
   await expect.poll(async () => (await pin.boundingBox()).x).toBeGreaterThan(x + 80);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getSheets(page)).toHaveCount(0);
 });
 
 test('a pin can be moved with the keyboard alone', async ({ openApp, liveEvent }) => {

@@ -2,6 +2,7 @@ import { createEventFixture, createSolidImage } from '../test-utils/server/fixtu
 import {
   fillFields,
   getButton,
+  getSheets,
   getText,
   pressButton,
   selectOption,
@@ -55,7 +56,7 @@ test.describe('a 2000 x 1000 plan in a 400 x 600 view', () => {
     server,
   }) => {
     await getPlanView(page).click({ position: { x: 100, y: 100 } });
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(getSheets(page)).toHaveCount(0);
     await placePost({ x: 100, y: 250 });
 
     const post = await server

@@ -3,6 +3,7 @@ import { Dimensions, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 import { CORNER, TRANSITION_MS } from '../../constants/tokens';
+import { useDragClickGuard } from '../../hooks/common/useDragClickGuard';
 import { usePalette } from '../../hooks/common/usePalette';
 import { usePlanCursor } from '../../hooks/common/usePlanCursor';
 import { MAX_PLAN_SCALE, usePlanZoom } from '../../hooks/common/usePlanZoom';
@@ -16,6 +17,7 @@ import { PlanImage } from './PlanImage';
 import { PlanToolbar } from './PlanToolbar';
 
 const CLUSTER_ZOOM_STEP = 3;
+const MAX_TAP_DISTANCE = 10;
 const CURSOR_CAPTION = 'Move with the arrow keys, faster with Shift. Enter places the pin.';
 
 /**
@@ -30,6 +32,7 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
   const [viewSize, setViewSize] = useState(() => Dimensions.get('window'));
   const [listedPins, setListedPins] = useState(null);
   const { zoom, settledZoom, zoomBy, gesture } = usePlanZoom(viewRef, viewSize);
+  useDragClickGuard(viewRef, MAX_TAP_DISTANCE);
   const { widthPx, heightPx } = floor;
   // A stable object, because every pin's animation restarts when it changes.
   const planRect = useMemo(
@@ -63,7 +66,7 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
 
   const tapGesture = Gesture.Tap()
     .enabled(Boolean(onPressPlan))
-    .maxDistance(10)
+    .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart((viewPoint) => {
       const planPoint = toPlanPoint(viewPoint, planRect, zoom.get());

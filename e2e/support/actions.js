@@ -43,10 +43,12 @@ export async function signIn(page, server, email) {
 export const openSection = (page, title) =>
   pressButton(page.getByRole('navigation'), new RegExp(`^${title}( ?\\d+\\+?)?$`));
 
+/** Not by role: a sheet that is still fading in has no dialog role yet. */
+export const getSheets = (page) => page.locator('[aria-modal=true]');
+
 export async function submitSheet(page, buttonName = 'Save') {
   await pressButton(page.getByRole('dialog'), buttonName);
-  // Not by role: a sheet that is still fading in has no dialog role yet.
-  await expect(page.locator('[aria-modal=true]')).toHaveCount(0);
+  await expect(getSheets(page)).toHaveCount(0);
 }
 
 /** Navigates as the Back button does, which is quicker than loading the page again. */
