@@ -11,6 +11,7 @@ export const certificateRoutes = [
     path: 'certificates',
     title: 'Certificates',
     component: Certificates,
+    parentName: 'MyProfile',
     icon: 'ribbon',
     menus: { profile: { order: 10, description: 'Licences and training records' } },
     useSummary: useCertificateSummary,
@@ -20,6 +21,7 @@ export const certificateRoutes = [
     path: 'certificates/add',
     title: 'Add a certificate',
     component: AddCertificate,
+    parentName: 'MyProfile',
   },
   {
     name: 'Licences',
