@@ -1,5 +1,6 @@
 import { getDistinctValues, indexById } from '../../rules/collections.js';
 import { ApiError } from '../http/errors.js';
+import { prepareStatement } from './statements.js';
 
 // Every helper filters by `context.actor.orgId`, so another organisation's rows return 404.
 
@@ -11,10 +12,15 @@ function createNotFoundError(table) {
 export const queryOrgRows = ({ db, actor }, table) =>
   db(table).where(`${table}.orgId`, actor.orgId);
 
-/** With `lock`, holds a row lock until the transaction ends. */
-export async function getOrgRow(context, table, id, { lock = false } = {}) {
-  const query = queryOrgRows(context, table).where({ id }).first();
-  const row = await (lock ? query.forNoKeyUpdate() : query);
+// Most writes load several rows by id, so each table's statement is prepared once.
+const statementsBySql = new Map();
+
+/** With `lock`, holds a row lock until the transaction ends. `table` must be a literal. */
+export async function getOrgRow({ db, actor }, table, id, { lock = false } = {}) {
+  const lockSql = lock ? 'for no key update' : '';
+  const sql = `select * from ${table} where id = :id and "orgId" = :orgId ${lockSql}`;
+  if (!statementsBySql.has(sql)) statementsBySql.set(sql, prepareStatement(sql));
+  const [row] = await statementsBySql.get(sql)(db, { id, orgId: actor.orgId });
   if (!row) throw createNotFoundError(table);
   return row;
 }

@@ -14,7 +14,7 @@ import { loadBoardRows } from './liveRows.js';
 // These topics cover every input of a board row except its attendance entries.
 const SETUP_TOPICS = [ORGANISATION_TOPIC, 'rota', 'licences'];
 // Small batches are garbage collected cheaply, and block other requests only briefly.
-const TEAMS_PER_BATCH = 10;
+const TEAMS_PER_BATCH = 20;
 // PostgreSQL runs the next batches while one is serialised.
 const BATCH_CONCURRENCY = 4;
 const COMMA = Buffer.from(',');

@@ -19,3 +19,18 @@ export const selectOwnShifts = prepareStatement(`
   where a."userId" = :userId and a."end" > :since
     and not ((a.cancelled or a.former) and a."seenByUser")
   order by a.start, a."shiftId"`);
+
+const SEEN_VERSION_SQL = '"userId" = :userId and version = :version';
+
+/** Marks the assignment as seen if `:version` is current, and returns it. */
+export const updateSeenByUser = prepareStatement(`
+  with current_shift as (
+    update shifts set "seenByUser" = true where id = :shiftId and ${SEEN_VERSION_SQL} returning 1
+  ), former_shift as (
+    update former_assignments set "seenByUser" = true
+    where "shiftId" = :shiftId and ${SEEN_VERSION_SQL} returning 1
+  )
+  select "eventId", version,
+    "seenByUser" or exists (select from current_shift) or exists (select from former_shift)
+      as "seenByUser"
+  from assignments where "shiftId" = :shiftId and "userId" = :userId`);

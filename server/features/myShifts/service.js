@@ -3,7 +3,7 @@ import { getFileUrl } from '../../../rules/files.js';
 import { DAY_MS, getLondonDate, getStartOfDay, toIso, toMillis } from '../../../rules/time.js';
 import { ApiError } from '../../http/errors.js';
 import { normaliseEntry } from '../attendance/queries.js';
-import { selectOwnShifts } from './queries.js';
+import { selectOwnShifts, updateSeenByUser } from './queries.js';
 
 const HISTORY_MS = 7 * DAY_MS;
 
@@ -34,16 +34,10 @@ export async function listOwnShifts({ db, actor, now }) {
 /** Applies only if `input.version` is current, so a newer change stays unseen. */
 export async function markShiftSeen({ db, actor, params, input, invalidateTopics }) {
   const shiftId = params.id;
-  const assignment = await db('assignments').where({ shiftId, userId: actor.id }).first();
+  const bindings = { shiftId, userId: actor.id, version: input.version };
+  const [assignment] = await updateSeenByUser(db, bindings);
   if (!assignment) throw new ApiError('not_found', 'That shift can’t be found.');
 
-  const query = assignment.former
-    ? db('former_assignments').where({ shiftId })
-    : db('shifts').where({ id: shiftId });
-  const updatedCount = await query
-    .where({ userId: actor.id, version: input.version })
-    .update({ seenByUser: true });
   invalidateTopics([assignment.eventId]);
-  const seenByUser = assignment.seenByUser || updatedCount > 0;
-  return { id: shiftId, version: assignment.version, seenByUser };
+  return { id: shiftId, version: assignment.version, seenByUser: assignment.seenByUser };
 }

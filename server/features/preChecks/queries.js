@@ -9,6 +9,21 @@ const READABLE_CHECKS_SQL = `
   where e.kind = 'pre_check' and s."orgId" = :orgId
     and (:role = 'admin' or e."userId" = :userId or (:role = 'captain' and t."captainId" = :userId))`;
 
+/**
+ * The inputs of a new pre-check. `assignment` may be a former one, because the check may have been
+ * queued before a reassignment. It and `location` are null if there is no match.
+ */
+export const selectPreCheckInputs = prepareStatement(`
+  select s."eventId",
+    (select json_build_object('postId', "postId", 'removed', cancelled or former) from assignments
+      where "shiftId" = :shiftId and "userId" = :userId order by former limit 1) as assignment,
+    (select to_json(p) from post_locations p
+      where p."postId" = :postId and p."venueId" = e."venueId") as location,
+    (select "tabardNumber" from users where id = :userId)
+  from shifts s
+  join events e on e.id = s."eventId"
+  where s.id = :shiftId and s."orgId" = :orgId`);
+
 export const selectPreCheckEntry = prepareStatement(`
   select e.* ${READABLE_CHECKS_SQL} and e.id = :id`);
 

@@ -1,14 +1,19 @@
 import { compareText, getDistinctValues } from '../../../rules/collections.js';
 import { PRE_CHECK_CATEGORY } from '../../../rules/concerns.js';
 import { getFileUrl } from '../../../rules/files.js';
-import { getOrgRow, queryOrgRows } from '../../db/orgScope.js';
+import { getOrgRow } from '../../db/orgScope.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
 import { createConcern } from '../concerns/creation.js';
 import { attachFile } from '../files/attachments.js';
 import { appendEntries } from '../record/append.js';
 import { snapshotLocation, snapshotUser } from '../record/snapshots.js';
-import { selectCheckablePosts, selectPreCheckEntry, selectPreCheckSummaries } from './queries.js';
+import {
+  selectCheckablePosts,
+  selectPreCheckEntry,
+  selectPreCheckInputs,
+  selectPreCheckSummaries,
+} from './queries.js';
 
 export const PRE_CHECKS_TOPIC = 'preChecks';
 
@@ -45,25 +50,18 @@ export async function getPreCheck({ db, actor, params }) {
   return serialisePreCheck(entry);
 }
 
-/** Includes a former assignment, because the check may have been queued before a reassignment. */
-async function getOwnAssignment(context, shiftId) {
-  await getOrgRow(context, 'shifts', shiftId);
-  const assignment = await queryOrgRows(context, 'assignments')
-    .where({ shiftId, userId: context.actor.id })
-    .first();
-  if (!assignment)
+async function loadPreCheckInputs({ db, actor, input: { shiftId, postId } }) {
+  const [inputs] = await selectPreCheckInputs(db, { ...getActorBindings(actor), shiftId, postId });
+  if (!inputs) throw new ApiError('not_found', 'That shift can’t be found.');
+  if (!inputs.assignment) {
     throw new ApiError('forbidden', 'You can only do a pre-check on your own shift.');
-  return assignment;
-}
-
-async function getEventPostLocation(context, eventId, postId) {
-  const { venueId } = await getOrgRow(context, 'events', eventId);
-  const location = await queryOrgRows(context, 'post_locations').where({ venueId, postId }).first();
-  if (!location) throw new ApiError('not_found', 'That post isn’t at this event’s venue.');
-  return location;
+  }
+  if (!inputs.location) throw new ApiError('not_found', 'That post isn’t at this event’s venue.');
+  return inputs;
 }
 
 async function createIssueConcerns(context, { id, eventId, detail: { location, results } }) {
+  if (!results.some(isIssue)) return;
   const floor = await getOrgRow(context, 'floors', location.floorId);
   for (const issue of results.filter(isIssue)) {
     await createConcern(context, floor, {
@@ -87,10 +85,8 @@ async function createIssueConcerns(context, { id, eventId, detail: { location, r
 export async function submitPreCheck(context) {
   const { actor, clientId } = context;
   const { shiftId, postId } = context.input;
-  const assignment = await getOwnAssignment(context, shiftId);
-  const { eventId } = assignment;
-  const location = await getEventPostLocation(context, eventId, postId);
-  const user = await getOrgRow(context, 'users', actor.id);
+  const { eventId, assignment, location, tabardNumber } = await loadPreCheckInputs(context);
+  const user = { ...actor, tabardNumber };
 
   const results = context.input.results.map((item) => ({ note: null, photoFileId: null, ...item }));
   for (const fileId of getDistinctValues(results.map((result) => result.photoFileId))) {
@@ -98,7 +94,7 @@ export async function submitPreCheck(context) {
   }
 
   const flags = {
-    not_booked: assignment.cancelled || assignment.former,
+    not_booked: assignment.removed,
     other_post: postId !== assignment.postId,
   };
   const [entry] = await appendEntries(context, [
