@@ -10,11 +10,12 @@ export const selectTeamAssignments = prepareStatement(`
   where a."eventId" = :eventId and a."teamId" = any(:teamIds)
   order by a.start, a."shiftId", a.former, a."userId"`);
 
+// The lateral subquery forces one index lookup per user, whatever the planner's statistics say.
 export const selectEventAttendance = prepareStatement(`
-  select ${ATTENDANCE_COLUMNS_SQL} from entries
-  where "eventId" = :eventId and kind = 'attendance'
-    and "userId" in (select unnest(cast(:userIds as uuid[])))
-  order by number`);
+  select entry.* from unnest(cast(:userIds as uuid[])) as user_id, lateral (
+    select ${ATTENDANCE_COLUMNS_SQL} from entries
+    where "eventId" = :eventId and kind = 'attendance' and "userId" = user_id
+    order by "shiftId", number) entry`);
 
 /** Entries are append-only, so `entryCount` changes whenever a team's attendance does. */
 export const selectTeamEntryCounts = prepareStatement(`
