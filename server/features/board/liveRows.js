@@ -24,11 +24,11 @@ async function addLicences(context, staffing) {
  * included only if it has attendance entries. `loadLocations` wraps loadPostLocations.
  */
 export async function loadBoardRows(context, { eventId, teams, loadLocations }) {
-  const locations = await loadLocations();
   const teamIds = teams.map((team) => team.id);
   const assignments = await selectTeamAssignments(context.db, { eventId, teamIds });
   const userIds = getDistinctValues(assignments.map((assignment) => assignment.userId));
   const attendanceEntries = await selectEventAttendance(context.db, { eventId, userIds });
+  const locations = await loadLocations();
 
   const entriesByUserId = groupBy(attendanceEntries, (entry) => entry.userId);
   const listEntries = ({ userId, shiftId }) =>
