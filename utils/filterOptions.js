@@ -1,6 +1,6 @@
 import { compareText } from '../rules/collections';
 
-export const toOptions = (labelsByValue) =>
+export const convertLabelsToOptions = (labelsByValue) =>
   Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 
 /** An option for each distinct `valueField` among `items`, sorted by label. */

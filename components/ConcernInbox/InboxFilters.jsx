@@ -1,8 +1,8 @@
 import { CONCERN_STATUS_LABELS } from '../../rules/concerns';
-import { toOptions } from '../../utils/filterOptions';
+import { convertLabelsToOptions } from '../../utils/filterOptions';
 import { FilterBar } from '../FilterBar';
 
-const STATUS_OPTIONS = toOptions({ urgent: 'Urgent', ...CONCERN_STATUS_LABELS });
+const STATUS_OPTIONS = convertLabelsToOptions({ urgent: 'Urgent', ...CONCERN_STATUS_LABELS });
 
 /** `inbox` is the result of useConcernInbox. */
 export function InboxFilters({ inbox: { filters, updateFilters, categoryOptions, floorOptions } }) {

@@ -1,10 +1,10 @@
 import { STATUS_LABELS } from '../../rules/attendance';
 import { buildStatusFigures } from '../../utils/board';
-import { toOptions } from '../../utils/filterOptions';
+import { convertLabelsToOptions } from '../../utils/filterOptions';
 import { Column } from '../common';
 import { FilterBar, FilterFigures } from '../FilterBar';
 
-const STATUS_OPTIONS = toOptions({ ...STATUS_LABELS, open: 'Open slots' });
+const STATUS_OPTIONS = convertLabelsToOptions({ ...STATUS_LABELS, open: 'Open slots' });
 
 export function BoardFilters({ board }) {
   const { filters, updateFilters, statusCounts, teamOptions, zoneOptions } = board;
