@@ -1,6 +1,7 @@
 import { createApiAgent } from '../../dev/server/apiAgent.js';
 import { runAdminQuery } from '../../dev/server/databases.js';
 import {
+  spawnServerProcess,
   startProductionServer,
   stopServerProcess,
   terminateConnections,
@@ -61,6 +62,25 @@ test('requests and jobs resume after a database outage', async () => {
   await inviteUser('after-outage@example.org');
   await waitUntil(() => getMessagesTo('after-outage@example.org').length > 0);
   expect((await admin.get('/health')).status).toBe(200);
+});
+
+test('jobs run after the job runner’s first query fails', async () => {
+  async function cancelBlockedQueries() {
+    const { rowCount } = await server.db.raw(`
+      select pg_cancel_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`);
+    return rowCount > 0;
+  }
+  await stopServerProcess(server.childProcess);
+  await server.db.transaction(async (transaction) => {
+    await transaction.raw('lock table graphile_worker._private_tasks');
+    server.childProcess = await spawnServerProcess(server.env);
+    await waitUntil(cancelBlockedQueries);
+  });
+
+  await inviteUser('after-start@example.org');
+  await waitUntil(() => getMessagesTo('after-start@example.org').length > 0);
+  expect(getMessagesTo('after-start@example.org')).toHaveLength(1);
 });
 
 test('a code request returns mail_unavailable while the SMTP server is down', async () => {

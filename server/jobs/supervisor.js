@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startJobRunner } from './runner.js';
 
@@ -18,8 +19,14 @@ export function superviseJobRunner(services) {
     while (!isStopping) {
       try {
         const runner = await startJobRunner(services);
-        await Promise.race([runner.promise, stopRequest]);
-        if (isStopping) await runner.stop();
+        // A runner caches a failure of its first query, and could then never fetch a job.
+        const fetchFailure = once(runner.events, 'worker:getJob:error');
+        const hasStopped = await Promise.race([
+          runner.promise.then(() => true),
+          fetchFailure.then(() => false),
+          stopRequest,
+        ]);
+        if (!hasStopped) await runner.stop();
       } catch (error) {
         services.log.error({ err: error }, 'Job runner failed');
       }
