@@ -1,6 +1,5 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { groupBy } from './collections.js';
-import { formatTimeRelativeTo, HOUR_MS, toMillis } from './time.js';
+import { formatTimeRelativeTo, HOUR_MS, MINUTE_MS, toMillis } from './time.js';
 
 export const BADGE_ACTIONS = ['check_in', 'check_out'];
 export const CAPTAIN_ACTIONS = ['arrived', 'stood_down', 'left', 'undo'];
@@ -8,6 +7,7 @@ export const CAPTAIN_ACTIONS = ['arrived', 'stood_down', 'left', 'undo'];
 export const STATUS_LABELS = {
   expected: 'Expected',
   late: 'Late',
+  never_arrived: 'Never arrived',
   arrived: 'Arrived',
   stood_down: 'Stood down',
   left: 'Left',
@@ -39,7 +39,7 @@ const STATUS_BY_ACTION = {
   stood_down: 'stood_down',
 };
 const CHECK_IN_LEAD_MS = 2 * HOUR_MS;
-const LATE_AFTER_MINUTES = 10;
+const LATE_AFTER_MS = 10 * MINUTE_MS;
 // Shifts routinely overrun, so a check-out counts as missing only after this grace period.
 const CHECK_OUT_GRACE_MS = 2 * HOUR_MS;
 
@@ -52,6 +52,8 @@ export const isBadgeAction = (entry) => BADGE_ACTIONS.includes(entry.action);
 export const getCheckInOpenTime = (shift) => toMillis(shift.start) - CHECK_IN_LEAD_MS;
 export const isInCheckInWindow = (shift, instant) =>
   toMillis(instant) >= getCheckInOpenTime(shift) && toMillis(instant) <= toMillis(shift.end);
+export const isLateForShift = (shift, instant) =>
+  toMillis(instant) >= toMillis(shift.start) + LATE_AFTER_MS;
 
 function compareSortKeys(a, b) {
   if (a.timeMs !== b.timeMs) return a.timeMs - b.timeMs;
@@ -122,10 +124,11 @@ export function getBadgeActionError(shift, existingEntries, entry) {
   return null;
 }
 
-/** Returns `status`, or the time-dependent "late" or "no_check_out" if it applies at `now`. */
+/** Returns `status`, or whichever of "late", "never_arrived" and "no_check_out" applies at `now`. */
 export function getDisplayStatus({ status, start, end }, now) {
-  if (status === 'expected' && toMillis(now) >= addMinutes(toMillis(start), LATE_AFTER_MINUTES)) {
-    return 'late';
+  if (status === 'expected') {
+    if (toMillis(now) >= toMillis(end)) return 'never_arrived';
+    if (isLateForShift({ start }, now)) return 'late';
   }
   if (status === 'arrived' && toMillis(now) > toMillis(end) + CHECK_OUT_GRACE_MS) {
     return 'no_check_out';

@@ -13,7 +13,7 @@ export const OUTCOME_LABELS = {
   on_shift: 'Still on shift',
   no_check_out: STATUS_LABELS.no_check_out,
   no_check_in: 'No check-in recorded',
-  never_arrived: 'Never arrived',
+  never_arrived: STATUS_LABELS.never_arrived,
   expected: 'Not arrived yet',
 };
 
@@ -37,7 +37,6 @@ function sumPresenceMs(entries) {
 }
 
 function getOutcome({ start, end }, { status, arrival }, now) {
-  if (status === 'expected') return toMillis(now) >= toMillis(end) ? 'never_arrived' : 'expected';
   if (status === 'left') return arrival ? 'worked' : 'no_check_in';
   const displayStatus = getDisplayStatus({ status, start, end }, now);
   return displayStatus === 'arrived' ? 'on_shift' : displayStatus;

@@ -4,16 +4,25 @@ import {
   getAssignmentKey,
   getDisplayStatus,
   isBadgeAction,
+  STATUS_LABELS,
 } from '../rules/attendance';
 import { CLOCK_FLAG_LABELS, wasSentLate } from '../rules/clockSkew';
 import { compareText, getDistinctValues, groupBy } from '../rules/collections';
 import { formatTimeRelativeTo, toMillis } from '../rules/time';
 
+const STATUS_FIGURES = [
+  { status: 'arrived', label: 'On post', tone: 'good' },
+  { status: 'expected', label: STATUS_LABELS.expected },
+  { status: 'late', label: STATUS_LABELS.late, tone: 'danger' },
+  { status: 'never_arrived', label: STATUS_LABELS.never_arrived, tone: 'danger' },
+  { status: 'open', label: 'Open slots', tone: 'caution' },
+];
+
 /** The display status of a board row, or "open" for an open slot. */
 export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
 
 export function countRowsByStatus(rows, now) {
-  const statusCounts = { arrived: 0, expected: 0, late: 0, open: 0 };
+  const statusCounts = { arrived: 0, expected: 0, late: 0, never_arrived: 0, open: 0 };
   for (const row of rows) {
     const status = getRowStatus(row, now);
     if (status in statusCounts) statusCounts[status] += 1;
@@ -22,12 +31,10 @@ export function countRowsByStatus(rows, now) {
 }
 
 /** Converts the result of countRowsByStatus to Figures props, each with the `status` it counts. */
-export const buildStatusFigures = ({ arrived, expected, late, open }) => [
-  { status: 'arrived', label: 'On post', value: arrived, tone: 'good' },
-  { status: 'expected', label: 'Expected', value: expected },
-  { status: 'late', label: 'Late', value: late, tone: 'danger' },
-  { status: 'open', label: 'Open slots', value: open, tone: 'caution' },
-];
+export const buildStatusFigures = (statusCounts) =>
+  STATUS_FIGURES.map((figure) => ({ ...figure, value: statusCounts[figure.status] })).filter(
+    ({ status, value }) => status !== 'never_arrived' || value > 0,
+  );
 
 /** Orders by start, then by name, with open slots last. */
 const compareRows = (a, b) =>

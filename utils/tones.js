@@ -1,6 +1,7 @@
 export const ATTENDANCE_TONES = {
   expected: 'neutral',
   late: 'danger',
+  never_arrived: 'danger',
   arrived: 'good',
   stood_down: 'caution',
   left: 'info',

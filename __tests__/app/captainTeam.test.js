@@ -143,6 +143,21 @@ test('Late appears 10 minutes after the start with no network', async () => {
   expect(getRow('Asha Patel')).toHaveTextContent(/Late/);
 });
 
+describe('a steward with no arrival on a shift that has ended', () => {
+  const endedInterval = buildInterval(EVENT_DATE, '12:00', '17:00');
+  beforeEach(() => openTeam([buildTeamRow('Asha Patel', endedInterval)]));
+
+  test('is shown as Never arrived instead of Late', () => {
+    expect(getRow('Asha Patel')).toHaveTextContent(/Never arrived/);
+    expect(screen.getByRole('checkbox', { name: 'Late: 0' })).toBeOnTheScreen();
+  });
+
+  test('can still be marked arrived', async () => {
+    await markArrived('Asha Patel');
+    expect(getMarks()).toMatchObject([{ action: 'arrived' }]);
+  });
+});
+
 test('a post leaves the list when a poll no longer has its shifts', async () => {
   const [keptRow] = await openTeam([
     buildTeamRow('Asha Patel'),

@@ -1,9 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildInterval } from '../../rules/time';
 import {
   advanceTime,
   fillField,
   pressButton,
+  pressByRole,
   server,
   setConnected,
 } from '../../test-utils/app/appDriver';
@@ -75,6 +77,17 @@ test('a post’s heading counts the people that a search hides', async () => {
 
   expect(screen.queryByText('Ben Hughes')).toBeNull();
   expect(screen.getByText('1 of 2 on post')).toBeOnTheScreen();
+});
+
+test('the Never arrived count filters the board to ended shifts with no arrival', async () => {
+  const { rows } = storeStaffedEvent();
+  Object.assign(rows[0], buildInterval(EVENT_DATE, '12:00', '17:00'));
+  await launchControlScreen('Live Board');
+  await pressByRole('checkbox', 'Never arrived: 1');
+  await advanceTime(200);
+
+  expect(screen.getByText('Asha Patel')).toBeOnTheScreen();
+  expect(screen.queryByText('Ben Hughes')).toBeNull();
 });
 
 test('an open slot leads to the rota', async () => {

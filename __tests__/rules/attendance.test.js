@@ -119,6 +119,8 @@ test('a check-out is allowed after the shift has ended', () => {
 test.each([
   ['expected', '18:09', 'expected'],
   ['expected', '18:10', 'late'],
+  ['expected', '20:59', 'late'],
+  ['expected', '21:00', 'never_arrived'],
   ['arrived', '22:00', 'arrived'],
   ['arrived', '23:30', 'no_check_out'],
   ['stood_down', '23:30', 'stood_down'],

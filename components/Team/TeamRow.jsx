@@ -25,6 +25,7 @@ import { AbsenceChip, AttendanceChip, LicenceChip } from '../Status';
 const STATUS_ICONS = {
   expected: 'ellipse-outline',
   late: 'ellipse-outline',
+  never_arrived: 'ellipse-outline',
   arrived: 'checkmark-circle',
   no_check_out: 'help-circle',
   stood_down: 'remove-circle',

@@ -1,8 +1,8 @@
 import {
   FLAG_LABELS,
-  getDisplayStatus,
   isArrival,
   isBadgeAction,
+  isLateForShift,
 } from '../../../rules/attendance.js';
 import { CLOCK_FLAG_LABELS, wasSentLate } from '../../../rules/clockSkew.js';
 import { formatDuration, toMillis } from '../../../rules/time.js';
@@ -26,10 +26,8 @@ export function describeMethod(entry) {
 }
 
 /** "25 min after shift start" if the attendance `entry` is a late arrival, otherwise null. */
-export function describeLateness(entry, { start, end }) {
-  if (!isArrival(entry)) return null;
-  if (getDisplayStatus({ status: 'expected', start, end }, entry.occurredAt) !== 'late')
-    return null;
+export function describeLateness(entry, { start }) {
+  if (!isArrival(entry) || !isLateForShift({ start }, entry.occurredAt)) return null;
   return `${formatDuration(toMillis(entry.occurredAt) - toMillis(start))} after shift start`;
 }
 
