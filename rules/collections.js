@@ -12,6 +12,15 @@ export function groupBy(items, getKey) {
 
 export const indexById = (items) => new Map(items.map((item) => [item.id, item]));
 
+/** Concatenates `lists`, keeping only the first item with each id. */
+export function mergeById(...lists) {
+  const itemsById = new Map();
+  for (const item of lists.flat()) {
+    if (!itemsById.has(item.id)) itemsById.set(item.id, item);
+  }
+  return [...itemsById.values()];
+}
+
 /** Removes duplicates, null and undefined from `values`. */
 export const getDistinctValues = (values) => [...new Set(values)].filter((value) => value != null);
 
@@ -19,6 +28,8 @@ export const getDistinctValues = (values) => [...new Set(values)].filter((value)
 export const compareText = new Intl.Collator('en-GB', { numeric: true }).compare;
 
 export const compareByName = (a, b) => compareText(a.name, b.name);
+
+export const compareByDate = (a, b) => a.date.localeCompare(b.date) || compareByName(a, b);
 
 /** Merges `record` into the item with the same id, or appends it. Does not mutate `items`. */
 export function upsertById(items, record) {

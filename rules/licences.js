@@ -1,4 +1,4 @@
-import { addDaysToDate, addMonthsToDate } from './time.js';
+import { addDaysToDate, addMonthsToDate, getLondonDate } from './time.js';
 
 const EXPIRING_WITHIN_DAYS = 30;
 const STATES_BEST_FIRST = ['valid', 'expiring', 'expired', 'rejected', 'missing'];
@@ -58,6 +58,27 @@ export function findBestCertificate(type, certificates, date) {
     if (isBetter) best = { state, certificate };
   }
   return best;
+}
+
+/** True if `certificate` counts on no date from `fromDate` on, and has not changed since then. */
+function isLapsedBefore({ issuedOn, expiresOn, review, createdAt, reviewedAt }, fromDate) {
+  if (issuedOn >= fromDate || getLondonDate(reviewedAt ?? createdAt) >= fromDate) return false;
+  return review === 'rejected' || getCertificateStatus({ expiresOn }, fromDate) === 'expired';
+}
+
+/**
+ * The subset of one user's `certificates` that evaluates like the whole set for `types`, on any date
+ * from `fromDate` on. It keeps each type's best lapsed certificate, to tell "expired" from "missing".
+ */
+export function selectCurrentCertificates(types, certificates, fromDate) {
+  return types.flatMap((type) => {
+    const candidates = certificates.filter(({ typeId }) => typeId === type.id);
+    const lapsed = candidates.filter((candidate) => isLapsedBefore(candidate, fromDate));
+    const bestLapsed = findBestCertificate(type, lapsed, fromDate).certificate;
+    return candidates.filter(
+      (candidate) => candidate === bestLapsed || !lapsed.includes(candidate),
+    );
+  });
 }
 
 /** Returns one item per required type, and the worst item state as the overall `state`. */

@@ -1,3 +1,5 @@
+import { formatDate } from './time.js';
+
 const normaliseForSearch = (text) =>
   text
     .normalize('NFD')
@@ -14,3 +16,14 @@ export function createSearchMatcher(searchText) {
     return words.every((word) => text.includes(word));
   };
 }
+
+// The server searches past records and the app searches stored ones, so both use these fields.
+
+export const getUserSearchFields = (user) => [user.name, user.email, user.tabardNumber];
+
+export const getEventSearchFields = ({ name, venueName, date }) => [
+  name,
+  venueName,
+  date,
+  formatDate(date, 'EEE d MMM yyyy'),
+];

@@ -1,5 +1,5 @@
 import { ROLE_LABELS } from '../rules/roles';
-import { createSearchMatcher } from '../rules/search';
+import { createSearchMatcher, getUserSearchFields } from '../rules/search';
 
 export const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
 
@@ -16,9 +16,11 @@ export function getAccountStatus(user) {
   return user.invitedAt ? 'invited' : 'uninvited';
 }
 
-export function countByAccountStatus(users) {
+/** `pastCount` is the number of deactivated accounts that are not among `users`. */
+export function countByAccountStatus(users, pastCount) {
   const counts = Object.fromEntries(Object.keys(ACCOUNT_STATUSES).map((status) => [status, 0]));
   for (const user of users) counts[getAccountStatus(user)] += 1;
+  counts.deactivated += pastCount;
   return counts;
 }
 
@@ -29,6 +31,6 @@ export function filterAccounts(users, { searchText, role, status }) {
     (user) =>
       (!role || user.role === role) &&
       (!status || getAccountStatus(user) === status) &&
-      matchesSearch(user.name, user.email, user.tabardNumber),
+      matchesSearch(...getUserSearchFields(user)),
   );
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../rules/collections';
 import { LEADER_ROLES } from '../rules/roles';
 import { formatDate, formatInterval, getLondonDate, getLondonTime, toMillis } from '../rules/time';
-import { createSearchMatcher } from '../rules/search';
+import { createSearchMatcher, getEventSearchFields } from '../rules/search';
 import { formatCount, joinParts } from './text';
 import { showToast } from './toast';
 
@@ -57,7 +57,7 @@ export function buildEventListItems(events, { period, searchText, now }) {
   const matches = events.filter(
     (event) =>
       (!period || getEventPeriod(event, now) === period) &&
-      matchesSearch(event.name, event.venueName, event.date),
+      matchesSearch(...getEventSearchFields(event)),
   );
   if (period !== 'upcoming') matches.reverse();
 

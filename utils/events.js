@@ -1,3 +1,4 @@
+import { compareByDate, mergeById } from '../rules/collections';
 import { getLondonDate, HOUR_MS, toMillis } from '../rules/time';
 
 // An event stays selected while its stewards are still checking out.
@@ -5,6 +6,10 @@ const WIND_DOWN_MS = 2 * HOUR_MS;
 
 const isActive = (event) => !event.cancelled && !event.archived;
 const hasStarted = ({ start }, now) => Boolean(start) && toMillis(start) <= now;
+
+/** Both lists as one, in date order. */
+export const mergeEvents = (currentEvents, pastEvents) =>
+  mergeById(currentEvents, pastEvents).sort(compareByDate);
 
 /** The event in progress at `now`, otherwise the next one, otherwise the most recent. */
 export function findDefaultEvent(events, now) {

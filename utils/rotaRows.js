@@ -1,11 +1,10 @@
-import { groupBy, indexById } from '../rules/collections';
+import { groupBy, indexById, mergeById } from '../rules/collections';
 import { getRequiredTypes } from '../rules/licences';
 import { parsePerson, toPeriod } from '../rules/staffing';
 import { formatInterval, getLondonDate } from '../rules/time';
 import { createWarning, listPersonWarnings } from './rotaWarnings';
 import { formatShiftTimes } from '../rules/shiftText';
 
-/** Includes archived posts, because existing shifts may still be on them. */
 const listPosts = (venue) =>
   venue.floors.flatMap((floor) =>
     floor.zones.flatMap((zone) =>
@@ -21,7 +20,8 @@ const listPosts = (venue) =>
 /** Indexes the records that an event's shifts reference. `people` is a rotaPeopleQuery response. */
 export const buildRotaLookups = ({ event, venue, people, absences }) => ({
   event,
-  postsById: indexById(listPosts(venue)),
+  // `venue` omits archived posts, but existing shifts may still be on them.
+  postsById: indexById(mergeById(listPosts(venue), event.archivedPosts ?? [])),
   teamsById: indexById(event.teams),
   peopleById: indexById(people.items.map((person) => parsePerson(person, event.date))),
   certificateTypes: people.certificateTypes,

@@ -1,22 +1,7 @@
-import { ENTITY_TYPES } from '../constants/entityTypes';
 import { createSearchMatcher } from '../rules/search';
+import { excludeArchived } from '../rules/venues';
 
-export const excludeArchived = (records) => records.filter((record) => !record.archived);
-
-/** The archived `records`, as `{ entityType, record }`. */
-export const listArchivedItems = (entityType, records) =>
-  records.filter((record) => record.archived).map((record) => ({ entityType, record }));
-
-/** Omits the children of an archived parent, as restoring them would have no visible effect. */
-export function listArchivedVenueItems(venue) {
-  const zones = excludeArchived(venue.floors).flatMap((floor) => floor.zones);
-  const posts = excludeArchived(zones).flatMap((zone) => zone.posts);
-  return [
-    ...listArchivedItems(ENTITY_TYPES.floor, venue.floors),
-    ...listArchivedItems(ENTITY_TYPES.zone, zones),
-    ...listArchivedItems(ENTITY_TYPES.post, posts),
-  ];
-}
+export { excludeArchived };
 
 /** The floor's unarchived posts, each with `zoneName` and `floorId`. */
 export const listFloorPosts = (floor) =>

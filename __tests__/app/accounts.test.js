@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
@@ -108,5 +109,29 @@ describe('import', () => {
     await setConnected(false);
     await pressButton('Choose a file');
     expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+  });
+});
+
+describe('a deactivated account', () => {
+  beforeEach(async () => {
+    server.state.users.push(buildUser({ name: 'Huw Evans', active: false }));
+    await advanceTime(15_000);
+  });
+
+  test('is listed on request, and not stored', async () => {
+    await pressButton('Show deactivated accounts');
+    expect(await screen.findByText('Huw Evans')).toBeOnTheScreen();
+    const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    expect(storedText).toContain('Siân Price');
+    expect(storedText).not.toContain('Huw Evans');
+  });
+
+  test('can be found by search and reactivated', async () => {
+    await fillField('Search name, e-mail or tabard', 'huw');
+    await advanceTime(200);
+    await pressButton(/Huw Evans/);
+    await pressButton(/^Reactivate/);
+    await pressButton('Yes, reactivate');
+    expect(server.getWrites('PATCH /users/:id')).toMatchObject([{ active: true }]);
   });
 });

@@ -47,3 +47,15 @@ test.each([
   const [key, laterKey] = kinds.map((kind) => ACTION_KINDS[kind].getOrderingKey({ id: 'record' }));
   expect([key, laterKey]).toEqual([expect.any(String), key]);
 });
+
+test.each([
+  ['saveUser', 'users'],
+  ['saveChecklistTemplate', 'checklistTemplates'],
+  ['saveCertificateType', 'certificateTypes'],
+  ['saveVenue', 'venues'],
+  ['saveFloor', 'venues'],
+])('an unsent %s of a past record leaves %s unchanged', (kind, queryName) => {
+  const body = { items: [{ id: 'venue', floors: [] }], pastCount: 1 };
+  const action = { kind, payload: { id: 'past', venueId: 'venue', archived: false } };
+  expect(applyToQuery(queryName, [action], body)).toEqual(body);
+});

@@ -135,3 +135,16 @@ test('a removed certificate leaves its required type missing', async () => {
   await pressButton('Yes, remove it');
   expect(await screen.findByText('Missing')).toBeOnTheScreen();
 });
+
+test('an older certificate is listed on request, with the name of its archived type', async () => {
+  await launchSteward('2028-07-01');
+  const { certificates } = server.state;
+  const archivedType = { typeId: randomUUID(), typeName: 'Induction' };
+  certificates.push({ ...certificates[0], ...archivedType, id: randomUUID(), isPast: true });
+  await advanceTime(2000);
+  await openTab('Profile');
+  await pressButton(/^Certificates/);
+  expect(screen.queryByText('Induction')).toBeNull();
+  await pressButton('Show older certificates');
+  expect(screen.getByText('Induction')).toBeOnTheScreen();
+});

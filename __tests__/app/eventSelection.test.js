@@ -72,3 +72,19 @@ test('a captain’s empty inbox does not claim that the event has no concerns', 
   await openCaptainTool(/Concern Inbox/);
   expect(await screen.findByText('No concerns to show')).toBeOnTheScreen();
 });
+
+test('a past event can be requested and selected', async () => {
+  const { events } = server.state;
+  events.push({
+    ...events.at(-1),
+    id: randomUUID(),
+    name: 'Old final',
+    date: '2021-03-01',
+    isPast: true,
+  });
+  await launchControlScreen('Who’s available');
+  await pressButton(/^Event:/);
+  await pressButton('Show earlier events');
+  await pressByRole('radio', /Old final/);
+  expect(await screen.findByRole('button', { name: 'Event: Old final' })).toBeOnTheScreen();
+});

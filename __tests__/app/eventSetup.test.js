@@ -128,3 +128,19 @@ test('a copy needs a date', async () => {
 
   expect(screen.getByText('Choose the date.')).toBeOnTheScreen();
 });
+
+test('a team whose captain is deactivated keeps the name and asks for a captain', async () => {
+  const captain = buildUser({ name: 'Huw Evans', role: 'captain', active: false });
+  const team = {
+    id: randomUUID(),
+    name: 'North',
+    captainId: captain.id,
+    captainName: captain.name,
+  };
+  server.state.users.push(captain);
+  server.state.events.push({ ...buildEvent(), teams: [team] });
+  await openControlHome();
+  await pressButton('Event details');
+  expect(await screen.findByText('Needs a captain')).toBeOnTheScreen();
+  expect(screen.getByText(/Huw Evans/)).toBeOnTheScreen();
+});

@@ -207,3 +207,15 @@ test('a person who has not seen a change can be called', async () => {
   await pressButton('Call Asha Patel');
   expect(openUrl).toHaveBeenCalledWith('tel:07700900114');
 });
+
+test('a shift keeps its post’s name after the post and its venue are archived', async () => {
+  await launchRota({ isBooked: true });
+  const [venue] = server.state.venues;
+  const [post] = venue.floors[0].zones[0].posts;
+  venue.archived = true;
+  post.archived = true;
+  server.state.events[0].archivedPosts = [{ ...post, zoneName: 'North Stand' }];
+  await advanceTime(3000);
+  expect(await screen.findByText(/Archived/)).toBeOnTheScreen();
+  expect(screen.getByText('Gate 4')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
@@ -32,13 +33,17 @@ async function uploadPlan(file = PLAN_FILE) {
   await advanceTime(200);
 }
 
-beforeEach(async () => {
-  server.state.venues.push(buildVenue());
-  await launchSignedIn(buildUser({ role: 'admin' }));
+async function openVenue() {
   await openTab('Control');
   await pressButton(/Events & Posts/);
   await pressByRole('radio', 'Venues & posts');
   await pressButton(/Aldermoor Park/);
+}
+
+beforeEach(async () => {
+  server.state.venues.push(buildVenue());
+  await launchSignedIn(buildUser({ role: 'admin' }));
+  await openVenue();
 });
 
 test('an accepted upload becomes the floor’s plan', async () => {
@@ -112,4 +117,55 @@ test('editing a post sends only the changed field', async () => {
   expect(server.getWrites('PATCH /posts/:id')).toEqual([
     { clientId: expect.any(String), name: 'Gate 4a' },
   ]);
+});
+
+describe('archived posts', () => {
+  async function addArchivedPosts(count) {
+    const [{ posts }] = server.state.venues[0].floors[0].zones;
+    for (let number = 1; number <= count; number += 1) {
+      posts.push({ ...posts[0], id: randomUUID(), name: `Kiosk ${number}`, archived: true });
+    }
+    await advanceTime(3000);
+  }
+
+  test('are requested 50 at a time', async () => {
+    await addArchivedPosts(51);
+    await pressButton('Archived (51)');
+    await screen.findByText('Kiosk 50');
+    expect(screen.queryByText('Kiosk 51')).toBeNull();
+    await pressButton('Show more archived items');
+    expect(screen.getAllByText(/^Kiosk/)).toHaveLength(51);
+  });
+
+  test('in a cache from release 1.1.0 are listed offline', async () => {
+    await addArchivedPosts(1);
+    await setConnected(false);
+    const storageKey = (await AsyncStorage.getAllKeys()).find((key) => key.includes('"venues"'));
+    const entry = JSON.parse(await AsyncStorage.getItem(storageKey));
+    entry.data.body = { items: server.state.venues };
+    await AsyncStorage.setItem(storageKey, JSON.stringify(entry));
+    await restartApp();
+    await openVenue();
+    await pressButton('Archived (1)');
+    expect(screen.getByRole('button', { name: 'Restore Kiosk 1' })).toBeOnTheScreen();
+  });
+
+  test('that fail to load can be requested again', async () => {
+    await addArchivedPosts(1);
+    server.injectFaults('GET /venues/:id/archived', ['drop_response']);
+    await pressButton('Archived (1)');
+    await pressButton('Retry');
+    expect(screen.getByText('Kiosk 1')).toBeOnTheScreen();
+  });
+
+  test('restored offline return to their zone once the restore is sent', async () => {
+    await addArchivedPosts(1);
+    await pressButton('Archived (1)');
+    await setConnected(false);
+    await pressButton('Restore Kiosk 1');
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+    await setConnected(true);
+    expect(await screen.findByText(/2 posts$/)).toBeOnTheScreen();
+    expect(screen.queryByText('Archived (1)')).toBeNull();
+  });
 });

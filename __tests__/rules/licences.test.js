@@ -1,9 +1,12 @@
+import fc from 'fast-check';
 import {
   computeExpiry,
   evaluateLicence,
   getCertificateStatus,
   getRequiredTypes,
+  selectCurrentCertificates,
 } from '../../rules/licences.js';
+import { addDaysToDate } from '../../rules/time.js';
 
 const siaType = { id: 'sia', name: 'SIA', requiredForRole: true };
 const firstAidType = { id: 'first-aid', name: 'First aid' };
@@ -72,3 +75,41 @@ test.each([
     expect(getRequiredTypes([siaType, firstAidType], { requiredTypeIds })).toEqual(expectedTypes);
   },
 );
+
+describe('selectCurrentCertificates', () => {
+  const FROM_DATE = '2027-07-01';
+  const CREATED_AT = '2020-01-01T12:00:00.000Z';
+  const types = [siaType, firstAidType];
+  const toDate = (dayOffset) => addDaysToDate(FROM_DATE, dayOffset);
+
+  test('evaluates like the whole set on any date from fromDate on', () => {
+    const dateArbitrary = fc.constantFrom(-400, -30, -2, -1, 0, 1, 31, 400).map(toDate);
+    const certificateArbitrary = fc.record({
+      id: fc.uuid(),
+      typeId: fc.constantFrom(siaType.id, firstAidType.id),
+      issuedOn: dateArbitrary,
+      expiresOn: fc.option(dateArbitrary),
+      review: fc.constantFrom('unchecked', 'checked', 'rejected'),
+      createdAt: fc.constant(CREATED_AT),
+    });
+    const property = fc.property(
+      fc.array(certificateArbitrary),
+      fc.constantFrom(0, 1, 2, 32, 401).map(toDate),
+      (certificates, date) => {
+        const subset = selectCurrentCertificates(types, certificates, FROM_DATE);
+        expect(evaluateLicence(date, types, subset)).toEqual(
+          evaluateLicence(date, types, certificates),
+        );
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 500 });
+  });
+
+  test('keeps a superseded certificate that was added since fromDate', () => {
+    const certificates = [
+      { ...buildCertificate('2021-01-01', '2024-01-01'), createdAt: CREATED_AT },
+      { ...buildCertificate('2018-01-01', '2021-01-01'), createdAt: '2027-07-01T12:00:00.000Z' },
+    ];
+    expect(selectCurrentCertificates(types, certificates, FROM_DATE)).toEqual(certificates);
+  });
+});

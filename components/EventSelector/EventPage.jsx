@@ -18,7 +18,7 @@ export function EventPage({
   ...pageProps
 }) {
   const isWide = useIsWide();
-  const hasEvents = selection.events.length > 0;
+  const hasEvents = selection.events.length + selection.pastCount > 0;
   const headerActions = (
     <>
       {hasEvents && isWide && <EventSelector selection={selection} style={styles.headerSelector} />}

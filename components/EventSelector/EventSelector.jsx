@@ -5,22 +5,12 @@ import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { useNow } from '../../hooks/common/useNow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { formatDate, getLondonDate } from '../../rules/time';
-import { joinParts } from '../../utils/text';
-import { Button, Icon, SelectSheet, StyledText, Tappable } from '../common';
-
-const toOption = (event) => ({
-  value: event.id,
-  label: event.name,
-  description: joinParts(
-    formatDate(event.date, 'EEE d MMM yyyy'),
-    event.venueName,
-    event.cancelled && 'Cancelled',
-  ),
-});
+import { Icon, StyledText, Tappable } from '../common';
+import { EventOptionsSheet } from './EventOptionsSheet';
 
 /** `selection` is the result of useSelectedEvent. */
 export function EventSelector({ selection, style }) {
-  const { event, events, selectEvent, loadHistory } = selection;
+  const { event } = selection;
   const { surface, fieldEdge } = usePalette();
   const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
@@ -46,19 +36,7 @@ export function EventSelector({ selection, style }) {
         )}
         <Icon name="chevron-down" size={16} />
       </Tappable>
-      {isOpen && (
-        <SelectSheet
-          title="Event"
-          options={events.map(toOption)}
-          value={event?.id}
-          emptyMessage="There are no recent or upcoming events."
-          footer={
-            loadHistory && <Button label="Show earlier events" tone="brand" onPress={loadHistory} />
-          }
-          onChange={selectEvent}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <EventOptionsSheet selection={selection} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

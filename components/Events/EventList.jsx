@@ -3,8 +3,8 @@ import { GAP, WIDTH } from '../../constants/tokens';
 import { useEvents } from '../../hooks/control/useEvents';
 import {
   EmptyMessage,
-  Notice,
   PanelSegment,
+  PastRecordsFooter,
   QueryBoundary,
   StyledText,
   VirtualList,
@@ -77,19 +77,13 @@ export function EventList({ onOpen }) {
           onChange={events.updateFilters}
         />
       </View>
-      {events.historyError && (
-        <Notice
-          tone="caution"
-          title="Only recent events are listed"
-          message={events.historyError.message}
-        />
-      )}
       <QueryBoundary query={events.query}>
         {() => (
           <VirtualList
             data={events.listItems}
             renderItem={renderItem}
-            empty={<NoEventsMessage events={events} />}
+            empty={events.past.isLoaded ? <NoEventsMessage events={events} /> : null}
+            footer={<PastRecordsFooter past={events.past} subject="earlier events" isSpaced />}
           />
         )}
       </QueryBoundary>

@@ -2,18 +2,20 @@ import { useState } from 'react';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { canLeadTeam, describeStaffing } from '../../utils/eventPlanning';
 import { joinParts } from '../../utils/text';
-import { excludeArchived, listArchivedItems } from '../../utils/venues';
+import { excludeArchived } from '../../utils/venues';
 import { Button, Chip, ListItem, Panel } from '../common';
-import { ArchivedItems } from '../Setup';
+import { ArchivedList } from '../Setup';
 import { TeamSheet } from './TeamSheet';
 
+/** `users` are the active accounts, or undefined until they have loaded. */
 export function TeamsPanel({ event, users }) {
   const [editedTeam, setEditedTeam] = useState(null);
   const teams = excludeArchived(event.teams);
   const addTeam = () => setEditedTeam({ eventId: event.id });
 
   function renderTeam(team) {
-    const captain = users.find(({ id }) => id === team.captainId);
+    const captain = users?.find(({ id }) => id === team.captainId);
+    const needsCaptain = Boolean(users) && !(captain && canLeadTeam(captain));
     return (
       <ListItem
         key={team.id}
@@ -23,9 +25,7 @@ export function TeamsPanel({ event, users }) {
           captain?.name ?? team.captainName,
           !event.cancelled && describeStaffing(team),
         )}
-        trailing={
-          captain && !canLeadTeam(captain) && <Chip label="Needs a captain" tone="caution" />
-        }
+        trailing={needsCaptain && <Chip label="Needs a captain" tone="caution" />}
         onPress={() => setEditedTeam(team)}
       />
     );
@@ -41,7 +41,10 @@ export function TeamsPanel({ event, users }) {
       >
         {teams.map(renderTeam)}
       </Panel>
-      <ArchivedItems items={listArchivedItems(ENTITY_TYPES.team, event.teams)} />
+      <ArchivedList
+        entityType={ENTITY_TYPES.team}
+        records={event.teams.filter((team) => team.archived)}
+      />
       {editedTeam && <TeamSheet team={editedTeam} onClose={() => setEditedTeam(null)} />}
     </>
   );

@@ -8,6 +8,7 @@ import {
   LoadingRows,
   Notice,
   Panel,
+  PastRecordsFooter,
   QueryBoundary,
   Row,
   Sheet,
@@ -87,6 +88,7 @@ export function ReviewSheet({ row, today, onAdd, onClose }) {
       <QueryBoundary query={review.query} placeholder={<LoadingRows rowCount={3} />}>
         {renderCertificates}
       </QueryBoundary>
+      <PastRecordsFooter past={review.past} subject="older certificates" />
       <Button label="Add one for them" icon="add" tone="brand" onPress={onAdd} />
       {review.isRejecting && (
         <RejectionSheet

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useRecordUpdate } from '../../hooks/control/useRecordUpdate';
-import { Button, Column, FieldFrame, ListItem, Notice, Panel } from '../common';
+import { Button, Column, FieldFrame, Notice } from '../common';
 
 /** Renders nothing for a `record` that is unsaved or already archived. */
 export function ArchiveButton({ entityType, record, hint, onArchived }) {
@@ -21,7 +20,7 @@ export function ArchiveButton({ entityType, record, hint, onArchived }) {
   );
 }
 
-function RestoreButton({ entityType, record, tone }) {
+export function RestoreButton({ entityType, record, tone }) {
   const update = useRecordUpdate(entityType, record);
   return (
     <FieldFrame error={update.error?.message}>
@@ -48,37 +47,5 @@ export function ArchivedNotice({ entityType, record }) {
         <RestoreButton entityType={entityType} record={record} />
       </Column>
     </Notice>
-  );
-}
-
-/** A collapsed list of `items` from listArchivedItems, each with a Restore button. */
-export function ArchivedItems({ items }) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  if (items.length === 0) return null;
-  return (
-    <Column gap="sm">
-      <Button
-        label={`Archived (${items.length})`}
-        aria-expanded={isExpanded}
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        tone="neutral"
-        isPlain
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded && (
-        <Panel isList>
-          {items.map(({ entityType, record }) => (
-            <ListItem
-              key={record.id}
-              icon="archive-outline"
-              tone="neutral"
-              title={record.name ?? record.label}
-              subtitle={entityType.entityLabel}
-              trailing={<RestoreButton entityType={entityType} record={record} tone="brand" />}
-            />
-          ))}
-        </Panel>
-      )}
-    </Column>
   );
 }

@@ -1,6 +1,5 @@
-import { listArchivedItems } from '../../utils/venues';
 import { EmptyMessage, ListItem, PanelSegment, QueryBoundary, VirtualList } from '../common';
-import { ArchivedItems } from './Archiving';
+import { PagedArchivedList } from './ArchivedLists';
 
 /** `list` comes from a hook in useSetupRecords.js. Archived records are collapsed at the end. */
 export function RecordList({
@@ -13,7 +12,7 @@ export function RecordList({
   renderTrailing,
   onOpen,
 }) {
-  const { query, allRecords, activeRecords } = list;
+  const { query, activeRecords, archive } = list;
 
   const renderItem = ({ item, index }) => (
     <PanelSegment isFirst={index === 0} isLast={index === activeRecords.length - 1}>
@@ -34,7 +33,7 @@ export function RecordList({
           data={activeRecords}
           renderItem={renderItem}
           empty={<EmptyMessage icon={icon} title={emptyTitle} message={emptyMessage} />}
-          footer={<ArchivedItems items={listArchivedItems(entityType, allRecords)} />}
+          footer={<PagedArchivedList archive={archive} entityType={entityType} />}
         />
       )}
     </QueryBoundary>

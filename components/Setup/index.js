@@ -1,4 +1,5 @@
-export { ArchiveButton, ArchivedItems, ArchivedNotice } from './Archiving';
+export { ArchivedList, PagedArchivedList } from './ArchivedLists';
+export { ArchiveButton, ArchivedNotice } from './Archiving';
 export { DocumentPanel } from './DocumentPanel';
 export { NameField } from './NameField';
 export { RecordList } from './RecordList';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { formatCount, joinParts } from '../../utils/text';
-import { excludeArchived, listArchivedVenueItems } from '../../utils/venues';
+import { excludeArchived } from '../../utils/venues';
 import {
   Button,
   Chip,
@@ -15,7 +15,7 @@ import {
   SearchField,
   VirtualList,
 } from '../common';
-import { ArchivedItems } from '../Setup';
+import { PagedArchivedList } from '../Setup';
 
 const MAX_POSTS_WITHOUT_SEARCH = 15;
 
@@ -113,7 +113,7 @@ export function ZoneList({ detail, header }) {
           />
         )
       }
-      footer={<ArchivedItems items={listArchivedVenueItems(detail.venue)} />}
+      footer={<PagedArchivedList archive={detail.archive} />}
     />
   );
 }

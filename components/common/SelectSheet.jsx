@@ -10,13 +10,19 @@ import { VirtualList } from './VirtualList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-function SearchableOptions({ options, renderOption }) {
+function SearchableOptions({ options, renderOption, onSearch }) {
   const [searchText, setSearchText] = useState('');
   const matchesSearch = createSearchMatcher(searchText);
   const matches = options.filter((option) => matchesSearch(option.label, option.description));
+
+  function changeSearchText(text) {
+    setSearchText(text);
+    onSearch?.(text);
+  }
+
   return (
     <>
-      <SearchField label="Search" value={searchText} onChange={setSearchText} />
+      <SearchField label="Search" value={searchText} onChange={changeSearchText} />
       <VirtualList
         data={matches}
         keyExtractor={(option) => String(option.value)}
@@ -32,8 +38,17 @@ function SearchableOptions({ options, renderOption }) {
 }
 
 /** Each of `options` is `{ value, label, description }`. A long list gets a search field. */
-export function SelectSheet({ options, value, emptyMessage, onChange, onClose, ...sheetProps }) {
-  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+export function SelectSheet({
+  options,
+  value,
+  emptyMessage,
+  isAlwaysSearchable,
+  onSearch,
+  onChange,
+  onClose,
+  ...sheetProps
+}) {
+  const isSearchable = isAlwaysSearchable || options.length > MAX_OPTIONS_WITHOUT_SEARCH;
 
   function selectOption(option) {
     onClose();
@@ -55,7 +70,9 @@ export function SelectSheet({ options, value, emptyMessage, onChange, onClose, .
 
   return (
     <Sheet {...sheetProps} scrolls={!isSearchable} onClose={onClose}>
-      {isSearchable && <SearchableOptions options={options} renderOption={renderOption} />}
+      {isSearchable && (
+        <SearchableOptions options={options} renderOption={renderOption} onSearch={onSearch} />
+      )}
       {!isSearchable && options.length > 0 && <Panel isList>{options.map(renderOption)}</Panel>}
       {options.length === 0 && (
         <EmptyMessage icon="list-outline" title="Nothing to choose yet" message={emptyMessage} />

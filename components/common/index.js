@@ -20,6 +20,7 @@ export { Meter } from './Meter';
 export { Notice } from './Notice';
 export { Page } from './Page';
 export { Panel, PanelSegment } from './Panel';
+export { PastRecordsFooter } from './PastRecordsFooter';
 export { Portrait } from './Portrait';
 export { QueryBoundary } from './QueryBoundary';
 export { SearchField } from './SearchField';

@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
-import { usersQuery } from '../../services/api/users';
+import { mergeById } from '../../rules/collections';
+import { pastUsersQuery, usersQuery } from '../../services/api/users';
 import { countByAccountStatus, filterAccounts } from '../../utils/accounts';
+import { usePastRecords } from '../data/usePastRecords';
 import { useServerQuery } from '../data/useServerQuery';
 import { useSession } from '../data/useSession';
 import { useSubmitAction } from '../data/useSubmitAction';
-import { useAccountActions } from './useAccountActions';
+import { useAccountDetail } from './useAccountDetail';
 import { useFilters } from './useFilters';
 
 const NO_USERS = [];
@@ -19,10 +21,26 @@ export function useAccounts() {
   const [sheetName, setSheetName] = useState(null);
 
   const { appliedFilters } = filterState;
-  const allUsers = query.data?.items ?? NO_USERS;
-  const users = useMemo(() => filterAccounts(allUsers, appliedFilters), [allUsers, appliedFilters]);
-  const countByStatus = useMemo(() => countByAccountStatus(allUsers), [allUsers]);
-  const selectedUser = allUsers.find((user) => user.id === selectedUserId);
+  const { searchText, role, status } = appliedFilters;
+  const { items: storedUsers = NO_USERS, pastCount = 0 } = query.data ?? {};
+  const includesPast = status ? status === 'deactivated' : Boolean(searchText);
+  const past = usePastRecords(
+    pastUsersQuery,
+    { searchText: filterState.filters.searchText, role },
+    { enabled: includesPast && pastCount > 0 },
+  );
+  const offersPast = !status && !includesPast && pastCount > 0;
+  const showDeactivated = () => filterState.updateFilters({ status: 'deactivated' });
+
+  const users = useMemo(
+    () => filterAccounts(mergeById(storedUsers, past.records), appliedFilters),
+    [storedUsers, past.records, appliedFilters],
+  );
+  const countByStatus = useMemo(
+    () => countByAccountStatus(storedUsers, pastCount),
+    [storedUsers, pastCount],
+  );
+  const { user: selectedUser, actions: selectedUserActions } = useAccountDetail(selectedUserId);
 
   const inviteAll = () =>
     submitAction(
@@ -34,11 +52,12 @@ export function useAccounts() {
   return {
     query,
     users,
-    totalCount: allUsers.length,
+    past: offersPast ? { ...past, loadMore: showDeactivated } : past,
+    totalCount: storedUsers.length + pastCount,
     countByStatus,
     ...filterState,
     selectedUser,
-    selectedUserActions: useAccountActions(selectedUser),
+    selectedUserActions,
     setSelectedUserId,
     sheetName,
     setSheetName,

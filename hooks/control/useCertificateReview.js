@@ -1,15 +1,19 @@
 import { useState } from 'react';
+import { mergeById } from '../../rules/collections';
 import { certificateReviewSchema } from '../../rules/schemas/certificates';
-import { userCertificatesQuery } from '../../services/api/certificates';
+import { userCertificatesQuery, userPastCertificatesQuery } from '../../services/api/certificates';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useSchemaForm } from '../common/useSchemaForm';
+import { useLazyPastRecords } from '../data/usePastRecords';
 import { useServerQuery } from '../data/useServerQuery';
 import { useSubmitAction } from '../data/useSubmitAction';
 
 /** The certificates behind one `row` of the licence list, and the actions that review them. */
 export function useCertificateReview({ holder, typeId, typeName }, onReviewed) {
   const submitAction = useSubmitAction();
-  const query = useServerQuery(userCertificatesQuery, { userId: holder.id });
+  const args = { userId: holder.id, typeId };
+  const query = useServerQuery(userCertificatesQuery, args);
+  const past = useLazyPastRecords(userPastCertificatesQuery, args, query.data?.pastCount);
   const [rejectingId, setRejectingId] = useState(null);
 
   async function submitReview(id, { review, note }) {
@@ -33,7 +37,10 @@ export function useCertificateReview({ holder, typeId, typeName }, onReviewed) {
 
   return {
     query,
-    certificates: (query.data?.items ?? []).filter((certificate) => certificate.typeId === typeId),
+    past,
+    certificates: mergeById(query.data?.items ?? [], past.records).filter(
+      (certificate) => certificate.typeId === typeId,
+    ),
     check,
     isRejecting: rejectingId !== null,
     rejectionForm,

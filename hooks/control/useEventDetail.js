@@ -6,7 +6,7 @@ export function useEventDetail(eventId) {
   const detailQuery = useServerQuery(eventQuery, { eventId });
   // The list's copy has no `teams`, but is available at once and offline.
   const listedEvent = useServerQuery(eventsQuery).data?.items.find(({ id }) => id === eventId);
-  const users = useServerQuery(usersQuery, {}, { pollMs: 15_000 }).data?.items ?? [];
+  const users = useServerQuery(usersQuery, {}, { pollMs: 15_000 }).data?.items;
   const event = detailQuery.data ?? listedEvent;
   return { query: { ...detailQuery, data: event }, detailQuery, event, users };
 }

@@ -1,24 +1,27 @@
 import { useState } from 'react';
-import { indexById } from '../../rules/collections';
-import { eventHistoryQuery, eventsQuery } from '../../services/api/events';
+import { eventsQuery, pastEventsQuery } from '../../services/api/events';
 import { buildEventListItems } from '../../utils/eventPlanning';
+import { mergeEvents } from '../../utils/events';
 import { useNow } from '../common/useNow';
+import { usePastRecords } from '../data/usePastRecords';
 import { useServerQuery } from '../data/useServerQuery';
 
 export function useEvents() {
   const now = useNow(60_000);
   // `period` is "upcoming", "earlier", "archived", or null for all.
   const [filters, setFilters] = useState({ searchText: '', period: 'upcoming' });
-  const needsHistory = filters.period !== 'upcoming';
+  const { searchText, period } = filters;
   const query = useServerQuery(eventsQuery, {}, { pollMs: 3000 });
-  const historyQuery = useServerQuery(eventHistoryQuery, {}, { enabled: needsHistory });
+  const past = usePastRecords(
+    pastEventsQuery,
+    { searchText, archived: period && period === 'archived' },
+    { enabled: period !== 'upcoming' && query.data?.pastCount > 0 },
+  );
 
-  const historicEvents = (needsHistory && historyQuery.data?.items) || [];
-  const events = [...indexById([...historicEvents, ...(query.data?.items ?? [])]).values()];
+  const events = mergeEvents(query.data?.items ?? [], past.records);
   return {
-    // If the history fails to load, the recent events are shown with `historyError`.
-    query: needsHistory && !historyQuery.error ? historyQuery : query,
-    historyError: needsHistory ? historyQuery.error : null,
+    query,
+    past,
     listItems: buildEventListItems(events, { ...filters, now }),
     filters,
     updateFilters: (changes) => setFilters({ ...filters, ...changes }),

@@ -4,12 +4,12 @@ import { MINUTE_MS } from '../../rules/time';
 import { absencesQuery } from '../../services/api/absences';
 import { eventQuery } from '../../services/api/events';
 import { rotaPeopleQuery, rotaQuery, unseenRemovalsQuery } from '../../services/api/rota';
-import { venuesQuery } from '../../services/api/venues';
 import { applyEdits } from '../../utils/rotaEdits';
 import { listUnseenRecipients } from '../../utils/rotaRecipients';
 import { buildRota, buildRotaLookups } from '../../utils/rotaRows';
 import { useNow } from '../common/useNow';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
+import { useVenue } from '../data/useVenue';
 import { useRotaEdits } from './useRotaEdits';
 
 const POLL_OPTIONS = { pollMs: rotaQuery.pollMs };
@@ -19,11 +19,10 @@ function useRotaLookups(eventId) {
   const eventResult = useServerQuery(eventQuery, { eventId });
   const peopleResult = useServerQuery(rotaPeopleQuery, { eventId });
   const absencesResult = useServerQuery(absencesQuery, { eventId }, POLL_OPTIONS);
-  const venuesResult = useServerQuery(venuesQuery, {}, POLL_OPTIONS);
   const event = eventResult.data;
   const people = peopleResult.data;
   const absences = absencesResult.data?.items ?? NO_ITEMS;
-  const venue = venuesResult.data?.items.find(({ id }) => id === event?.venueId);
+  const { query: venuesResult, record: venue } = useVenue(event?.venueId, POLL_OPTIONS);
 
   return {
     query: combineQueries(eventResult, peopleResult, { ...venuesResult, data: venue }),

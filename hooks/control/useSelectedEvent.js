@@ -1,12 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { indexById } from '../../rules/collections';
+import { useEffect, useEffectEvent } from 'react';
 import { getLondonDate } from '../../rules/time';
-import { eventHistoryQuery, eventsQuery } from '../../services/api/events';
-import { findDefaultEvent } from '../../utils/events';
+import { eventsQuery, pastEventsQuery } from '../../services/api/events';
+import { findDefaultEvent, mergeEvents } from '../../utils/events';
 import { useNow } from '../common/useNow';
 import { useDraft } from '../data/useDraft';
+import { useListRecord } from '../data/useListRecord';
 import { useServerQuery } from '../data/useServerQuery';
+
+const EVENT_QUERIES = { currentQuery: eventsQuery, pastQuery: pastEventsQuery };
 
 /** The id of the event last selected in `group`. It expires at midnight, London time. */
 function useGroupEventId(group, now) {
@@ -30,18 +32,11 @@ export function useSelectedEvent({ group = 'live', findPreferredEvent } = {}) {
   const [groupEventId, setGroupEventId] = useGroupEventId(group, now);
   const requestedId = paramEventId ?? groupEventId;
 
-  const [isHistoryRequested, setIsHistoryRequested] = useState(false);
-  const recentQuery = useServerQuery(eventsQuery);
-  const recentEvents = recentQuery.data?.items ?? [];
-  const hasRecentMatch = recentEvents.some(({ id }) => !requestedId || id === requestedId);
-  const needsHistory = Boolean(recentQuery.data) && !hasRecentMatch;
-  const includesHistory = isHistoryRequested || needsHistory;
-  const historyQuery = useServerQuery(eventHistoryQuery, {}, { enabled: includesHistory });
-
-  const eventsById = indexById([...(historyQuery.data?.items ?? []), ...recentEvents]);
+  const { items: recentEvents = [], pastCount = 0 } = useServerQuery(eventsQuery).data ?? {};
+  const { query, record: requestedEvent } = useListRecord(EVENT_QUERIES, requestedId);
   const defaultEvent =
     findPreferredEvent?.(recentEvents, now) ?? findDefaultEvent(recentEvents, now);
-  const event = requestedId ? eventsById.get(requestedId) : defaultEvent;
+  const event = requestedId ? requestedEvent : defaultEvent;
 
   // Pins the default in the URL, so that the screen does not switch events as time passes.
   const eventId = event?.id;
@@ -58,10 +53,10 @@ export function useSelectedEvent({ group = 'live', findPreferredEvent } = {}) {
   }, [eventId]);
 
   return {
-    query: needsHistory ? historyQuery : recentQuery,
+    query,
     event,
-    events: [...eventsById.values()],
+    events: mergeEvents(recentEvents, event ? [event] : []),
+    pastCount,
     selectEvent: (newEventId) => navigation.setParams({ eventId: newEventId }),
-    loadHistory: includesHistory ? null : () => setIsHistoryRequested(true),
   };
 }

@@ -1,20 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 import { ACTION_KINDS } from '../../services/offline/actionKinds';
 import { applyActions } from '../../services/offline/queryStore';
 import { useIsScreenFocused } from '../common/useIsScreenFocused';
+import { usePendingActions } from './usePendingActions';
 import { useSession } from './useSession';
 
 // A query is also refetched when its screen opens, the app is foregrounded or a shift changes.
 const DEFAULT_POLL_MS = 15 * 60_000;
-
-// The kind is unknown if a newer release queued the action in another browser tab.
-const hasReducer = (action, query) => ACTION_KINDS[action.kind]?.applyTo?.[query.name];
-
-// Ignores retry bookkeeping, which changes an action's object but not its effect.
-const haveSameClientIds = (a, b) =>
-  a.length === b.length && a.every((action, index) => action.clientId === b[index].clientId);
 
 /**
  * Returns the cached response of `query` with queued actions applied. Polls while the screen is
@@ -32,14 +25,7 @@ export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}
     refetchIntervalInBackground: query.pollsInBackground,
   });
 
-  const pendingActions = useSelector(
-    (state) =>
-      state.sync.actions.filter(
-        (action) => action.state !== 'refused' && hasReducer(action, query),
-      ),
-    // A screen lower in the stack does not render again until it is focused.
-    (previous, next) => !isFocused || haveSameClientIds(previous, next),
-  );
+  const pendingActions = usePendingActions(query, isFocused);
 
   const body = result.data?.body;
   const queryKeyJson = JSON.stringify(options.queryKey);

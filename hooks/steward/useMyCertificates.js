@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { indexById } from '../../rules/collections';
+import { indexById, mergeById } from '../../rules/collections';
 import { findBestCertificate, getRequiredTypes, isLapsed } from '../../rules/licences';
 import { isAdmin } from '../../rules/roles';
 import { getLondonDate } from '../../rules/time';
-import { myCertificatesQuery } from '../../services/api/certificates';
+import { myCertificatesQuery, myPastCertificatesQuery } from '../../services/api/certificates';
 import { certificateTypesQuery } from '../../services/api/certificateTypes';
 import { myShiftsQuery } from '../../services/api/myShifts';
 import { listUpcomingShifts } from '../../utils/certificates';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';
 import { useCurrentUser } from '../data/useCurrentUser';
+import { useLazyPastRecords } from '../data/usePastRecords';
 import { combineQueries, useServerQuery } from '../data/useServerQuery';
 import { useSubmitAction } from '../data/useSubmitAction';
 
@@ -26,7 +27,7 @@ function useOwnCertificates(queryOptions) {
   const typesById = indexById(types);
   const certificates = (certificateResult.data?.items ?? []).map((certificate) => ({
     ...certificate,
-    typeName: typesById.get(certificate.typeId)?.name,
+    typeName: typesById.get(certificate.typeId)?.name ?? certificate.typeName,
   }));
   const requiredTypes = [
     ...(isAdmin(user) ? [] : getRequiredTypes(types)),
@@ -37,7 +38,13 @@ function useOwnCertificates(queryOptions) {
     .map((type) => ({ type, ...findBestCertificate(type, certificates, today) }))
     .filter(({ type, certificate }) => certificate || requiredTypes.includes(type));
 
-  return { query: combineQueries(typeResult, certificateResult), today, certificates, licences };
+  return {
+    query: combineQueries(typeResult, certificateResult),
+    today,
+    certificates,
+    pastCount: certificateResult.data?.pastCount,
+    licences,
+  };
 }
 
 export function useCertificateSummary() {
@@ -50,7 +57,11 @@ export function useCertificateSummary() {
 }
 
 export function useMyCertificates() {
-  const { query, today, certificates, licences } = useOwnCertificates({ pollMs: 15_000 });
+  const { query, today, certificates, pastCount, licences } = useOwnCertificates({
+    pollMs: 15_000,
+  });
+  const past = useLazyPastRecords(myPastCertificatesQuery, {}, pastCount);
+  const loadedCertificates = mergeById(certificates, past.records);
   const [selectedId, setSelectedId] = useState(null);
   const isCurrent = (certificate) =>
     licences.some((licence) => licence.certificate === certificate);
@@ -58,8 +69,9 @@ export function useMyCertificates() {
     query,
     today,
     licences,
-    formerCertificates: certificates.filter((certificate) => !isCurrent(certificate)),
-    selectedCertificate: certificates.find(({ id }) => id === selectedId),
+    past,
+    formerCertificates: loadedCertificates.filter((certificate) => !isCurrent(certificate)),
+    selectedCertificate: loadedCertificates.find(({ id }) => id === selectedId),
     setSelectedId,
   };
 }

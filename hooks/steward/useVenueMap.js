@@ -5,7 +5,6 @@ import { isAdmin, LEADER_ROLES } from '../../rules/roles';
 import { boardQuery, coverageQuery } from '../../services/api/board';
 import { eventConcernsQuery, myConcernsQuery } from '../../services/api/concerns';
 import { myShiftsQuery } from '../../services/api/myShifts';
-import { venuesQuery } from '../../services/api/venues';
 import { applyRowStatuses } from '../../utils/coverage';
 import { findCurrentShift } from '../../utils/shifts';
 import { excludeArchived, listFloorPosts } from '../../utils/venues';
@@ -13,10 +12,10 @@ import { useNow } from '../common/useNow';
 import { useCurrentUser } from '../data/useCurrentUser';
 import { useServerQuery } from '../data/useServerQuery';
 import { useIsOnline } from '../data/useSyncStatus';
+import { useVenue } from '../data/useVenue';
 
 function useVenueFloors(venueId) {
-  const query = useServerQuery(venuesQuery);
-  const venue = query.data?.items.find(({ id }) => id === venueId);
+  const { query, record: venue } = useVenue(venueId);
   const floors = useMemo(
     () =>
       excludeArchived(venue?.floors ?? []).map((floor) => ({

@@ -11,6 +11,7 @@ import {
   textField,
   uuidField,
 } from './fields.js';
+import { listScopeSchema } from './listScopes.js';
 
 export const certificateTypeSchema = createObjectSchema({
   name: nameField.required('Enter a name for this type.'),
@@ -86,3 +87,5 @@ export const certificateReviewSchema = createObjectSchema({
       review === 'rejected' ? field.required('Say why it is rejected.') : field,
     ),
 });
+
+export const certificateFilterSchema = listScopeSchema.shape({ typeId: uuidField });

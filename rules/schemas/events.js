@@ -9,6 +9,7 @@ import {
   timeField,
   uuidField,
 } from './fields.js';
+import { listScopeSchema } from './listScopes.js';
 
 const MAX_COPIES = 60;
 
@@ -61,8 +62,9 @@ export const eventCopySchema = createObjectSchema({
   includesPeople: booleanField.default(false),
 });
 
-export const eventFilterSchema = createObjectSchema({
+export const eventFilterSchema = listScopeSchema.shape({
   from: dateField,
   to: dateField,
+  archived: booleanField,
   staffing: booleanField,
 });

@@ -10,6 +10,7 @@ import {
   nameField,
   uuidField,
 } from './fields.js';
+import { listScopeSchema } from './listScopes.js';
 
 const phoneField = createSingleLineField(40).matches(
   /^\+?[\d ().-]{7,}$/,
@@ -26,6 +27,8 @@ export const userSchema = createObjectSchema({
 });
 
 export const userPatchSchema = createPatchSchema(userSchema);
+
+export const userFilterSchema = listScopeSchema.shape({ role: createEnumField(ALL_ROLES) });
 
 export const portraitSchema = createObjectSchema({
   photoFileId: uuidField

@@ -118,6 +118,7 @@ export function Accounts({ navigation }) {
         <AccountList
           header={isWide ? undefined : prompt}
           users={accounts.users}
+          past={accounts.past}
           filters={accounts.appliedFilters}
           selectedUser={isWide && selectedUser}
           onSelect={isWide ? accounts.setSelectedUserId : openDetail}

@@ -1,10 +1,9 @@
 import { ScrollView } from 'react-native';
 import { EmptyMessage, IconButton, Page, QueryBoundary } from '../../components/common';
-import { ArchivedItems, ArchivedNotice } from '../../components/Setup';
+import { ArchivedNotice, PagedArchivedList } from '../../components/Setup';
 import { FloorLayout, VenueEditors } from '../../components/Venues';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useVenueDetail } from '../../hooks/control/useVenueDetail';
-import { listArchivedVenueItems } from '../../utils/venues';
 
 export function VenueDetail({ route, navigation }) {
   const detail = useVenueDetail(route.params.venueId);
@@ -23,14 +22,14 @@ export function VenueDetail({ route, navigation }) {
     }
     if (detail.floor) return <FloorLayout detail={detail} />;
     return (
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <EmptyMessage
           icon="layers-outline"
           title="No floors yet"
           message="Add a floor, even if there is only one. Each floor has its own plan."
           action={{ label: 'Add floor', icon: 'add', onPress: detail.addFloor }}
         />
-        <ArchivedItems items={listArchivedVenueItems(venue)} />
+        <PagedArchivedList archive={detail.archive} />
       </ScrollView>
     );
   }

@@ -3,11 +3,18 @@ import {
   MissingCertificateItem,
   OwnCertificateSheet,
 } from '../../components/Certificates';
-import { Button, EmptyMessage, Page, Panel, QueryBoundary } from '../../components/common';
+import {
+  Button,
+  EmptyMessage,
+  Page,
+  Panel,
+  PastRecordsFooter,
+  QueryBoundary,
+} from '../../components/common';
 import { useMyCertificates } from '../../hooks/steward/useMyCertificates';
 
 export function Certificates({ navigation }) {
-  const { query, today, licences, formerCertificates, selectedCertificate, setSelectedId } =
+  const { query, today, licences, past, formerCertificates, selectedCertificate, setSelectedId } =
     useMyCertificates();
   const openForm = (params) => navigation.navigate('AddCertificate', params);
 
@@ -52,6 +59,7 @@ export function Certificates({ navigation }) {
           {formerCertificates.map(renderCertificate)}
         </Panel>
       )}
+      <PastRecordsFooter past={past} subject="older certificates" />
     </>
   );
 

@@ -1,5 +1,4 @@
-const buildQueryString = (params) =>
-  new URLSearchParams(Object.entries(params).filter(([, value]) => value)).toString();
+import { buildQueryString } from './queryHelpers';
 
 export const boardQuery = {
   name: 'board',

@@ -1,14 +1,27 @@
 import { updateById, upsertById } from '../../rules/collections';
 import { definePostAction, getActionRecord } from './actionHelpers';
+import { buildQueryString, definePastQuery } from './queryHelpers';
 
-export const myCertificatesQuery = { name: 'myCertificates', getPath: () => '/me/certificates' };
+export const myCertificatesQuery = {
+  name: 'myCertificates',
+  getPath: () => '/me/certificates?scope=current',
+};
 
-export const userCertificatesQuery = {
-  name: 'userCertificates',
-  getPath: ({ userId }) => `/users/${userId}/certificates`,
+export const myPastCertificatesQuery = definePastQuery('myPastCertificates', '/me/certificates');
+
+const defineUserCertificatesQuery = (name, scope) => ({
+  name,
+  getPath: ({ userId, ...params }) =>
+    `/users/${userId}/certificates?${buildQueryString({ scope, ...params })}`,
   pollMs: 15_000,
   isPersisted: false,
-};
+});
+
+export const userCertificatesQuery = defineUserCertificatesQuery('userCertificates', 'current');
+export const userPastCertificatesQuery = defineUserCertificatesQuery(
+  'userPastCertificates',
+  'past',
+);
 
 /** Every active user, with the state of each certificate type that they need or hold. */
 export const licencesQuery = { name: 'licences', getPath: () => '/licences', pollMs: 15_000 };
@@ -23,13 +36,18 @@ function applyNewCertificate(body, action, { userId }) {
     ...record,
     expiresOn: record.expiresOn ?? record.computedExpiresOn,
   };
-  return { items: upsertById(body.items, certificate) };
+  return { ...body, items: upsertById(body.items, certificate) };
 }
 
-function applyReview({ items }, { payload, record }) {
+function applyReview(body, { payload, record }) {
   const changes = record ?? { id: payload.id, review: payload.review, reviewNote: payload.note };
-  return { items: updateById(items, changes) };
+  return { ...body, items: updateById(body.items, changes) };
 }
+
+const applyRemoval = (body, { payload }) => ({
+  ...body,
+  items: body.items.filter(({ id }) => id !== payload.id),
+});
 
 const getOrderingKey = () => 'certificates';
 
@@ -47,11 +65,7 @@ export const certificateActions = {
   removeCertificate: {
     buildRequest: ({ id }) => ({ method: 'POST', path: `/certificates/${id}/remove` }),
     getOrderingKey,
-    applyTo: {
-      myCertificates: ({ items }, { payload }) => ({
-        items: items.filter(({ id }) => id !== payload.id),
-      }),
-    },
+    applyTo: { myCertificates: applyRemoval, myPastCertificates: applyRemoval },
   },
   reviewCertificate: {
     buildRequest: ({ id, ...body }) => ({
@@ -60,7 +74,11 @@ export const certificateActions = {
       body,
     }),
     getOrderingKey,
-    applyTo: { myCertificates: applyReview, userCertificates: applyReview },
+    applyTo: {
+      myCertificates: applyReview,
+      userCertificates: applyReview,
+      userPastCertificates: applyReview,
+    },
     invalidates: ['licences'],
   },
 };

@@ -1,19 +1,15 @@
-import { compareByName, updateById, upsertById } from '../../rules/collections';
-import { defineSaveAction, getActionRecord } from './actionHelpers';
+import { compareByDate, updateById, upsertById } from '../../rules/collections';
+import { applyUpdate, defineSaveAction, getActionRecord } from './actionHelpers';
+import { definePastQuery } from './queryHelpers';
 
 /** Recent and upcoming events. For an admin, each includes its staffing totals. */
 export const eventsQuery = {
   name: 'events',
-  getPath: () => '/events?staffing=true',
+  getPath: () => '/events?scope=current&staffing=true',
   pollMs: 15_000,
 };
 
-/** Every event. Not persisted, because it grows without bound. */
-export const eventHistoryQuery = {
-  name: 'eventHistory',
-  getPath: () => '/events?from=1900-01-01',
-  isPersisted: false,
-};
+export const pastEventsQuery = definePastQuery('pastEvents', '/events');
 
 export const eventQuery = {
   name: 'event',
@@ -21,13 +17,11 @@ export const eventQuery = {
   pollMs: 3000,
 };
 
-const compareByDate = (a, b) => a.date.localeCompare(b.date) || compareByName(a, b);
-
-function applyToEventList({ items }, action) {
+function applyToEventList({ items, pastCount }, action) {
   const record = getActionRecord(action);
   // An edit may be to an event that is too old to be in this list.
   const newItems = action.payload.id ? updateById(items, record) : upsertById(items, record);
-  return { items: newItems.sort(compareByDate) };
+  return { items: newItems.sort(compareByDate), pastCount };
 }
 
 function applyEvent(event, action) {
@@ -42,7 +36,7 @@ function applyTeam(event, action) {
 
 export const eventActions = {
   saveEvent: defineSaveAction('/events', {
-    applyTo: { events: applyToEventList, eventHistory: applyToEventList, event: applyEvent },
+    applyTo: { events: applyToEventList, pastEvents: applyUpdate, event: applyEvent },
     invalidates: ['rota'],
   }),
   copyEvent: {
@@ -52,7 +46,7 @@ export const eventActions = {
       body,
     }),
     getOrderingKey: ({ eventId }) => eventId,
-    invalidates: ['events'],
+    invalidates: ['events', 'pastEvents'],
   },
   saveTeam: defineSaveAction('/teams', { applyTo: { event: applyTeam } }),
 };

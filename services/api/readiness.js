@@ -3,7 +3,7 @@ import { getActionRecord } from './actionHelpers';
 
 export const readinessQuery = {
   name: 'readiness',
-  getPath: ({ eventId }) => `/events/${eventId}/readiness`,
+  getPath: ({ eventId }) => `/events/${eventId}/readiness?scope=current`,
   pollMs: 3000,
 };
 

@@ -9,7 +9,7 @@ export const rotaQuery = {
 /** Everyone who could be booked on an event, with their availability, licences and other shifts. */
 export const rotaPeopleQuery = {
   name: 'rotaPeople',
-  getPath: ({ eventId }) => `/events/${eventId}/rota/people`,
+  getPath: ({ eventId }) => `/events/${eventId}/rota/people?scope=current`,
   pollMs: 10_000,
 };
 

@@ -1,8 +1,12 @@
 import { updateById } from '../../rules/collections';
 import { getFileUrl } from '../../rules/files';
-import { applyUpsert, definePostAction, defineSaveAction } from './actionHelpers';
+import { applyUpdate, applyUpsert, definePostAction, defineSaveAction } from './actionHelpers';
+import { definePastQuery } from './queryHelpers';
 
-export const usersQuery = { name: 'users', getPath: () => '/users', pollMs: 15_000 };
+/** Active accounts. */
+export const usersQuery = { name: 'users', getPath: () => '/users?scope=current', pollMs: 15_000 };
+
+export const pastUsersQuery = definePastQuery('pastUsers', '/users');
 
 /** An action kind that POSTs the rest of its payload to /users/`payload.id`/`operation`. */
 const defineUserAction = (operation, options) => ({
@@ -16,9 +20,14 @@ const getPortraitChanges = ({ payload }) => ({
   photoUrl: getFileUrl(payload.photoFileId),
 });
 
+const applyPortrait = (body, action) => ({
+  ...body,
+  items: updateById(body.items, getPortraitChanges(action)),
+});
+
 export const userActions = {
   saveUser: defineSaveAction('/users', {
-    applyTo: { users: applyUpsert },
+    applyTo: { users: applyUpsert, pastUsers: applyUpdate },
     invalidates: ['currentUser'],
   }),
   inviteAllUsers: definePostAction('/users/invite-all', { invalidates: ['users'] }),
@@ -26,7 +35,8 @@ export const userActions = {
   signOutUser: defineUserAction('sign-out', { invalidates: ['users'] }),
   setPortrait: defineUserAction('portrait', {
     applyTo: {
-      users: ({ items }, action) => ({ items: updateById(items, getPortraitChanges(action)) }),
+      users: applyPortrait,
+      pastUsers: applyPortrait,
       currentUser: (user, action) => updateById([user], getPortraitChanges(action))[0],
     },
   }),

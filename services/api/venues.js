@@ -1,9 +1,19 @@
 import { upsertById } from '../../rules/collections';
 import { DEFAULT_PLAN_SIZE } from '../../rules/plans';
-import { defineSaveAction, getActionRecord } from './actionHelpers';
+import { applyUpdate, defineSaveAction, getActionRecord, isUnsentEdit } from './actionHelpers';
+import { buildQueryString, definePastQuery } from './queryHelpers';
 
-/** Every venue, with nested `floors`, `zones` and `posts`. */
-export const venuesQuery = { name: 'venues', getPath: () => '/venues' };
+/** Venues that are unarchived or in use, with their unarchived `floors`, `zones` and `posts`. */
+export const venuesQuery = { name: 'venues', getPath: () => '/venues?scope=current' };
+
+export const pastVenuesQuery = definePastQuery('pastVenues', '/venues');
+
+/** One page of a venue's archived floors, zones and posts. */
+export const archivedLocationsQuery = {
+  name: 'archivedLocations',
+  getPath: ({ venueId, ...params }) => `/venues/${venueId}/archived?${buildQueryString(params)}`,
+  isPersisted: false,
+};
 
 const mapFloors = (venues, transform) =>
   venues.map((venue) => ({ ...venue, floors: venue.floors.map(transform) }));
@@ -11,11 +21,13 @@ const mapFloors = (venues, transform) =>
 const mapZones = (venues, transform) =>
   mapFloors(venues, (floor) => ({ ...floor, zones: floor.zones.map(transform) }));
 
-const listPosts = (venues) =>
-  venues
-    .flatMap((venue) => venue.floors)
-    .flatMap((floor) => floor.zones)
-    .flatMap((zone) => zone.posts);
+/** The venue, floor, zone or post with `id`. */
+function findRecord(venues, id) {
+  const floors = venues.flatMap((venue) => venue.floors);
+  const zones = floors.flatMap((floor) => floor.zones);
+  const posts = zones.flatMap((zone) => zone.posts);
+  return [...venues, ...floors, ...zones, ...posts].find((record) => record.id === id);
+}
 
 const upsertWithDefaults = (items, record, defaults) =>
   upsertById(items, record).map((item) => ({ ...defaults, ...item }));
@@ -37,7 +49,7 @@ const upsertZone = (venues, zone) =>
 
 // A post can move between zones, so it is also removed from every other zone.
 function upsertPost(venues, changes) {
-  const post = { ...listPosts(venues).find(({ id }) => id === changes.id), ...changes };
+  const post = { ...findRecord(venues, changes.id), ...changes };
   return mapZones(venues, (zone) => ({
     ...zone,
     posts:
@@ -47,17 +59,24 @@ function upsertPost(venues, changes) {
   }));
 }
 
+const createReducer = (upsertRecord) => (body, action) => {
+  if (isUnsentEdit(action) && !findRecord(body.items, action.payload.id)) return body;
+  return { ...body, items: upsertRecord(body.items, getActionRecord(action)) };
+};
+
 /** The payload of a floor or zone must include the parent's id, even for an edit. */
-const defineVenueAction = (path, upsertRecord) =>
-  defineSaveAction(path, {
-    applyTo: {
-      venues: ({ items }, action) => ({ items: upsertRecord(items, getActionRecord(action)) }),
-    },
+function defineLocationAction(path, upsertRecord) {
+  const applyLocation = createReducer(upsertRecord);
+  return defineSaveAction(path, {
+    applyTo: { venues: applyLocation, pastVenues: applyLocation, archivedLocations: applyUpdate },
   });
+}
 
 export const venueActions = {
-  saveVenue: defineVenueAction('/venues', upsertVenue),
-  saveFloor: defineVenueAction('/floors', upsertFloor),
-  saveZone: defineVenueAction('/zones', upsertZone),
-  savePost: defineVenueAction('/posts', upsertPost),
+  saveVenue: defineSaveAction('/venues', {
+    applyTo: { venues: createReducer(upsertVenue), pastVenues: applyUpdate },
+  }),
+  saveFloor: defineLocationAction('/floors', upsertFloor),
+  saveZone: defineLocationAction('/zones', upsertZone),
+  savePost: defineLocationAction('/posts', upsertPost),
 };

@@ -3,13 +3,14 @@ import {
   certificateTypePatchSchema,
   certificateTypeSchema,
 } from '../../../rules/schemas/certificates.js';
+import { listScopeSchema } from '../../../rules/schemas/listScopes.js';
 import { defineReadRoute, defineWriteRoute } from '../../http/routes.js';
 import { createCertificateType, listCertificateTypes, updateCertificateType } from './service.js';
 
 export default [
   defineReadRoute(
     'GET /certificate-types',
-    { roles: ALL_ROLES, getTopics: () => [] },
+    { roles: ALL_ROLES, schema: listScopeSchema, getTopics: () => [] },
     listCertificateTypes,
   ),
   defineWriteRoute(

@@ -1,5 +1,9 @@
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
-import { certificateReviewSchema, certificateSchema } from '../../../rules/schemas/certificates.js';
+import {
+  certificateFilterSchema,
+  certificateReviewSchema,
+  certificateSchema,
+} from '../../../rules/schemas/certificates.js';
 import { defineFieldWriteRoute, defineReadRoute, defineWriteRoute } from '../../http/routes.js';
 import { listLicences } from './licenceList.js';
 import { reviewCertificate } from './review.js';
@@ -13,12 +17,12 @@ import {
 export default [
   defineReadRoute(
     'GET /me/certificates',
-    { roles: ALL_ROLES, getTopics: () => [] },
+    { roles: ALL_ROLES, schema: certificateFilterSchema, getTopics: () => [] },
     listOwnCertificates,
   ),
   defineReadRoute(
     'GET /users/:id/certificates',
-    { roles: ADMIN_ROLES, getTopics: ({ id }) => [id] },
+    { roles: ADMIN_ROLES, schema: certificateFilterSchema, getTopics: ({ id }) => [id] },
     listUserCertificates,
   ),
   defineReadRoute(

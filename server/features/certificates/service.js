@@ -1,20 +1,35 @@
-import { computeExpiry } from '../../../rules/licences.js';
+import { computeExpiry, selectCurrentCertificates } from '../../../rules/licences.js';
+import { getCurrentScopeStart, selectScope } from '../../../rules/listScopes.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { findCertificateError } from '../../../rules/schemas/certificates.js';
 import { getLondonDate } from '../../../rules/time.js';
-import { getOrgRow, insertOrgRow } from '../../db/orgScope.js';
+import { getOrgRow, insertOrgRow, queryOrgRows } from '../../db/orgScope.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
 import { saveCertificateVersion, selectRelyingEvents } from './queries.js';
 import { serialiseCertificate } from './serialise.js';
 
-async function listCertificates({ db, now }, userId) {
-  const certificates = await db('certificates')
+async function listCertificates(context, userId) {
+  const { db, now, input } = context;
+  const query = db('certificates')
+    .join('certificate_types', 'certificate_types.id', 'certificates.typeId')
     .leftJoin('users', 'users.id', 'certificates.reviewedBy')
     .where({ userId })
-    .orderBy('issuedOn', 'desc')
-    .select('certificates.*', 'users.name as reviewerName');
-  return { items: certificates.map((certificate) => serialiseCertificate(certificate, now)) };
+    .orderBy([{ column: 'issuedOn', order: 'desc' }, 'certificates.createdAt', 'certificates.id'])
+    .select('certificates.*', 'certificate_types.name as typeName', 'users.name as reviewerName');
+  if (input.typeId) query.where({ typeId: input.typeId });
+  const certificates = (await query).map((certificate) => serialiseCertificate(certificate, now));
+
+  const types = await queryOrgRows(context, 'certificate_types').where({ archived: false });
+  const currentCertificates = selectCurrentCertificates(
+    types,
+    certificates,
+    getCurrentScopeStart(now),
+  );
+  return selectScope(certificates, input, {
+    isCurrent: (certificate) => currentCertificates.includes(certificate),
+    getSearchFields: ({ typeName, number }) => [typeName, number],
+  });
 }
 
 export const listOwnCertificates = (context) => listCertificates(context, context.actor.id);

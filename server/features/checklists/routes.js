@@ -3,13 +3,14 @@ import {
   checklistTemplatePatchSchema,
   checklistTemplateSchema,
 } from '../../../rules/schemas/checklists.js';
+import { listScopeSchema } from '../../../rules/schemas/listScopes.js';
 import { defineReadRoute, defineWriteRoute } from '../../http/routes.js';
 import { createTemplate, listTemplates, updateTemplate } from './service.js';
 
 export default [
   defineReadRoute(
     'GET /checklist-templates',
-    { roles: ALL_ROLES, getTopics: () => [] },
+    { roles: ALL_ROLES, schema: listScopeSchema, getTopics: () => [] },
     listTemplates,
   ),
   defineWriteRoute(

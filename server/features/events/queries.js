@@ -14,6 +14,15 @@ export const selectTeamTotals = prepareStatement(`
   where t."eventId" = :eventId
   group by t.id`);
 
+/** The posts that the event's shifts name and that are archived, or whose zone or floor is. */
+export const selectArchivedPosts = prepareStatement(`
+  select "postId" as id, "postName" as name, "zoneId", "zoneName", "floorLabel", critical,
+    "requiredTypeIds", archived
+  from post_locations
+  where "orgId" = :orgId and archived
+    and "postId" in (select "postId" from assignments where "eventId" = :eventId)
+  order by "zoneName", "postName"`);
+
 /**
  * The event's stewarding plan, including shifts that were cancelled with the event. `isArchived`
  * marks a shift whose post or team is archived.

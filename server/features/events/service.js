@@ -1,7 +1,8 @@
 import { indexById } from '../../../rules/collections.js';
 import { getFileUrl } from '../../../rules/files.js';
+import { getCurrentScopeStart, selectPage } from '../../../rules/listScopes.js';
 import { isAdmin } from '../../../rules/roles.js';
-import { addDaysToDate, getLondonDate } from '../../../rules/time.js';
+import { getEventSearchFields } from '../../../rules/search.js';
 import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { attachFile } from '../files/attachments.js';
@@ -13,28 +14,48 @@ import {
   postponeShifts,
   reinstateShifts,
 } from './lifecycle.js';
-import { selectStaffingTotals, selectTeamTotals } from './queries.js';
+import { selectArchivedPosts, selectStaffingTotals, selectTeamTotals } from './queries.js';
 import { listTeams } from './teams.js';
-
-const DEFAULT_HISTORY_DAYS = 14;
 
 const serialiseEvent = (event) => ({ ...event, pdfUrl: getFileUrl(event.briefingFileId) });
 
-/** `from` defaults to DEFAULT_HISTORY_DAYS ago, so the response does not grow with history. */
-export async function listEvents(context) {
-  const { db, actor, now, input } = context;
-  const fromDate = input.from ?? addDaysToDate(getLondonDate(now), -DEFAULT_HISTORY_DAYS);
-  const events = await queryOrgRows(context, 'events')
+async function loadEvents(context, applyFilter) {
+  const { archived, to = 'infinity' } = context.input;
+  const query = queryOrgRows(context, 'events')
     .join('venues', 'venues.id', 'events.venueId')
-    .whereBetween('date', [fromDate, input.to ?? 'infinity'])
-    .orderBy(['date', 'events.name'])
+    .where(applyFilter)
+    .where('date', '<=', to)
+    .orderBy(['date', 'events.name', 'events.id'])
     .select('events.*', 'venues.name as venueName');
-  const items = events.map(serialiseEvent);
-  if (!input.staffing || !isAdmin(actor)) return { items };
+  if (archived !== undefined) query.where('events.archived', archived);
+  return (await query).map(serialiseEvent);
+}
 
-  const eventIds = events.map((event) => event.id);
+/** Like selectScope, but it filters in SQL, so that a poll does not load every past event. */
+async function loadEventScope(context) {
+  const { now, input } = context;
+  const { id, scope, from = getCurrentScopeStart(now) } = input;
+  if (id) return { items: await loadEvents(context, (query) => query.where('events.id', id)) };
+
+  const filterPast = (query) => query.where('date', '<', from);
+  if (scope === 'past') {
+    const events = (await loadEvents(context, filterPast)).reverse();
+    return selectPage(events, input, getEventSearchFields);
+  }
+  const items = await loadEvents(context, (query) => query.where('date', '>=', from));
+  if (!scope) return { items };
+  const [{ count }] = await queryOrgRows(context, 'events').where(filterPast).count();
+  return { items, pastCount: count };
+}
+
+export async function listEvents(context) {
+  const { db, actor, input } = context;
+  const list = await loadEventScope(context);
+  if (!input.staffing || !isAdmin(actor)) return list;
+
+  const eventIds = list.items.map((event) => event.id);
   const totalsById = indexById(await selectStaffingTotals(db, { eventIds }));
-  return { items: items.map((event) => ({ ...event, ...totalsById.get(event.id) })) };
+  return { ...list, items: list.items.map((event) => ({ ...event, ...totalsById.get(event.id) })) };
 }
 
 export async function getEvent(context) {
@@ -47,7 +68,8 @@ export async function getEvent(context) {
     ...team,
     ...totalsByTeamId.get(team.id),
   }));
-  return { ...serialiseEvent(event), ...totals, venueName: venue.name, teams };
+  const archivedPosts = await selectArchivedPosts(db, { orgId: event.orgId, eventId: event.id });
+  return { ...serialiseEvent(event), ...totals, venueName: venue.name, teams, archivedPosts };
 }
 
 async function getActiveVenue(context, venueId) {

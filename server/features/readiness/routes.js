@@ -1,5 +1,6 @@
 import { ADMIN_ROLES } from '../../../rules/roles.js';
 import { signOffSchema } from '../../../rules/schemas/board.js';
+import { currentScopeSchema } from '../../../rules/schemas/listScopes.js';
 import { defineFieldWriteRoute, defineReadRoute } from '../../http/routes.js';
 import { getReadiness, recordSignOff } from './service.js';
 
@@ -8,7 +9,7 @@ const roles = ADMIN_ROLES;
 export default [
   defineReadRoute(
     'GET /events/:id/readiness',
-    { roles, getTopics: ({ id }) => [id] },
+    { roles, schema: currentScopeSchema, getTopics: ({ id }) => [id] },
     getReadiness,
   ),
   defineFieldWriteRoute(

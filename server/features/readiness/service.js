@@ -1,9 +1,11 @@
 import { wasSentLate } from '../../../rules/clockSkew.js';
+import { indexById } from '../../../rules/collections.js';
 import { listOutstandingItems, toRecordedItem } from '../../../rules/readiness.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { loadActiveConcerns } from '../board/pastBoard.js';
 import { loadBoardRows } from '../board/liveRows.js';
+import { selectArchivedPosts } from '../events/queries.js';
 import { listTeams } from '../events/teams.js';
 import { appendEntries } from '../record/append.js';
 import { loadPostLocations } from '../venues/locations.js';
@@ -15,18 +17,27 @@ const serialiseSignOff = ({ id, actorName, occurredAt, detail }) => ({
   ...detail,
 });
 
+/** The "current" scope omits the archived posts that none of the event's shifts is on. */
+async function listLocations(context, { id: eventId, orgId, venueId }) {
+  const locations = [...(await loadPostLocations(context, venueId)).values()];
+  if (context.input.scope !== 'current') return locations;
+  const usedPostsById = indexById(await selectArchivedPosts(context.db, { orgId, eventId }));
+  return locations.filter(({ postId, archived }) => !archived || usedPostsById.has(postId));
+}
+
 /** The inputs of listOutstandingItems other than the board. They do not depend on the time. */
 export async function getReadiness(context) {
   const { db, params } = context;
-  const { id: eventId, venueId } = await getOrgRow(context, 'events', params.id);
+  const event = await getOrgRow(context, 'events', params.id);
+  const eventId = event.id;
   const queryEntries = (kind) => db('entries').where({ eventId, kind });
-  const locations = await loadPostLocations(context, venueId);
+  const locations = await listLocations(context, event);
   const checkedIds = new Set(await queryEntries('pre_check').pluck('postId'));
   const briefedUserIds = await queryEntries('briefed').distinct().pluck('userId');
   const concerns = await loadActiveConcerns(db, { eventId, at: 'infinity' });
   const signOffs = await queryEntries('sign_off').orderBy(['occurredAt', 'number']);
 
-  const posts = [...locations.values()].map((location) => ({
+  const posts = locations.map((location) => ({
     postId: location.postId,
     postName: location.postName,
     critical: location.critical && !location.archived,

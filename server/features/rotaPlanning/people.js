@@ -25,12 +25,20 @@ function createUserLookup(rows) {
 }
 
 /** Loads each person with what rules/staffing.js needs to check them against `shifts`. */
-export async function loadPeople({ db }, event, shifts) {
+export async function loadPeople({ db, input }, event, shifts) {
   const starts = [getStartOfDay(event.date), ...shifts.map((shift) => shift.start)].sort();
   const fromDate = addDaysToDate(getLondonDate(starts[0]), -BOOKING_MARGIN_DAYS);
   const toDate = addDaysToDate(getLondonDate(starts.at(-1)), BOOKING_MARGIN_DAYS);
   const range = buildDateRange(fromDate, toDate);
-  const bindings = { orgId: event.orgId, eventId: event.id, fromDate, ...range };
+  const isCurrentScope = input.scope === 'current';
+  const bindings = {
+    orgId: event.orgId,
+    eventId: event.id,
+    fromDate,
+    toDate,
+    isCurrentScope,
+    ...range,
+  };
 
   const people = await selectPeople(db, bindings);
   const getCertificates = createUserLookup(await selectCertificates(db, bindings));

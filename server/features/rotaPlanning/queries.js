@@ -12,14 +12,22 @@ export const selectPeople = prepareStatement(`
     and (u.active or u.id in (select "userId" from assignments where "eventId" = :eventId))
   order by u.id`);
 
-/** Keeps each user's latest expired certificate per type, to tell "lapsed" from "missing". */
+/**
+ * The certificates that decide a licence from `:fromDate` on. Rank 1 is each user's best of a type on
+ * that date, which is kept even if lapsed, to tell "expired" from "missing". `:isCurrentScope` omits
+ * those of an archived type, those issued after `:toDate`, and redundant ones that never expire.
+ */
 export const selectCertificates = prepareStatement(`
   select "userId", "typeId", "issuedOn", "expiresOn", review
   from (
-    select *, row_number() over (partition by "userId", "typeId" order by "expiresOn" desc) as rank
-    from certificates where "orgId" = :orgId
-  ) c
-  where rank = 1 or "expiresOn" is null or "expiresOn" >= :fromDate`);
+    select c.*, row_number() over (partition by "userId", "typeId"
+      order by "issuedOn" > :fromDate, review = 'rejected', "expiresOn" desc) as rank
+    from certificates c
+    join certificate_types t on t.id = c."typeId"
+    where c."orgId" = :orgId and not (:isCurrentScope and (t.archived or "issuedOn" > :toDate))
+  ) ranked
+  where rank = 1 or "expiresOn" >= :fromDate
+    or ("expiresOn" is null and ("issuedOn" > :fromDate or not :isCurrentScope))`);
 
 export const selectOtherBookings = prepareStatement(`
   select s."userId", s.start, s."end", e.name as "eventName"

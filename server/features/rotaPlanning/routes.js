@@ -1,4 +1,5 @@
 import { ADMIN_ROLES } from '../../../rules/roles.js';
+import { currentScopeSchema } from '../../../rules/schemas/listScopes.js';
 import { rotaSchema } from '../../../rules/schemas/rota.js';
 import { defineReadRoute, defineWriteRoute } from '../../http/routes.js';
 import { getRotaPeople, listUnseenRemovals, suggestAssignments } from './service.js';
@@ -8,7 +9,11 @@ const roles = ADMIN_ROLES;
 export default [
   defineReadRoute(
     'GET /events/:id/rota/people',
-    { roles, getTopics: ({ id }) => [id, 'rota', 'licences', 'absences'] },
+    {
+      roles,
+      schema: currentScopeSchema,
+      getTopics: ({ id }) => [id, 'rota', 'licences', 'absences'],
+    },
     getRotaPeople,
   ),
   defineReadRoute(

@@ -1,4 +1,5 @@
 import { indexById } from '../../../rules/collections.js';
+import { selectScope } from '../../../rules/listScopes.js';
 import { getOrgRow, getOrgRowsById, queryOrgRows } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { loadPostLocations } from '../venues/locations.js';
@@ -16,7 +17,7 @@ export async function getRotaPeople(context) {
   const shifts = await queryShifts(context, event).distinct('start');
   return {
     items: await loadPeople(context, event, shifts),
-    certificateTypes: await listCertificateTypes(context),
+    certificateTypes: selectScope(await listCertificateTypes(context), context.input).items,
   };
 }
 

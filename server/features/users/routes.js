@@ -1,5 +1,10 @@
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
-import { portraitSchema, userPatchSchema, userSchema } from '../../../rules/schemas/users.js';
+import {
+  portraitSchema,
+  userFilterSchema,
+  userPatchSchema,
+  userSchema,
+} from '../../../rules/schemas/users.js';
 import { defineReadRoute, defineWriteRoute } from '../../http/routes.js';
 import { FIRST_SIGN_IN_TOPIC } from '../auth/sessions.js';
 import { inviteUninvitedUsers, resendInvitation } from './invitations.js';
@@ -9,7 +14,11 @@ import { inviteUser, listUsers, signOutEverywhere, updateUser } from './service.
 const roles = ADMIN_ROLES;
 
 export default [
-  defineReadRoute('GET /users', { roles, getTopics: () => [FIRST_SIGN_IN_TOPIC] }, listUsers),
+  defineReadRoute(
+    'GET /users',
+    { roles, schema: userFilterSchema, getTopics: () => [FIRST_SIGN_IN_TOPIC] },
+    listUsers,
+  ),
   defineWriteRoute('POST /users', { roles, schema: userSchema }, inviteUser),
   defineWriteRoute('PATCH /users/:id', { roles, schema: userPatchSchema }, updateUser),
   defineWriteRoute('POST /users/invite-all', { roles }, inviteUninvitedUsers),

@@ -1,5 +1,7 @@
 import { compareByName } from '../../../rules/collections.js';
+import { selectScope } from '../../../rules/listScopes.js';
 import { isAdmin } from '../../../rules/roles.js';
+import { getUserSearchFields } from '../../../rules/search.js';
 import { getOrgRow, insertOrgRow, queryOrgRows, updateOrgRow } from '../../db/orgScope.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { revokeUserSessions } from '../auth/sessions.js';
@@ -28,8 +30,14 @@ export async function assertActiveAdminExists(context) {
 const getUser = async (context, id) => serialiseUser(await getOrgRow(context, 'users', id));
 
 export async function listUsers(context) {
-  const users = await queryOrgRows(context, 'users');
-  return { items: users.map(serialiseUser).sort(compareByName) };
+  const { input } = context;
+  const query = queryOrgRows(context, 'users');
+  if (input.id) query.where({ id: input.id });
+  if (input.role) query.where({ role: input.role });
+  return selectScope((await query.orderBy('id')).map(serialiseUser).sort(compareByName), input, {
+    isCurrent: (user) => user.active,
+    getSearchFields: getUserSearchFields,
+  });
 }
 
 export async function inviteUser(context) {

@@ -1,13 +1,24 @@
 import { ADMIN_ROLES, ALL_ROLES } from '../../../rules/roles.js';
+import { listScopeSchema, pageSchema } from '../../../rules/schemas/listScopes.js';
 import * as schemas from '../../../rules/schemas/venues.js';
 import { defineReadRoute, defineWriteRoute } from '../../http/routes.js';
+import { listArchivedLocations, listVenues } from './lists.js';
 import * as service from './service.js';
 
 const defineAdminWrite = (endpoint, schema, handler) =>
   defineWriteRoute(endpoint, { roles: ADMIN_ROLES, schema }, handler);
 
 export default [
-  defineReadRoute('GET /venues', { roles: ALL_ROLES, getTopics: () => [] }, service.listVenues),
+  defineReadRoute(
+    'GET /venues',
+    { roles: ALL_ROLES, schema: listScopeSchema, getTopics: () => [] },
+    listVenues,
+  ),
+  defineReadRoute(
+    'GET /venues/:id/archived',
+    { roles: ADMIN_ROLES, schema: pageSchema, getTopics: () => [] },
+    listArchivedLocations,
+  ),
   defineAdminWrite('POST /venues', schemas.venueSchema, service.createVenue),
   defineAdminWrite('PATCH /venues/:id', schemas.venuePatchSchema, service.updateVenue),
   defineAdminWrite('POST /floors', schemas.floorSchema, service.createFloor),

@@ -1,40 +1,9 @@
-import { compareByName, groupBy } from '../../../rules/collections.js';
-import { getFileUrl } from '../../../rules/files.js';
 import { DEFAULT_PLAN_SIZE } from '../../../rules/plans.js';
-import {
-  getOrgRow,
-  getOrgRowsById,
-  insertOrgRow,
-  queryOrgRows,
-  updateOrgRow,
-} from '../../db/orgScope.js';
+import { getOrgRow, getOrgRowsById, insertOrgRow, updateOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { assertArchivable } from '../events/archiving.js';
 import { attachFile } from '../files/attachments.js';
-
-const serialiseFloor = (floor) => ({ ...floor, planImageUrl: getFileUrl(floor.planFileId) });
-
-function nestChildren(parents, propertyName, children, foreignKey) {
-  const childrenByParent = groupBy(children, (child) => child[foreignKey]);
-  return parents.map((parent) => ({
-    ...parent,
-    [propertyName]: childrenByParent.get(parent.id) ?? [],
-  }));
-}
-
-/** Returns every venue with nested `floors`, `zones` and `posts`. */
-export async function listVenues(context) {
-  const selectSorted = async (table) => (await queryOrgRows(context, table)).sort(compareByName);
-  const [venueRows, floorRows, zoneRows, posts] = await Promise.all([
-    selectSorted('venues'),
-    queryOrgRows(context, 'floors').orderBy('createdAt'),
-    selectSorted('zones'),
-    selectSorted('posts'),
-  ]);
-  const zones = nestChildren(zoneRows, 'posts', posts, 'zoneId');
-  const floors = nestChildren(floorRows.map(serialiseFloor), 'zones', zones, 'floorId');
-  return { items: nestChildren(venueRows, 'floors', floors, 'venueId') };
-}
+import { serialiseFloor } from './serialise.js';
 
 async function updateArchivableRow(context, table, changes) {
   await assertArchivable(context);

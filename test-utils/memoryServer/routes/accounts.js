@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getFileUrl } from '../../../rules/files.js';
+import { selectListScope } from '../selectListScope.js';
 
 export const createState = () => ({ passkeys: [], calendarToken: null, importReport: null });
 
@@ -9,7 +10,8 @@ function updateUser({ users }, id, changes) {
 }
 
 export const handlers = {
-  'GET /users': ({ state }) => ({ items: state.users }),
+  'GET /users': ({ state, query }) =>
+    selectListScope(state.users, query, { isCurrent: (user) => user.active }),
   'PATCH /users/:id': ({ state, params, body }) => updateUser(state, params.id, body),
   'POST /users/:id/portrait': ({ state, params, body }) =>
     updateUser(state, params.id, { photoUrl: getFileUrl(body.photoFileId) }),

@@ -1,9 +1,12 @@
+import { selectListScope } from '../selectListScope.js';
+
 export const createState = () => ({ certificates: [], licenceHolders: [] });
 
 export const handlers = {
-  'GET /me/certificates': ({ state, user }) => ({
-    items: state.certificates.filter((certificate) => certificate.userId === user.id),
-  }),
+  'GET /me/certificates'({ state, user, query }) {
+    const certificates = state.certificates.filter(({ userId }) => userId === user.id);
+    return selectListScope(certificates, query, { isCurrent: ({ isPast }) => !isPast });
+  },
   'GET /licences': ({ state }) => ({ items: state.licenceHolders }),
   'POST /certificates'({ state, body }) {
     const expiresOn = body.expiresOn ?? body.computedExpiresOn;

@@ -1,3 +1,8 @@
+import { selectPage } from '../../../rules/listScopes.js';
+import { pageSchema } from '../../../rules/schemas/listScopes.js';
+import { findArchivedLocations, omitArchivedLocations } from '../../../rules/venues.js';
+import { selectListScope } from '../selectListScope.js';
+
 export const createState = () => ({
   venues: [],
   events: [],
@@ -20,13 +25,19 @@ function patchRecord(records, { params, body: { clientId, ...changes } }) {
 }
 
 export const handlers = {
-  'GET /venues': ({ state }) => ({ items: state.venues }),
+  'GET /venues': ({ state, query }) =>
+    selectListScope(state.venues.map(omitArchivedLocations), query),
+  'GET /venues/:id/archived'({ state, params, query }) {
+    const venue = state.venues.find(({ id }) => id === params.id);
+    return selectPage(findArchivedLocations(venue), pageSchema.cast(query));
+  },
   'POST /venues'({ state, body }) {
     const venue = { id: body.clientId, name: body.name, floors: [] };
     state.venues.push(venue);
     return venue;
   },
-  'GET /events': ({ state }) => ({ items: state.events }),
+  'GET /events': ({ state, query }) =>
+    selectListScope(state.events, query, { isCurrent: ({ isPast }) => !isPast }),
   'GET /events/:id': ({ state, params }) => ({
     teams: [],
     ...state.events.find(({ id }) => id === params.id),
@@ -39,6 +50,7 @@ export const handlers = {
     return patchRecord(posts, request);
   },
   'GET /setup-progress': ({ state }) => state.setupProgress,
-  'GET /checklist-templates': ({ state }) => ({ items: state.checklistTemplates }),
-  'GET /certificate-types': ({ state }) => ({ items: state.certificateTypes }),
+  'GET /checklist-templates': ({ state, query }) =>
+    selectListScope(state.checklistTemplates, query),
+  'GET /certificate-types': ({ state, query }) => selectListScope(state.certificateTypes, query),
 };

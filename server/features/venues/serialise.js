@@ -1,0 +1,3 @@
+import { getFileUrl } from '../../../rules/files.js';
+
+export const serialiseFloor = (floor) => ({ ...floor, planImageUrl: getFileUrl(floor.planFileId) });
