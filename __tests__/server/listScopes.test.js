@@ -1,3 +1,4 @@
+import { findBestCertificate } from '../../rules/licences.js';
 import { addDaysToDate } from '../../rules/time.js';
 import {
   createEventFixture,
@@ -151,4 +152,21 @@ test('an archived venue stays current as long as its last event', async () => {
   expect(listNames(await admin.ok.get('/venues?scope=current'))).toEqual([venue.name]);
   server.setTime(toEventInstant('12:00', 15));
   expect(listNames(await admin.ok.get('/venues?scope=current'))).toEqual([]);
+});
+
+test('the rota’s people keep an expired certificate whose renewal was rejected', async () => {
+  const { admin, steward, event } = await createEventFixture(server);
+  const type = await admin.ok.post('/certificate-types', { name: 'Door', validityMonths: 12 });
+  const addCertificate = (issuedOn) =>
+    steward.ok.postFieldWrite('/certificates', { typeId: type.id, issuedOn });
+  await addCertificate('2025-01-01');
+  const renewal = await addCertificate('2027-01-01');
+  await admin.ok.post(`/certificates/${renewal.id}/review`, {
+    review: 'rejected',
+    note: 'Blurred',
+  });
+
+  const { items } = await admin.ok.get(`/events/${event.id}/rota/people?scope=current`);
+  const { certificates } = items.find(({ id }) => id === steward.id);
+  expect(findBestCertificate(type, certificates, EVENT_DATE).state).toBe('expired');
 });

@@ -108,7 +108,7 @@ export const READ_ROWS = {
   'GET /events/:id/availability': createEventRow(OWN_ADMINS),
   'GET /events/:id/evidence': createEventRow(OWN_ADMINS),
   'GET /events/:id/evidence.csv': createEventRow(OWN_ADMINS),
-  'GET /events/:id/readiness': createEventRow(OWN_ADMINS),
+  'GET /events/:id/readiness': createRecordRow('event', OWN_ADMINS, { scope: 'current' }),
   'GET /events/:id/report.pdf': createEventRow(OWN_ADMINS),
   'GET /events/:id/rota': createEventRow(OWN_ADMINS),
   'GET /events/:id/rota/people': createRecordRow('event', OWN_ADMINS, { scope: 'current' }),
