@@ -9,20 +9,18 @@ import { Column, Notice, Tappable } from '../common';
 import { DarkModal } from './DarkModal';
 import { TorchButton } from './TorchButton';
 
-export function CameraModal({ title, facing, onCaptured, onUnavailable, onClose }) {
+// Its state is inside the modal, so that the shutter waits again when a hidden camera restarts.
+function Camera({ facing, isTorchOn, onCaptured, onUnavailable }) {
   const cameraRef = useRef(null);
   const viewfinderRef = useRef(null);
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const { isReady, isCapturing, error, takePhoto, handleCameraReady } = usePhotoCapture({
     cameraRef,
     viewfinderRef,
     onCaptured,
   });
 
-  const torchButton = facing === 'back' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />;
-
   return (
-    <DarkModal title={title} actions={torchButton} onClose={onClose}>
+    <>
       <StatusBar style="light" />
       <View ref={viewfinderRef} style={styles.fill}>
         <CameraView
@@ -48,6 +46,16 @@ export function CameraModal({ title, facing, onCaptured, onUnavailable, onClose 
           </View>
         </Tappable>
       </Column>
+    </>
+  );
+}
+
+export function CameraModal({ title, facing, onClose, ...cameraProps }) {
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const torchButton = facing === 'back' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />;
+  return (
+    <DarkModal title={title} actions={torchButton} onClose={onClose}>
+      <Camera facing={facing} isTorchOn={isTorchOn} {...cameraProps} />
     </DarkModal>
   );
 }

@@ -3,8 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PALETTES } from '../../constants/palettes';
 import { GAP } from '../../constants/tokens';
+import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
 import { PaletteContext } from '../../hooks/common/usePalette';
-import { IconButton, Row, StyledText } from '../common';
+import { IconButton, Row, StyledText, ToastHost } from '../common';
 
 /** `children` are extra buttons, shown before Close. */
 export function DarkModalHeader({ title, onClose, children }) {
@@ -31,8 +32,11 @@ export function DarkModalHeader({ title, onClose, children }) {
 /** A full-screen modal that is dark in both colour schemes. It is open while it is mounted. */
 export function DarkModal({ title, actions, onClose, children }) {
   const insets = useSafeAreaInsets();
+  // A toast's action or a notification can open another screen while the modal is mounted.
+  const isScreenFocused = useIsScreenFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -45,6 +49,7 @@ export function DarkModal({ title, actions, onClose, children }) {
           {actions}
         </DarkModalHeader>
         <PaletteContext value={PALETTES.dark}>{children}</PaletteContext>
+        {isScreenFocused && <ToastHost container="darkModal" />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,20 +1,37 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import ImageViewing from 'react-native-image-viewing';
 import { PALETTES } from '../../constants/palettes';
+import { useIsScreenFocused } from '../../hooks/common/useIsScreenFocused';
+import { ToastHost } from '../common';
 import { DarkModalHeader } from './DarkModal';
+
+// ImageViewing passes no props to its header, and an inline component would remount on each render.
+const HeaderPropsContext = createContext(null);
+
+function ViewerHeader() {
+  const headerProps = useContext(HeaderPropsContext);
+  return (
+    <>
+      <DarkModalHeader {...headerProps} />
+      <ToastHost container="darkModal" />
+    </>
+  );
+}
 
 /** A full-screen, zoomable image. It is open while it is mounted. */
 export function ImageViewer({ uri, label, onClose }) {
   const images = useMemo(() => [{ uri }], [uri]);
-  const renderHeader = () => <DarkModalHeader title={label} onClose={onClose} />;
+  const isScreenFocused = useIsScreenFocused();
   return (
-    <ImageViewing
-      visible
-      images={images}
-      imageIndex={0}
-      backgroundColor={PALETTES.dark.page}
-      HeaderComponent={renderHeader}
-      onRequestClose={onClose}
-    />
+    <HeaderPropsContext value={{ title: label, onClose }}>
+      <ImageViewing
+        visible={isScreenFocused}
+        images={images}
+        imageIndex={0}
+        backgroundColor={PALETTES.dark.page}
+        HeaderComponent={ViewerHeader}
+        onRequestClose={onClose}
+      />
+    </HeaderPropsContext>
   );
 }

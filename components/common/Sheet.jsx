@@ -92,7 +92,7 @@ export function Sheet({
             />
           </View>
         </KeyboardAvoidingView>
-        {isScreenFocused && <ToastHost isInSheet />}
+        {isScreenFocused && <ToastHost container="sheet" />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -66,21 +66,29 @@ const createToastConfig = (style) => ({
 // The default spring runs on the JS thread for about a second, except on iOS.
 const ANIMATION_CONFIG = { type: 'timing', duration: TRANSITION_MS };
 
-/** A native Modal covers the root view, so each Sheet has a host of its own. */
-export function ToastHost({ isInSheet }) {
+const DARK_MODAL_HEADER_HEIGHT = MIN_HEIGHT.target + 2 * GAP.md;
+
+/**
+ * A Modal covers the root view, so each has a host of its own. `container` is "root", "sheet" or
+ * "darkModal", and positions the toast clear of that container's buttons.
+ */
+export function ToastHost({ container = 'root' }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isTop = useIsTopToastHost(isInSheet);
+  const isTop = useIsTopToastHost(container !== 'root');
   if (!isTop) return null;
 
-  const frameStyle = isInSheet
-    ? styles.besideCloseButton
-    : [styles.besideBackButton, isWide && styles.besideSideBar];
+  const frameStyle = {
+    root: [styles.besideBackButton, isWide && styles.besideSideBar],
+    sheet: styles.besideCloseButton,
+    darkModal: styles.belowHeader,
+  }[container];
+  const headerHeight = container === 'darkModal' ? DARK_MODAL_HEADER_HEIGHT : 0;
   return (
     <Toast
       config={createToastConfig(frameStyle)}
       animationConfig={ANIMATION_CONFIG}
-      topOffset={insets.top + GAP.sm}
+      topOffset={insets.top + headerHeight + GAP.sm}
     />
   );
 }
@@ -89,6 +97,7 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', width: '100%', maxWidth: WIDTH.column, pointerEvents: 'box-none' },
   besideBackButton: { paddingLeft: MIN_HEIGHT.target + GAP.xs, paddingRight: GAP.sm },
   besideCloseButton: { paddingLeft: GAP.sm, paddingRight: MIN_HEIGHT.target + GAP.sm },
+  belowHeader: { paddingHorizontal: GAP.sm },
   besideSideBar: { marginLeft: WIDTH.sideBar },
   // Keeps the action in one position, whatever the length of the message.
   fullWidth: { width: '100%' },

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { hideToast, restoreToast } from '../../utils/toast';
 
-// The state setter of each mounted host, from the root to the topmost sheet.
+// The state setter of each mounted host, from the root to the topmost modal.
 let hostSetters = [];
 
 function updateHosts(setters) {
@@ -10,14 +10,14 @@ function updateHosts(setters) {
   if (setters.length === 0) hideToast();
 }
 
-/** True for the one ToastHost that no sheet covers. The active toast moves to that host. */
-export function useIsTopToastHost(isInSheet) {
+/** True for the one ToastHost that no modal covers. The active toast moves to that host. */
+export function useIsTopToastHost(isInModal) {
   const [isTop, setIsTop] = useState(false);
 
   useEffect(() => {
-    updateHosts(isInSheet ? [...hostSetters, setIsTop] : [setIsTop, ...hostSetters]);
+    updateHosts(isInModal ? [...hostSetters, setIsTop] : [setIsTop, ...hostSetters]);
     return () => updateHosts(hostSetters.filter((setter) => setter !== setIsTop));
-  }, [isInSheet]);
+  }, [isInModal]);
 
   useEffect(() => {
     if (isTop) restoreToast();
