@@ -108,6 +108,41 @@ test('a person’s sheet leads to the rota', async () => {
   expect(await screen.findByRole('heading', { name: 'Rota' })).toBeOnTheScreen();
 });
 
+describe('a rota with an open slot and no stewards', () => {
+  beforeEach(async () => {
+    const [{ shiftId, postId, teamId, start, end }] = storeStaffedEvent().rows;
+    server.state.events[0].teams = [{ id: teamId, name: 'North' }];
+    server.state.rotaShifts = [{ id: shiftId, postId, teamId, start, end, userId: null }];
+    server.state.suggestion.unfilled = [{ shiftId, reason: 'Nobody is available.' }];
+    await launchControlScreen(/^Rota/);
+  });
+
+  test('leads from the slot to Accounts', async () => {
+    await pressButton(/^Assign Gate 4/);
+    await pressButton('Open Accounts');
+    expect(await screen.findByRole('heading', { name: 'Accounts' })).toBeOnTheScreen();
+  });
+
+  test('leads from Fill to the availability answers', async () => {
+    await pressButton('Fill open slots');
+    await pressButton('See who’s available');
+    expect(await screen.findByRole('heading', { name: 'Who’s available' })).toBeOnTheScreen();
+  });
+});
+
+test('an event that is cancelled while its rota is open can be reinstated from there', async () => {
+  const { event } = storeStaffedEvent();
+  await launchControlScreen('Event details');
+  await pressButton('Open rota');
+  event.cancelled = true;
+  await advanceTime(15_000);
+  await pressButton('Open the event');
+  await pressButton('Reinstate');
+  await pressButton('Yes, reinstate event');
+
+  expect(server.getWrites('PATCH /events/:id')).toMatchObject([{ cancelled: false }]);
+});
+
 test('a sign-off sends the list as it was when the form opened', async () => {
   const { rows } = storeStaffedEvent();
   await launchControlScreen('Ready to open?');

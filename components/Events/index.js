@@ -1,4 +1,5 @@
 export { BriefingPanel } from './BriefingPanel';
+export { CancelledNotice } from './CancelledNotice';
 export { EventActions } from './EventActions';
 export { EventItem } from './EventItem';
 export { EventList } from './EventList';

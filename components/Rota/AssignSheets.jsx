@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useAsyncTask } from '../../hooks/common/useAsyncTask';
 import { useSaveRows } from '../../hooks/control/useRotaSave';
 import { describeSlot } from '../../utils/rotaRows';
 import { rankCandidates } from '../../utils/rotaWarnings';
+import { isAdmin } from '../../rules/roles';
 import { createSearchMatcher } from '../../rules/search';
 import { joinParts } from '../../utils/text';
 import { describeUserRole } from '../../utils/users';
@@ -49,10 +51,22 @@ function CandidateItem({ candidate: { person, warnings }, ...props }) {
   );
 }
 
+function NoStaffNotice() {
+  const navigation = useNavigation();
+  return (
+    <Notice
+      title="No stewards yet"
+      message="Invite them, or import your staff list."
+      action={{ label: 'Open Accounts', onPress: () => navigation.navigate('Accounts') }}
+    />
+  );
+}
+
 /** With `allowsMoves`, someone who holds an overlapping slot on this rota can be chosen. */
 function CandidateList({ rota, row, allowsMoves, onChoose }) {
   const [searchText, setSearchText] = useState('');
   const candidates = useMemo(() => rankCandidates(rota, row), [rota, row]);
+  const hasStaff = [...rota.peopleById.values()].some((person) => !isAdmin(person));
   const matchesSearch = createSearchMatcher(searchText);
   const matches = candidates.filter(({ person }) =>
     matchesSearch(person.name, person.tabardNumber),
@@ -71,6 +85,7 @@ function CandidateList({ rota, row, allowsMoves, onChoose }) {
 
   return (
     <>
+      {!hasStaff && <NoStaffNotice />}
       <SearchField label="Search name or tabard" value={searchText} onChange={setSearchText} />
       <GroupedList
         sections={sections}

@@ -5,11 +5,19 @@ import { EmptyMessage } from '../common';
 /** Points to the first thing that the event lacks: posts, a team or slots. */
 export function EmptyRota({ rota: { event, postsById }, onOpenSheet }) {
   const navigation = useNavigation();
+  const openEvent = () => navigation.navigate('EventDetail', { eventId: event.id });
   const openVenue = () => navigation.navigate('VenueDetail', { venueId: event.venueId });
   const addTeam = () => onOpenSheet({ name: 'team', team: { eventId: event.id } });
 
   if (event.cancelled) {
-    return <EmptyMessage icon="close-circle-outline" title="This event is cancelled" />;
+    return (
+      <EmptyMessage
+        icon="close-circle-outline"
+        title="This event is cancelled"
+        message="Reinstate it to bring its shifts back."
+        action={{ label: 'Open the event', onPress: openEvent }}
+      />
+    );
   }
   if (excludeArchived([...postsById.values()]).length === 0) {
     return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRotaSuggestion } from '../../hooks/control/useRotaSuggestion';
 import { groupBy } from '../../rules/collections';
 import { describeSlot, getAssigneeName } from '../../utils/rotaRows';
@@ -22,9 +23,13 @@ const buildUnfilledSections = (unfilled, rota) =>
   });
 
 export function FillSheet({ rota, onStage, onClose }) {
+  const navigation = useNavigation();
   const { query, proposals, unfilled } = useRotaSuggestion(rota);
   const openCount = proposals.length + unfilled.length;
   const stageProposals = () => onStage(proposals.map(({ id, userId }) => ({ id, userId })));
+  const openAvailability = () =>
+    navigation.navigate('EventAvailability', { eventId: rota.event.id });
+  const hasProposals = proposals.length > 0;
   const sections = [
     ...buildUnfilledSections(unfilled, rota),
     {
@@ -39,21 +44,25 @@ export function FillSheet({ rota, onStage, onClose }) {
       ),
     },
   ];
-  const footer = proposals.length > 0 && (
+  const footer = hasProposals ? (
     <Button
       label={`Use ${formatCount(proposals.length, 'proposal')}`}
       size="large"
       onPress={stageProposals}
     />
+  ) : (
+    <Button label="See who’s available" tone="brand" onPress={openAvailability} />
   );
   const result = `${proposals.length.toLocaleString('en-GB')} of ${formatCount(openCount, 'open slot')} can be filled.`;
 
   return (
     <GroupedListSheet
       title="Fill open slots"
-      subtitle={openCount > 0 && `${result} Nobody is told until you save.`}
+      subtitle={
+        openCount > 0 && (hasProposals ? `${result} Nobody is told until you save.` : result)
+      }
       sections={sections}
-      footer={footer}
+      footer={openCount > 0 && footer}
       onClose={onClose}
     >
       <QueryBoundary query={query}>

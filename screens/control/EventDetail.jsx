@@ -1,11 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { Column, MenuList, Notice, Page, QueryBoundary } from '../../components/common';
-import { BriefingPanel, EventActions, StaffingPanel, TeamsPanel } from '../../components/Events';
+import { Column, MenuList, Page, QueryBoundary } from '../../components/common';
+import {
+  BriefingPanel,
+  CancelledNotice,
+  EventActions,
+  StaffingPanel,
+  TeamsPanel,
+} from '../../components/Events';
 import { ArchivedNotice } from '../../components/Setup';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useEventDetail } from '../../hooks/control/useEventDetail';
 import { describeEventSchedule } from '../../utils/eventPlanning';
+import { joinParts } from '../../utils/text';
 
 export function EventDetail({ route }) {
   const { eventId } = route.params;
@@ -16,7 +23,7 @@ export function EventDetail({ route }) {
   const renderEvent = () => (
     <>
       <ArchivedNotice entityType={ENTITY_TYPES.event} record={event} />
-      {event.cancelled && <Notice tone="caution" title="This event is cancelled" />}
+      <CancelledNotice event={event} />
       {/* One component for both layouts, so that rotating a tablet keeps an open form mounted. */}
       <Column gap="lg" style={isWide && styles.horizontal}>
         <Column gap="lg" flex={columnFlex}>
@@ -37,7 +44,7 @@ export function EventDetail({ route }) {
   return (
     <Page
       title={event?.name ?? 'Event'}
-      subtitle={event && describeEventSchedule(event)}
+      subtitle={event && joinParts(event.cancelled && 'Cancelled', describeEventSchedule(event))}
       isFullWidth
     >
       <QueryBoundary query={query}>{renderEvent}</QueryBoundary>
