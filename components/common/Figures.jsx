@@ -9,12 +9,21 @@ import { Tappable } from './Tappable';
 
 const MIN_FIGURE_WIDTH = 66;
 const TWO_COLUMN_BASIS = '40%';
+const THREE_COLUMN_BASIS = '30%';
+const MAX_PHONE_COLUMN_COUNT = 4;
 
-function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
+function useFigureBasis(figureCount) {
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const isWide = useIsWide();
+  if (isNarrow) return TWO_COLUMN_BASIS;
+  if (!isWide && figureCount > MAX_PHONE_COLUMN_COUNT) return THREE_COLUMN_BASIS;
+  return MIN_FIGURE_WIDTH * fontScale;
+}
+
+function Figure({ label, value, tone = 'neutral', isSelected, flexBasis, onPress }) {
   const { surface, edge, tones } = usePalette();
   const isWide = useIsWide();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = useIsNarrow() ? TWO_COLUMN_BASIS : MIN_FIGURE_WIDTH * fontScale;
   const Container = onPress ? Tappable : View;
   const colours = isSelected
     ? { backgroundColor: tones[tone].fill, borderColor: tones[tone].ink }
@@ -44,10 +53,11 @@ function Figure({ label, value, tone = 'neutral', isSelected, onPress }) {
 
 /** A row of headline numbers. Each of `figures` is `{ label, value, tone, isSelected, onPress }`. */
 export function Figures({ figures }) {
+  const flexBasis = useFigureBasis(figures.length);
   return (
     <Row gap="sm" align="stretch" wraps>
       {figures.map((figure) => (
-        <Figure key={figure.label} {...figure} />
+        <Figure key={figure.label} {...figure} flexBasis={flexBasis} />
       ))}
     </Row>
   );
