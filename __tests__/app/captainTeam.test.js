@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import { buildInterval, MINUTE_MS, toInstant } from '../../rules/time';
 import {
   advanceTime,
@@ -155,6 +155,26 @@ describe('a steward with no arrival on a shift that has ended', () => {
   test('can still be marked arrived', async () => {
     await markArrived('Asha Patel');
     expect(getMarks()).toMatchObject([{ action: 'arrived' }]);
+  });
+});
+
+describe('with large text on a small phone', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(async () => {
+    Dimensions.set({ window: { ...defaultWindow, width: 360, fontScale: 1.6 } });
+    await openTeam();
+  });
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test('the status button marks a steward arrived', async () => {
+    await markArrived('Asha Patel');
+    expect(getRow('Asha Patel')).toHaveTextContent(/In 17:45/);
+  });
+
+  test('the briefing list omits portraits', async () => {
+    await pressButton('Brief team');
+    const item = await screen.findByRole('checkbox', { name: /Asha Patel/ });
+    expect(item).not.toHaveTextContent(/AP/);
   });
 });
 

@@ -28,7 +28,7 @@ function ShiftItem({ shift, now }) {
   const isNarrow = useIsNarrow();
   return (
     <ListItem
-      leading={!isNarrow && <ShiftTimes shift={shift} />}
+      leading={<ShiftTimes shift={shift} />}
       overline={isNarrow && formatInterval(shift)}
       title={shift.eventName}
       subtitle={`${joinParts(shift.postName, ROLE_LABELS[shift.role])}\n${shift.venueName}`}

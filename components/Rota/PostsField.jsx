@@ -43,7 +43,7 @@ function PostsSheet({ posts, selectedIds, onChange, onClose }) {
       <ListItem
         role="checkbox"
         aria-checked={isChecked}
-        leading={<CheckMark isChecked={isChecked} />}
+        checkMark={<CheckMark isChecked={isChecked} />}
         title={label}
         hasChevron={false}
         onPress={togglePosts}

@@ -4,7 +4,11 @@ import { formatDuration, getDurationMs } from '../../rules/time';
 import { formatShiftTimes } from '../../rules/shiftText';
 import { formatBriefingStatus } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
-import { ListItem, Panel } from '../common';
+import { IconWell, ListItem, Panel } from '../common';
+
+function Fact({ icon, tone, ...itemProps }) {
+  return <ListItem leading={<IconWell icon={icon} tone={tone} />} {...itemProps} />;
+}
 
 export function ShiftFacts({ shift }) {
   const navigation = useNavigation();
@@ -14,25 +18,25 @@ export function ShiftFacts({ shift }) {
   };
   return (
     <Panel isList>
-      <ListItem
+      <Fact
         icon="location-outline"
         overline={`Post at ${shift.venueName}`}
         title={shift.postName}
         subtitle={joinParts(shift.zoneName, shift.floorLabel)}
       />
-      <ListItem
+      <Fact
         icon="time-outline"
         overline="Times"
         title={formatShiftTimes(shift)}
         subtitle={joinParts(formatDuration(getDurationMs(shift)), ROLE_LABELS[shift.role])}
       />
-      <ListItem
+      <Fact
         icon="people-outline"
         overline="Captain"
         title={shift.captainName}
         subtitle={`Team: ${shift.teamName}`}
       />
-      <ListItem
+      <Fact
         icon="reader-outline"
         tone={shift.briefedAt ? 'good' : 'brand'}
         overline="Briefing"

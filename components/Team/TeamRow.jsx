@@ -1,26 +1,15 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { CORNER, GAP, MAX_FIXED_FONT_SCALE, MIN_HEIGHT } from '../../constants/tokens';
-import { useIsNarrow } from '../../hooks/common/useIsNarrow';
 import { usePalette } from '../../hooks/common/usePalette';
 import { FLAG_LABELS, getAssignmentKey, STATUS_LABELS } from '../../rules/attendance';
 import { isLapsed } from '../../rules/licences';
 import { formatInterval } from '../../rules/time';
 import { canMarkArrived, describeRowTimes } from '../../utils/teams';
 import { ATTENDANCE_TONES } from '../../utils/tones';
-import {
-  Chip,
-  Column,
-  Icon,
-  IconWell,
-  ListItem,
-  PanelSegment,
-  Portrait,
-  Row,
-  StyledText,
-  Tappable,
-} from '../common';
+import { Chip, Icon, IconWell, ListItem, PanelSegment, Row, StyledText, Tappable } from '../common';
 import { AbsenceChip, AttendanceChip, LicenceChip } from '../Status';
+import { MemberLayout } from './MemberLayout';
 
 const STATUS_ICONS = {
   expected: 'ellipse-outline',
@@ -46,16 +35,52 @@ const NameButton = memo(function NameButton({ name, rowKey, onOpen }) {
   );
 });
 
-function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
-  const { tones } = usePalette();
-  const isNarrow = useIsNarrow();
-  const isMarkable = canMarkArrived(row);
-  const markArrived = () => isMarkable && onMarkArrived(row);
+function MemberDetails({ row, isAbsent }) {
   const showsAbsence = isAbsent && row.status === 'expected';
   const hasFlags = isLapsed(row.licenceState) || showsAbsence || row.removed;
+  return (
+    <>
+      <StyledText variant="support" color="second" isNumeric>
+        {describeRowTimes(row)}
+      </StyledText>
+      {hasFlags && (
+        <Row gap="xs" wraps style={styles.flags}>
+          {isLapsed(row.licenceState) && <LicenceChip state={row.licenceState} />}
+          {showsAbsence && <AbsenceChip />}
+          {row.removed && <Chip label={FLAG_LABELS.not_booked} tone="caution" />}
+        </Row>
+      )}
+    </>
+  );
+}
+
+// It stays enabled after the mark, because disabling it would drop the focus.
+function StatusButton({ name, status, isMarkable, onPress }) {
+  return (
+    <Tappable
+      aria-label={isMarkable ? `${STATUS_LABELS[status]}. Mark ${name} arrived` : undefined}
+      onPress={onPress}
+      style={styles.status}
+    >
+      <Icon name={STATUS_ICONS[status]} size={34} color={ATTENDANCE_TONES[status]} />
+      <StyledText
+        variant="label"
+        color={ATTENDANCE_TONES[status]}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        isCentred
+      >
+        {STATUS_LABELS[status]}
+      </StyledText>
+    </Tappable>
+  );
+}
+
+function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
+  const { tones } = usePalette();
+  const isMarkable = canMarkArrived(row);
+  const markArrived = () => isMarkable && onMarkArrived(row);
 
   // The whole row takes a tap. The status button is its equivalent for keyboards and screen readers.
-  // It stays enabled after the mark, because disabling it would drop the focus.
   return (
     <Pressable
       accessible={false}
@@ -68,40 +93,19 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
         pressed && isMarkable && { backgroundColor: tones.good.fill },
       ]}
     >
-      {!isNarrow && <Portrait name={row.name} photoUrl={row.photoUrl} size={48} />}
-      <Column
-        flex={1}
-        gap={null}
-        align="flex-start"
-        style={[styles.details, !isNarrow && styles.besidePortrait]}
-      >
-        <NameButton name={row.name} rowKey={getAssignmentKey(row)} onOpen={onOpen} />
-        <StyledText variant="support" color="second" isNumeric>
-          {describeRowTimes(row)}
-        </StyledText>
-        {hasFlags && (
-          <Row gap="xs" wraps style={styles.flags}>
-            {isLapsed(row.licenceState) && <LicenceChip state={row.licenceState} />}
-            {showsAbsence && <AbsenceChip />}
-            {row.removed && <Chip label={FLAG_LABELS.not_booked} tone="caution" />}
-          </Row>
-        )}
-      </Column>
-      <Tappable
-        aria-label={isMarkable ? `${STATUS_LABELS[status]}. Mark ${row.name} arrived` : undefined}
-        onPress={markArrived}
-        style={styles.status}
-      >
-        <Icon name={STATUS_ICONS[status]} size={34} color={ATTENDANCE_TONES[status]} />
-        <StyledText
-          variant="label"
-          color={ATTENDANCE_TONES[status]}
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          isCentred
-        >
-          {STATUS_LABELS[status]}
-        </StyledText>
-      </Tappable>
+      <MemberLayout
+        row={row}
+        nameButton={<NameButton name={row.name} rowKey={getAssignmentKey(row)} onOpen={onOpen} />}
+        details={<MemberDetails row={row} isAbsent={isAbsent} />}
+        statusButton={
+          <StatusButton
+            name={row.name}
+            status={status}
+            isMarkable={isMarkable}
+            onPress={markArrived}
+          />
+        }
+      />
     </Pressable>
   );
 }
@@ -132,9 +136,7 @@ export const TeamRow = memo(function TeamRow({ isFirst, isLast, ...props }) {
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: GAP.md },
-  besidePortrait: { paddingLeft: GAP.md },
-  details: { paddingTop: GAP.xs, paddingBottom: GAP.sm + 2 },
+  row: { paddingLeft: GAP.md },
   nameTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_HEIGHT.target },
   nameOutline: {
     flexDirection: 'row',
@@ -149,5 +151,11 @@ const styles = StyleSheet.create({
   },
   name: { minWidth: 0 },
   flags: { maxWidth: '100%', paddingTop: GAP.xs },
-  status: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 88 },
+  status: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 88,
+    paddingHorizontal: GAP.xs + 2,
+  },
 });

@@ -6,8 +6,8 @@ import { StyledText } from './StyledText';
 import { Tappable } from './Tappable';
 
 /** With large text, a `trailing` that is wider than an icon button wraps below `children`. */
-function ItemBody({ trailing, children }) {
-  if (useIsNarrow()) {
+function ItemBody({ isNarrow, trailing, children }) {
+  if (isNarrow) {
     return (
       <View style={styles.wrappingBody}>
         <View style={styles.wrappingText}>{children}</View>
@@ -23,10 +23,14 @@ function ItemBody({ trailing, children }) {
   );
 }
 
-/** `overline` is a small label above `title`. `children` go below `subtitle`. */
+/**
+ * The item starts with `icon`, `checkMark` or `leading`. With large text `leading` is omitted, to
+ * leave room for a long name. `overline` is a small label above `title`. `children` go last.
+ */
 export function ListItem({
   icon,
   tone,
+  checkMark,
   leading,
   overline,
   title,
@@ -37,11 +41,13 @@ export function ListItem({
   children,
   ...props
 }) {
+  const isNarrow = useIsNarrow();
   const Container = onPress ? Tappable : View;
   return (
     <Container style={styles.item} onPress={onPress} {...props}>
-      {icon ? <IconWell icon={icon} tone={tone} /> : leading}
-      <ItemBody trailing={trailing}>
+      {icon ? <IconWell icon={icon} tone={tone} /> : checkMark}
+      {!isNarrow && leading}
+      <ItemBody isNarrow={isNarrow} trailing={trailing}>
         {Boolean(overline) && (
           <StyledText variant="support" color="second">
             {overline}
@@ -77,6 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP.sm,
   },
-  wrappingText: { flexGrow: 1, width: '70%', gap: 2 },
+  wrappingText: { flexGrow: 1, width: '80%', gap: 2 },
   trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: GAP.xs },
 });
