@@ -1,7 +1,14 @@
 import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
+import { waitUntil } from '../../test-utils/server/waitUntil.js';
 
 const server = setUpTestServer();
+
+async function isQueryWaitingForLock() {
+  const { rowCount } = await server.db.raw(`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
+  return rowCount > 0;
+}
 
 describe('a board that has already been cached', () => {
   let fixture;
@@ -32,8 +39,38 @@ describe('a board that has already been cached', () => {
     expect(await fixture.getBoardRows()).toMatchObject([{ postName: 'Gate 5' }]);
   });
 
-  test('shows a renamed user', async () => {
-    await fixture.admin.ok.patch(`/users/${fixture.steward.id}`, { name: 'Asha Shah' });
+  test.each([
+    ['/users', 'steward', 'name'],
+    ['/posts', 'post', 'postName'],
+    ['/zones', 'zone', 'zoneName'],
+    ['/teams', 'team', 'teamName'],
+  ])('shows a name changed through %s', async (path, recordName, rowField) => {
+    await fixture.admin.ok.patch(`${path}/${fixture[recordName].id}`, { name: 'Renamed' });
+    expect(await fixture.getBoardRows()).toMatchObject([{ [rowField]: 'Renamed' }]);
+  });
+
+  test('shows that a certificate type is no longer required', async () => {
+    await fixture.admin.ok.patch(`/certificate-types/${certificateType.id}`, {
+      requiredForRole: false,
+    });
+    expect(await fixture.getBoardRows()).toMatchObject([{ licenceState: 'not_required' }]);
+  });
+
+  test('shows the reversal of a change that committed during a rebuild', async () => {
+    const renameSteward = (name) =>
+      fixture.admin.ok.patch(`/users/${fixture.steward.id}`, { name });
+    await renameSteward('Asha Shah');
+    let rebuild;
+    // The lock pauses the rebuild after it has read the checksums, and before it reads the rows.
+    await server.db.transaction(async (transaction) => {
+      await transaction.raw('lock table entries');
+      rebuild = fixture.getBoardRows();
+      await waitUntil(isQueryWaitingForLock);
+      await renameSteward('Asha Khan');
+    });
+    await rebuild;
+
+    await renameSteward('Asha Shah');
     expect(await fixture.getBoardRows()).toMatchObject([{ name: 'Asha Shah' }]);
   });
 

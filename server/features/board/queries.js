@@ -1,5 +1,4 @@
 import { prepareStatement } from '../../db/statements.js';
-import { buildRevisionSql } from '../../http/revisions.js';
 import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
 
 export const selectTeamAssignments = prepareStatement(`
@@ -17,21 +16,9 @@ export const selectEventAttendance = prepareStatement(`
     where "eventId" = :eventId and kind = 'attendance' and "userId" = user_id
     order by "shiftId", number) entry`);
 
-/** Entries are append-only, so `entryCount` changes whenever a team's attendance does. */
-export const selectTeamEntryCounts = prepareStatement(`
-  select a."teamId" as id, sum((
-    select count(*) from entries
-    where "eventId" = :eventId and kind = 'attendance' and "userId" = a."userId")) as "entryCount"
-  from assignments a
-  where a."eventId" = :eventId and a."teamId" = any(:teamIds)
-  group by a."teamId"`);
-
 const prepareTeamsQuery = (teamConditionSql) =>
   prepareStatement(`
-    select id, name, ${buildRevisionSql(':orgId', 'cast(:topics as text[])')} as revision
-    from teams
-    where "eventId" = :eventId and ${teamConditionSql}
-    order by name, id`);
+    select id, name from teams where "eventId" = :eventId and ${teamConditionSql} order by name, id`);
 
 export const selectAllTeams = prepareTeamsQuery('true');
 export const selectOwnTeams = prepareTeamsQuery('"captainId" = :userId');

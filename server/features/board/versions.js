@@ -1,0 +1,50 @@
+import { prepareStatement } from '../../db/statements.js';
+import { buildRevisionSql, ORGANISATION_TOPIC } from '../../http/revisions.js';
+
+// Queries that detect changes to board rows. "Set-up" is every input of a row except its entries.
+
+const SETUP_TOPICS = [ORGANISATION_TOPIC, 'rota', 'licences'];
+
+const selectRevision = prepareStatement(`
+  select ${buildRevisionSql(':orgId', 'cast(:topics as text[])')} as revision`);
+
+/** Changes with any set-up write in the organisation, whichever teams it affects. */
+export async function selectSetupRevision({ db, actor }) {
+  const [{ revision }] = await selectRevision(db, { orgId: actor.orgId, topics: SETUP_TOPICS });
+  return revision;
+}
+
+const buildChecksumSql = (table, conditionSql) => `
+  (select sum(hash_record_extended(r, 0)) from ${table} r where ${conditionSql})`;
+
+// Must cover every table that liveRows.js reads, except entries.
+const selectChecksums = prepareStatement(`
+  with a as (select * from assignments where "eventId" = :eventId and "teamId" = any(:teamIds)),
+    t as (select * from teams where id = any(:teamIds))
+  select id, sum(hash) as checksum from (
+    select id, hash_record_extended(t, 0) as hash from t
+    union all select "teamId", hash_record_extended(a, 0) from a
+    union all select "teamId", ${buildChecksumSql('users', 'r.id = a."userId"')} from a
+    union all select "teamId", ${buildChecksumSql('certificates', 'r."userId" = a."userId"')} from a
+    union all select id, ${buildChecksumSql('certificate_types', 'r."orgId" = :orgId')} from t
+    union all select "teamId", ${buildChecksumSql('post_locations', 'r."postId" = a."postId"')}
+      from a group by "teamId", "postId") hashes
+  group by id`);
+
+/** `checksum` changes with a team's set-up. It costs about a tenth as much as building the rows. */
+export async function selectTeamChecksums({ db, actor }, eventId, teamIds) {
+  if (teamIds.length === 0) return [];
+  return selectChecksums(db, { orgId: actor.orgId, eventId, teamIds });
+}
+
+const selectEntryCounts = prepareStatement(`
+  select a."teamId" as id, sum((
+    select count(*) from entries
+    where "eventId" = :eventId and kind = 'attendance' and "userId" = a."userId")) as "entryCount"
+  from assignments a
+  where a."eventId" = :eventId and a."teamId" = any(:teamIds)
+  group by a."teamId"`);
+
+/** Entries are append-only, so `entryCount` changes whenever a team's attendance does. */
+export const selectTeamEntryCounts = ({ db }, eventId, teamIds) =>
+  selectEntryCounts(db, { eventId, teamIds });
