@@ -2,6 +2,7 @@ import { constants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import { routes } from './features/index.js';
+import { createSessionLoader } from './http/authenticate.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
 import { createApiHeaders, createPageHeaders } from './http/headers.js';
@@ -23,7 +24,11 @@ function rejectUnknownRoute() {
 
 /** `dependencies` is `{ settings, log, db, mailer, pushChannel, getTime, webRoot }`. */
 export function createApp(dependencies) {
-  const services = { ...dependencies, rateLimiters: createRateLimiters(dependencies.db) };
+  const services = {
+    ...dependencies,
+    rateLimiters: createRateLimiters(dependencies.db),
+    sessionLoader: createSessionLoader(dependencies.db),
+  };
   const apiRoutes = routes.filter((route) => !route.mountAtRoot);
   const rootRoutes = routes.filter((route) => route.mountAtRoot);
 

@@ -55,3 +55,11 @@ test('a check-in invalidates the board and the steward’s shifts, but not other
   const responses = await Promise.all(pollers.map((poll) => poll()));
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 304]);
 });
+
+test('concurrent requests are each answered for their own session', async () => {
+  const { admin, captain, steward } = await createEventFixture(server);
+  const unknownAgent = server.createAgent({ token: 'unknown' });
+  const agents = Array(5).fill([admin, unknownAgent, captain, steward]).flat();
+  const responses = await Promise.all(agents.map((agent) => agent.get('/me')));
+  expect(responses.map(({ body }) => body.id)).toEqual(agents.map((agent) => agent.id));
+});

@@ -3,7 +3,6 @@ import { groupBy } from '../../rules/collections.js';
 import { UUID_PATTERN } from '../../rules/schemas/fields.js';
 import { toIso } from '../../rules/time.js';
 import { authenticateRequest } from './authenticate.js';
-import { limitConcurrency } from './concurrency.js';
 import { ApiError } from './errors.js';
 import { ORGANISATION_TOPIC } from './revisions.js';
 
@@ -35,11 +34,10 @@ async function authoriseRequest(context, route, request) {
 function createExpressRouter(routes, services) {
   const router = express.Router();
   for (const route of routes) {
-    const authoriseRouteRequest = limitConcurrency(authoriseRequest);
     router[route.method.toLowerCase()](route.path, async (request, response) => {
       const now = response.locals.now ?? toIso(services.getTime());
       const context = { services, db: services.db, now, params: parsePathParams(request) };
-      if (!route.isPublic) context.actor = await authoriseRouteRequest(context, route, request);
+      if (!route.isPublic) context.actor = await authoriseRequest(context, route, request);
       if (Object.values(context.params).includes(NIL_UUID)) throw new ApiError('not_found');
       await route.handleRequest(context, request, response);
     });
