@@ -31,8 +31,8 @@ export const CONCERN_TRANSITIONS = {
   withdraw: { from: ['open'], to: 'withdrawn' },
 };
 
-// As a fraction of the plan's long edge.
-const MAX_POST_DISTANCE = 0.15;
+/** As a fraction of the plan's long edge. */
+export const MAX_POST_DISTANCE = 0.15;
 
 export const isUnresolved = (concern) => ACTIVE_CONCERN_STATUSES.includes(concern.status);
 

@@ -57,7 +57,7 @@ export function defineReadRoute(endpoint, options, handler) {
  * those of the entries it appends, and any passed to `context.invalidateTopics`.
  */
 export function defineWriteRoute(endpoint, options, handler) {
-  const { requiresClientId = true, invalidatesOrganisation = true, isAppendOnly } = options;
+  const { requiresClientId = true, invalidatesOrganisation = true } = options;
   const envelopeSchema = requiresClientId ? writeEnvelopeSchema : EMPTY_SCHEMA;
   const route = { schema: EMPTY_SCHEMA, envelopeSchema, ...options };
   const sharesQueue = route.envelopeSchema === fieldWriteEnvelopeSchema && !route.hasOwnQueue;
@@ -73,7 +73,7 @@ export function defineWriteRoute(endpoint, options, handler) {
     // Slow work runs before the transaction, so that it holds no pooled connection.
     if (route.prepare) context.prepared = await route.prepare(context);
     const topics = [invalidatesOrganisation ? ORGANISATION_TOPIC : context.actor.id];
-    const writeOptions = { requestHash, topics, isAppendOnly };
+    const writeOptions = { requestHash, topics, isAppendOnly: route.isAppendOnly?.(input) };
     response.type('json').send(await commitRouteWrite(context, writeOptions, handler));
   });
 }

@@ -6,7 +6,7 @@ import { recordAttendance } from './service.js';
 export default [
   defineFieldWriteRoute(
     'POST /attendance',
-    { roles: ALL_ROLES, schema: attendanceSchema, isAppendOnly: true },
+    { roles: ALL_ROLES, schema: attendanceSchema, isAppendOnly: () => true },
     recordAttendance,
   ),
 ];

@@ -1,6 +1,5 @@
-import { insertOrgRow } from '../../db/orgScope.js';
 import { appendEntries } from '../record/append.js';
-import { CONCERNS_TOPIC } from './queries.js';
+import { CONCERNS_TOPIC, insertConcerns } from './queries.js';
 
 const snapshotConcern = (concern) => ({
   category: concern.category,
@@ -29,7 +28,9 @@ export async function appendConcernEntry(context, concern, action, note = null) 
 /** Stores a concern by the caller on `floor`, and adds it to the event's record. */
 export async function createConcern(context, floor, columns) {
   const { occurredAt, deviceAt, receivedAt, clockFlag, lat, lng } = context.provenance;
-  const concern = await insertOrgRow(context, 'concerns', {
+  const concern = {
+    id: context.clientId,
+    orgId: context.actor.orgId,
     userId: context.actor.id,
     floorId: floor.id,
     floorLabel: floor.label,
@@ -42,7 +43,9 @@ export async function createConcern(context, floor, columns) {
     clockFlag,
     lat,
     lng,
+    photoFileId: null,
     ...columns,
-  });
+  };
+  await insertConcerns(context.db, [concern]);
   await appendConcernEntry(context, concern, 'reported');
 }

@@ -1,5 +1,5 @@
 import { getFileUrl } from '../../../rules/files.js';
-import { prepareStatement } from '../../db/statements.js';
+import { prepareBulkInsert, prepareStatement } from '../../db/statements.js';
 import { buildWorksEventSql } from '../events/access.js';
 
 /** Separate from the event's topic, so that check-ins do not invalidate the concern lists. */
@@ -44,13 +44,26 @@ export const selectOpenConcerns = prepareStatement(`
   where c."orgId" = :orgId and c.status = 'open'
   order by c.urgent desc, c."receivedAt" desc, c.id limit ${MAX_OPEN_CONCERNS}`);
 
-// One JSON value parses several times faster than hundreds of rows.
-const selectFloorPostsJson = prepareStatement(`
-  select coalesce(json_agg(post), '[]') as posts from (
-    select "postId", "postName", x, y from post_locations
-    where "orgId" = :orgId and "floorId" = :floorId and not archived) post`);
+/**
+ * Floor `:floorId`, or null columns if there is none; no row unless `:eventId` exists. `nearbyPosts`
+ * are the candidates for findNearestPost: those within `:maxDistance` of `:x` and of `:y`.
+ */
+export const selectConcernFloor = prepareStatement(`
+  select f.id, f.label, f."planFileId", f."widthPx", f."heightPx",
+    f."venueId" = e."venueId" as "isAtEventVenue",
+    (select coalesce(json_agg(post), '[]') from (
+      select "postId", "postName", x, y from post_locations p
+      where p."orgId" = :orgId and p."floorId" = f.id and not p.archived
+        and greatest(abs(x - :x) * f."widthPx", abs(y - :y) * f."heightPx")
+          <= cast(:maxDistance as float) * greatest(f."widthPx", f."heightPx")) post) as "nearbyPosts"
+  from events e
+  left join floors f on f.id = :floorId and f."orgId" = e."orgId"
+  where e.id = :eventId and e."orgId" = :orgId`);
 
-export async function selectFloorPosts({ db, actor }, floorId) {
-  const [{ posts }] = await selectFloorPostsJson(db, { orgId: actor.orgId, floorId });
-  return posts;
-}
+// prettier-ignore
+export const insertConcerns = prepareBulkInsert('concerns', [
+  'id', 'orgId', 'eventId', 'userId', 'reporterName', 'source', 'preCheckId', 'category',
+  'description', 'urgent', 'photoFileId', 'floorId', 'floorLabel', 'planFileId', 'planWidthPx',
+  'planHeightPx', 'x', 'y', 'postId', 'postName', 'lat', 'lng', 'createdAt', 'deviceAt',
+  'receivedAt', 'clockFlag',
+]);

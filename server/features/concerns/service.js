@@ -3,6 +3,7 @@ import {
   CONCERN_TRANSITIONS,
   describeTransitionConflict,
   findNearestPost,
+  MAX_POST_DISTANCE,
 } from '../../../rules/concerns.js';
 import { DEFAULT_PLAN_SIZE } from '../../../rules/plans.js';
 import { isAdmin } from '../../../rules/roles.js';
@@ -13,8 +14,8 @@ import { attachFile } from '../files/attachments.js';
 import { appendConcernEntry, createConcern } from './creation.js';
 import {
   selectConcernById,
+  selectConcernFloor,
   selectEventConcerns,
-  selectFloorPosts,
   selectOpenConcerns,
   selectOwnConcerns,
 } from './queries.js';
@@ -36,10 +37,12 @@ export const listOpenConcerns = async ({ db, actor }) => ({
   items: await selectOpenConcerns(db, { orgId: actor.orgId }),
 });
 
-async function getEventFloor(context, eventId, floorId) {
-  const event = await getOrgRow(context, 'events', eventId);
-  const floor = await getOrgRow(context, 'floors', floorId);
-  if (floor.venueId !== event.venueId) {
+async function getEventFloor({ db, actor, input }) {
+  const bindings = { ...input, orgId: actor.orgId, maxDistance: MAX_POST_DISTANCE };
+  const [floor] = await selectConcernFloor(db, bindings);
+  if (!floor) throw new ApiError('not_found', 'That event can’t be found.');
+  if (!floor.id) throw new ApiError('not_found', 'That floor can’t be found.');
+  if (!floor.isAtEventVenue) {
     throw createFieldError('floorId', 'That floor isn’t at this event’s venue.');
   }
   return floor;
@@ -60,18 +63,18 @@ async function getShownFloor({ db }, floor, planFileId = floor.planFileId) {
 
 export async function reportConcern(context) {
   const { actor, clientId } = context;
-  const { callerName, floorId, planFileId, ...fields } = context.input;
+  const { callerName, planFileId, ...fields } = context.input;
   const isFromRadio = fields.source === 'radio';
   if (isFromRadio && !isAdmin(actor)) {
     throw new ApiError('forbidden', 'Only control can log a concern that came by radio.');
   }
 
-  const floor = await getEventFloor(context, fields.eventId, floorId);
+  const floor = await getEventFloor(context);
   const shownFloor = await getShownFloor(context, floor, planFileId);
   // Post positions are fractions of the current plan, so a pin on another cannot be compared.
   const isCurrentPlan = shownFloor.planFileId === floor.planFileId;
-  const posts = isCurrentPlan ? await selectFloorPosts(context, floorId) : [];
-  const { postId, postName } = findNearestPost(posts, fields, floor) ?? {};
+  const posts = isCurrentPlan ? floor.nearbyPosts : [];
+  const { postId = null, postName = null } = findNearestPost(posts, fields, floor) ?? {};
   if (fields.photoFileId) await attachFile(context, fields.photoFileId, 'concern', fields.eventId);
 
   const reporterName = (isFromRadio && callerName) || actor.name;

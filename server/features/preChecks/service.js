@@ -82,6 +82,10 @@ async function createIssueConcerns(context, { id, eventId, detail: { location, r
   }
 }
 
+/** Such a check creates no concern or attachment, so its entry is its only write. */
+export const hasNoIssueOrPhoto = ({ results }) =>
+  !results.some((result) => isIssue(result) || result.photoFileId);
+
 export async function submitPreCheck(context) {
   const { actor, clientId } = context;
   const { shiftId, postId } = context.input;
