@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import ImageViewing from 'react-native-image-viewing';
 import {
   launchSignedIn,
@@ -14,8 +14,9 @@ import { buildConcernPin } from '../../utils/coverage';
 const signInAsCaptain = () => launchSignedIn(buildUser({ name: 'Carys Morgan', role: 'captain' }));
 
 async function openMap() {
-  await signInAsCaptain();
   await openCaptainTool('Venue Map');
+  const nativeEvent = { layout: { width: 360, height: 480 } };
+  fireEvent(await screen.findByLabelText(/^Plan of/), 'layout', { nativeEvent });
 }
 
 test('after an offline restart, a post’s pin counts a captain’s queued mark', async () => {
@@ -26,7 +27,7 @@ test('after an offline restart, a post’s pin counts a captain’s queued mark'
   await markArrived('Asha Patel');
   await restartApp();
 
-  await openCaptainTool('Venue Map');
+  await openMap();
   expect(
     await screen.findByRole('button', { name: 'Gate 4: Some arrived, 1 of 2' }),
   ).toBeOnTheScreen();
@@ -35,6 +36,7 @@ test('after an offline restart, a post’s pin counts a captain’s queued mark'
 test('a post’s pin opens to who has not arrived, then who is in position', async () => {
   const { rows } = storeStaffedEvent();
   rows[1].status = 'arrived';
+  await signInAsCaptain();
   await openMap();
   await pressButton(/^Gate 4:/);
 
@@ -50,6 +52,7 @@ test('a post’s pin opens to who has not arrived, then who is in position', asy
 test('posts at one position are listed when their cluster is pressed', async () => {
   const { zone, post } = storeStaffedEvent();
   zone.posts.push({ ...post, id: 'search', name: 'Bag search' });
+  await signInAsCaptain();
   await openMap();
   await pressButton('2 pins together');
   await pressButton('Bag search: Nobody due');
@@ -74,6 +77,7 @@ describe('a concern’s pin', () => {
 
 test('the stored plan opens in the full-screen viewer', async () => {
   storeStaffedEvent();
+  await signInAsCaptain();
   await openMap();
   await pressButton('Full screen');
 

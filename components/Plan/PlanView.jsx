@@ -29,7 +29,8 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
   const { page, edge } = usePalette();
   const { uri } = useStoredFile(floor.planFileId);
   const viewRef = useRef(null);
-  const [viewSize, setViewSize] = useState(() => Dimensions.get('window'));
+  const [measuredSize, setMeasuredSize] = useState(null);
+  const viewSize = measuredSize ?? Dimensions.get('window');
   const [listedPins, setListedPins] = useState(null);
   const { zoom, settledZoom, zoomBy, gesture } = usePlanZoom(viewRef, viewSize);
   useDragClickGuard(viewRef, MAX_TAP_DISTANCE);
@@ -79,7 +80,7 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
   });
 
   function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.width > 0) setViewSize({ width: layout.width, height: layout.height });
+    if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height });
   }
 
   return (
@@ -106,14 +107,17 @@ export function PlanView({ floor, pins, caption, onPressPlan, style }) {
                   </Animated.View>
                 </View>
               </GestureDetector>
-              <PinLayer
-                pins={pins}
-                planRect={planRect}
-                viewSize={viewSize}
-                zoom={zoom}
-                settledZoom={settledZoom}
-                onPressCluster={openCluster}
-              />
+              {/* Which pins merge depends on the size, so a guess could mount hundreds in vain. */}
+              {measuredSize && (
+                <PinLayer
+                  pins={pins}
+                  planRect={planRect}
+                  viewSize={viewSize}
+                  zoom={zoom}
+                  settledZoom={settledZoom}
+                  onPressCluster={openCluster}
+                />
+              )}
             </Animated.View>
           </View>
         </GestureDetector>
