@@ -13,4 +13,5 @@ export const LIMITS = {
   staffListRows: 20_000,
   shiftsPerSave: 5000,
   headcount: 100_000,
+  listedAlerts: 50,
 };

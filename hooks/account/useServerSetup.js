@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { serverAddressSchema } from '../../rules/schemas/serverAddress';
 import { checkServerHealth } from '../../services/api/auth';
 import { RequestError } from '../../services/api/RequestError';
-import { serverAddressSchema } from '../../settings/serverUrl';
 import { usePreferences } from '../common/usePreferences';
 import { useSchemaForm } from '../common/useSchemaForm';
 

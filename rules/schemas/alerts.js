@@ -1,9 +1,8 @@
+import { LIMITS } from '../limits.js';
 import { createArrayField, createObjectSchema, uuidField } from './fields.js';
 
-export const MAX_LISTED_ALERTS = 50;
-
 export const alertsReadSchema = createObjectSchema({
-  alertIds: createArrayField(uuidField, MAX_LISTED_ALERTS).required('alertIds is required.'),
+  alertIds: createArrayField(uuidField, LIMITS.listedAlerts).required('alertIds is required.'),
 });
 
 export const deviceTokenSchema = createObjectSchema({

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { MAX_LISTED_ALERTS } from '../../rules/schemas/alerts';
+import { LIMITS } from '../../rules/limits';
 import { myAlertsQuery } from '../api/alerts';
 import { myAvailabilityQuery } from '../api/availability';
 import { myCertificatesQuery } from '../api/certificates';
@@ -8,7 +8,7 @@ import { getNotificationPermission, showNotification } from './notifier';
 
 // After a long absence, older alerts are listed behind the bell without a notification each.
 const MAX_NOTIFICATIONS_PER_SYNC = 3;
-const MAX_STORED_IDS = 2 * MAX_LISTED_ALERTS;
+const MAX_STORED_IDS = 2 * LIMITS.listedAlerts;
 const AFFECTED_QUERIES = [myAlertsQuery, myShiftsQuery, myAvailabilityQuery, myCertificatesQuery];
 
 /** Returns those of `alerts` that this device has not received before, and stores their ids. */

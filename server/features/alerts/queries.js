@@ -1,4 +1,4 @@
-import { MAX_LISTED_ALERTS } from '../../../rules/schemas/alerts.js';
+import { LIMITS } from '../../../rules/limits.js';
 import { prepareBulkInsert, prepareStatement } from '../../db/statements.js';
 
 /** Appends `items` to an alert whose id exists. PostgreSQL sets xmax to 0 only on a new row. */
@@ -19,7 +19,7 @@ export const selectOwnAlerts = prepareStatement(`
   from alerts a
   where a."userId" = :userId
   order by a."createdAt" desc, a.number desc
-  limit ${MAX_LISTED_ALERTS}`);
+  limit ${LIMITS.listedAlerts}`);
 
 export const selectDeliverableAlert = prepareStatement(`
   select a.*, u.name as "userName", u.email, o.name as "orgName"
