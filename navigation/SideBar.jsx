@@ -6,6 +6,7 @@ import { Logo, Row, StyledText } from '../components/common';
 import { GAP, WIDTH } from '../constants/tokens';
 import { RoutesContext, useMenu } from '../hooks/common/useMenu';
 import { usePalette } from '../hooks/common/usePalette';
+import { useStableCallback } from '../hooks/common/useStableCallback';
 import { useCurrentUser } from '../hooks/data/useCurrentUser';
 import { groupBy } from '../rules/collections';
 import { isAdmin } from '../rules/roles';
@@ -32,17 +33,19 @@ export function SideBar({ state, navigation, onNavigate }) {
   const personalRoutes = tabRoutes.filter(({ name }) => name !== 'ControlHome');
   const compactRoutes = isAdmin(useCurrentUser()) ? personalRoutes : [];
 
+  const openRoute = useStableCallback((route) => {
+    const [name, params] = route.getNavigateArgs({});
+    navigation.navigate(name, params, { pop: true });
+    onNavigate();
+  });
+
   function renderLinks(Link, linkRoutes) {
     return linkRoutes.map((route) => (
       <Link
         key={route.name}
         route={route}
         isCurrent={route.name === currentName}
-        onPress={() => {
-          const [name, params] = route.getNavigateArgs({});
-          navigation.navigate(name, params, { pop: true });
-          onNavigate();
-        }}
+        onPress={openRoute}
       />
     ));
   }

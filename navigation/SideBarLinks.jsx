@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, StyledText, Tappable } from '../components/common';
 import { CORNER, GAP, MIN_HEIGHT } from '../constants/tokens';
@@ -11,7 +12,7 @@ function LinkFrame({ route, isCurrent, onPress, style, children }) {
   return (
     <Tappable
       aria-current={isCurrent ? 'page' : undefined}
-      onPress={onPress}
+      onPress={() => onPress(route)}
       style={[styles.frame, style, isCurrent && { backgroundColor: tones.brand.fill }]}
     >
       <Icon
@@ -23,7 +24,7 @@ function LinkFrame({ route, isCurrent, onPress, style, children }) {
   );
 }
 
-export function SideBarLink(props) {
+export const SideBarLink = memo(function SideBarLink(props) {
   const { route, isCurrent } = props;
   return (
     <LinkFrame {...props} style={styles.link}>
@@ -33,9 +34,9 @@ export function SideBarLink(props) {
       <RouteCount route={route} />
     </LinkFrame>
   );
-}
+});
 
-export function CompactSideBarLink(props) {
+export const CompactSideBarLink = memo(function CompactSideBarLink(props) {
   const { route, isCurrent } = props;
   return (
     <LinkFrame {...props} style={styles.compactLink}>
@@ -50,7 +51,7 @@ export function CompactSideBarLink(props) {
       <RouteCount route={route} style={styles.compactCount} />
     </LinkFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', minHeight: MIN_HEIGHT.target, borderRadius: CORNER.well },

@@ -1,16 +1,16 @@
-import { useContext, useRef } from 'react';
+import { memo, useContext, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Row } from '../components/common';
+import { AfterPaint, Column, Row } from '../components/common';
 import { useIsWide } from '../hooks/common/useIsWide';
 import { RoutesContext } from '../hooks/common/useMenu';
 import { SideBar } from './SideBar';
 
 /** Runs a route's `useBackgroundWork` hook for the whole session, whichever screen is open. */
-function BackgroundWork({ route }) {
+const BackgroundWork = memo(function BackgroundWork({ route }) {
   const { useBackgroundWork } = route;
   useBackgroundWork();
   return null;
-}
+});
 
 export function SignedInLayout({ state, navigation, children }) {
   const routes = useContext(RoutesContext);
@@ -24,9 +24,11 @@ export function SignedInLayout({ state, navigation, children }) {
       <Column ref={contentRef} tabIndex={-1} flex={1} gap={null} style={styles.content}>
         {children}
       </Column>
-      {routes.map((route) => (
-        <BackgroundWork key={route.name} route={route} />
-      ))}
+      <AfterPaint>
+        {routes.map((route) => (
+          <BackgroundWork key={route.name} route={route} />
+        ))}
+      </AfterPaint>
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
-import { useHasPainted } from '../../hooks/control/useHasPainted';
+import { useHasPainted } from '../../hooks/common/useHasPainted';
 import { getRowStatus } from '../../utils/board';
 import { PanelSegment, Row, StyledText, VirtualList } from '../common';
 import { NoMatchesMessage } from '../FilterBar';

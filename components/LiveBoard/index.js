@@ -1,4 +1,3 @@
-export { AfterPaint } from './AfterPaint';
 export { AttendanceSheet } from './AttendanceSheet';
 export { BoardList } from './BoardList';
 export { BoardRow } from './BoardRow';

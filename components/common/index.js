@@ -1,3 +1,4 @@
+export { AfterPaint } from './AfterPaint';
 export { Button, IconButton } from './Button';
 export { Chip } from './Chip';
 export { ConfirmFooter } from './ConfirmFooter';

@@ -1,11 +1,6 @@
-import { Button, Column, Row } from '../../components/common';
+import { AfterPaint, Button, Column, Row } from '../../components/common';
 import { EventPage } from '../../components/EventSelector';
-import {
-  AfterPaint,
-  AttendanceSheet,
-  BoardList,
-  NoShiftsMessage,
-} from '../../components/LiveBoard';
+import { AttendanceSheet, BoardList, NoShiftsMessage } from '../../components/LiveBoard';
 import { LiveMap } from '../../components/StaffingMap';
 import { useIsWide } from '../../hooks/common/useIsWide';
 import { useFitsTableAndPane } from '../../hooks/control/useFitsTableAndPane';

@@ -24,6 +24,12 @@ const App = jest.requireActual('../../App').default;
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+/** It starts one frame after the first signed-in screen has rendered. */
+async function runBackgroundWork() {
+  await advanceTime(20);
+  await advanceTime(100);
+}
+
 export async function launchApp(props) {
   render(
     <App
@@ -35,6 +41,7 @@ export async function launchApp(props) {
     />,
   );
   await advanceTime(100);
+  await runBackgroundWork();
 }
 
 /** Discards all in-memory state and keeps device storage. */
@@ -63,7 +70,7 @@ export async function signIn(user) {
   await pressButton('Send me a code');
   await fillField('Sign-in code', server.state.codeRequests.at(-1).code);
   await screen.findByRole('heading', { name: 'My Shifts' });
-  await advanceTime(100);
+  await runBackgroundWork();
 }
 
 export async function signOut() {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /** False until the frame after the component mounts has been drawn. */
 export function useHasPainted() {
@@ -6,7 +6,8 @@ export function useHasPainted() {
   useEffect(() => {
     let timer;
     const frameId = requestAnimationFrame(() => {
-      timer = setTimeout(() => setHasPainted(true));
+      // A transition lets a tap interrupt the render that follows.
+      timer = setTimeout(() => startTransition(() => setHasPainted(true)));
     });
     return () => {
       cancelAnimationFrame(frameId);

@@ -1,4 +1,4 @@
-import { useHasPainted } from '../../hooks/control/useHasPainted';
+import { useHasPainted } from '../../hooks/common/useHasPainted';
 
 /** Mounts `children` after the next frame, so that they do not delay the content around them. */
 export function AfterPaint({ children }) {
