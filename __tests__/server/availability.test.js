@@ -38,6 +38,13 @@ test('an earlier answer that syncs late does not replace a later one', async () 
   expect(await getAnswers()).toMatchObject([{ state: 'unavailable' }]);
 });
 
+test('a device’s second answer replaces its first, even if its time is earlier', async () => {
+  const { postAnswer, getAnswers } = await createFixture();
+  await postAnswer({ state: 'available', sequenceNumber: 1 });
+  await postAnswer({ state: 'unavailable', sequenceNumber: 2, deviceAt: toEventInstant('11:59') });
+  expect(await getAnswers()).toMatchObject([{ state: 'unavailable' }]);
+});
+
 test.each([
   [{ state: 'partial', from: '09:00' }, 'to'],
   [{ state: 'partial', from: '25:00', to: '12:00' }, 'from'],

@@ -49,6 +49,18 @@ test('a count that syncs late is listed before a more recent one', async () => {
   expect((await listHeadcounts()).map(({ count }) => count)).toEqual([150, 400]);
 });
 
+test('a device’s second count is listed after its first, even if its time is earlier', async () => {
+  await postHeadcount({ count: 250, sequenceNumber: 1 });
+  await postHeadcount({ count: 520, sequenceNumber: 2, deviceAt: toEventInstant('11:59') });
+  expect((await listHeadcounts()).map(({ count }) => count)).toEqual([250, 520]);
+});
+
+test('a count keeps its time if the later count came from another device', async () => {
+  await postHeadcount({ sequenceNumber: 1, deviceId: randomUUID() });
+  const { body } = await postHeadcount({ sequenceNumber: 2, deviceAt: toEventInstant('11:59') });
+  expect(body.at).toBe(toEventInstant('11:59'));
+});
+
 test('a retried count is stored once', async () => {
   const clientId = randomUUID();
   await postHeadcount({ clientId });

@@ -1,13 +1,21 @@
 import { buildUpsertClause, prepareBulkInsert, prepareStatement } from '../../db/statements.js';
 
-const ANSWER_COLUMNS = ['state', 'from', 'to', 'note', 'answeredAt'];
+const KEY_COLUMNS = ['id', 'orgId', 'eventId', 'userId'];
+const VALUE_COLUMNS = ['state', 'from', 'to', 'note', 'answeredAt'];
+const DEVICE_COLUMNS = ['deviceId', 'sequenceNumber'];
+export const ANSWER_COLUMNS = [...KEY_COLUMNS, ...VALUE_COLUMNS];
 
-/** An answer that synced late does not replace one that was given after it. */
+/**
+ * An answer that synced late does not replace one that was given after it. A device's next answer
+ * always replaces its last, because on a wrong clock `answeredAt` includes the request's latency.
+ */
 export const upsertAnswers = prepareBulkInsert(
   'availability',
-  ['id', 'orgId', 'eventId', 'userId', ...ANSWER_COLUMNS],
-  `${buildUpsertClause('"eventId", "userId"', ANSWER_COLUMNS)}
-  where availability."answeredAt" <= excluded."answeredAt"`,
+  [...ANSWER_COLUMNS, ...DEVICE_COLUMNS],
+  `${buildUpsertClause('"eventId", "userId"', [...VALUE_COLUMNS, ...DEVICE_COLUMNS])}
+  where availability."answeredAt" <= excluded."answeredAt" or (
+    availability."deviceId" = excluded."deviceId"
+    and availability."sequenceNumber" < excluded."sequenceNumber")`,
 );
 
 /** One row per upcoming event. `state` is null if `:userId` has not answered. */

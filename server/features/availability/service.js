@@ -3,7 +3,7 @@ import { formatDate, getLondonDate } from '../../../rules/time.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { parseInput } from '../../http/validate.js';
-import { selectOwnAvailability, upsertAnswers } from './queries.js';
+import { ANSWER_COLUMNS, selectOwnAvailability, upsertAnswers } from './queries.js';
 
 export async function listOwnAvailability({ db, actor, now }) {
   const bindings = { userId: actor.id, orgId: actor.orgId, today: getLondonDate(now) };
@@ -50,11 +50,12 @@ export async function saveAvailability(context) {
   // The times can be checked against the clock change only once the date is known.
   if (!input.date) parseInput(availabilitySchema, { ...input, date: event.date });
   const key = { eventId: event.id, userId: actor.id };
+  const { occurredAt: answeredAt, deviceId, sequenceNumber } = provenance;
   await upsertAnswers(db, [
-    { ...input, ...key, id: clientId, orgId: actor.orgId, answeredAt: provenance.occurredAt },
+    { ...input, ...key, id: clientId, orgId: actor.orgId, answeredAt, deviceId, sequenceNumber },
   ]);
   context.invalidateTopics([event.id]);
-  return db('availability').where(key).first();
+  return db('availability').where(key).first(ANSWER_COLUMNS);
 }
 
 /** Call when an event's date changes, because each answer was given for the previous date. */

@@ -10,3 +10,9 @@ export const selectRecentHeadcounts = prepareStatement(`
     where "eventId" = :eventId and kind = 'headcount') ranked
   where rank <= :limitPerZone
   order by "occurredAt", number`);
+
+/** The time of the count of `:zoneId` that `:deviceId` took before `:sequenceNumber`, or null. */
+export const selectPreviousCountTime = prepareStatement(`
+  select max("occurredAt") as "previousAt" from entries
+  where "eventId" = :eventId and kind = 'headcount' and "subjectId" = :zoneId
+    and "deviceId" = :deviceId and "sequenceNumber" < :sequenceNumber`);

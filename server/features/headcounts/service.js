@@ -5,7 +5,7 @@ import { ApiError } from '../../http/errors.js';
 import { isWorkingEvent } from '../events/access.js';
 import { hadLeaderRole, wasWorkingEvent } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
-import { selectRecentHeadcounts } from './queries.js';
+import { selectPreviousCountTime, selectRecentHeadcounts } from './queries.js';
 
 const LISTED_HEADCOUNTS_PER_ZONE = 48;
 
@@ -37,6 +37,17 @@ const serialiseHeadcount = (entry) => ({
   receivedAt: entry.receivedAt,
 });
 
+/**
+ * `occurredAt`, but never before the same device's previous count of the zone. On a wrong clock it
+ * includes the request's latency, which could sort a correction before the count that it corrects.
+ */
+async function getCountTime({ db, input: { eventId, zoneId }, provenance }) {
+  const { occurredAt, deviceId, sequenceNumber } = provenance;
+  const bindings = { eventId, zoneId, deviceId, sequenceNumber };
+  const [{ previousAt }] = await selectPreviousCountTime(db, bindings);
+  return previousAt !== null && previousAt > occurredAt ? previousAt : occurredAt;
+}
+
 export async function recordHeadcount(context) {
   if (!(await hadLeaderRole(context))) throw new ApiError('forbidden');
   const { eventId, zoneId, count } = context.input;
@@ -54,6 +65,7 @@ export async function recordHeadcount(context) {
       kind: 'headcount',
       action: 'counted',
       subjectId: zoneId,
+      occurredAt: await getCountTime(context),
       detail: { zoneName: zone.name, floorLabel: floor.label, capacity: zone.capacity, count },
     },
   ]);
