@@ -3,8 +3,11 @@ import { HOUR_MS } from '../../rules/time.js';
 import { importModules } from '../importModules.js';
 import { buildConnectionOptions } from './connection.js';
 
+// Runs a daily job at start-up if no server was running at its scheduled time.
+const DEFAULT_BACKFILL_MS = 23 * HOUR_MS;
+
 // Each module in tasks/ exports `name`, `runTask(payload, services)` and, optionally, a cron
-// `schedule` in UTC.
+// `schedule` in UTC and its `backfillMs`.
 const tasks = await importModules(new URL('./tasks/', import.meta.url));
 
 export function buildRunnerOptions(services) {
@@ -17,17 +20,18 @@ export function buildRunnerOptions(services) {
   return { ...buildConnectionOptions(services.settings.databaseUrl, services.log), taskList };
 }
 
-export function startJobRunner(services) {
+/** `events` is an EventEmitter that receives graphile-worker's events. */
+export function startJobRunner(services, events) {
   const cronItems = tasks
     .filter((task) => task.schedule)
-    .map(({ name, schedule }) => ({
+    .map(({ name, schedule, backfillMs = DEFAULT_BACKFILL_MS }) => ({
       task: name,
       match: schedule,
-      // Runs a daily job at start-up if no server was running at its scheduled time.
-      options: { backfillPeriod: 23 * HOUR_MS },
+      options: { backfillPeriod: backfillMs },
     }));
   return run({
     ...buildRunnerOptions(services),
+    events,
     concurrency: 4,
     maxPoolSize: 5,
     parsedCronItems: parseCronItems(cronItems),
