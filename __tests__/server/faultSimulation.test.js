@@ -7,13 +7,25 @@ beforeAll(async () => {
   result = await runSimulationInChildProcess({ actionCount: ACTION_COUNT, seed: 1 });
 }, 180_000);
 
-test('the simulation injects every kind of fault', () => {
-  expect(Object.entries(result.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
+test.each(['requests', 'uploads', 'processes'])('every fault is injected into %s', (target) => {
+  const counts = Object.entries(result.faultCounts[target]);
+  expect(counts.filter(([, count]) => count === 0)).toEqual([]);
 });
 
-test('every saved action is stored once at its true time, or is refused with a reason', () => {
-  const { storedOnce, refused, ...failureCounts } = result.outcomeCounts;
-  expect(failureCounts).toEqual({ lost: 0, duplicated: 0, mistimed: 0 });
+test('every kind of field write is stored', () => {
+  expect(result.uncoveredKinds).toEqual([]);
+});
+
+test('photos are stored', () => {
+  expect(result.outcomeCounts.photosStored).toBeGreaterThan(ACTION_COUNT / 10);
+});
+
+test('every saved action is stored once with its time and photos, or is rightly refused', () => {
+  const { storedOnce, refused } = result.outcomeCounts;
   expect(storedOnce + refused).toBe(ACTION_COUNT);
   expect(refused).toBeLessThan(ACTION_COUNT / 5);
+});
+
+test('no check of the database or the phones fails', () => {
+  expect(Object.entries(result.failureCounts).filter(([, count]) => count > 0)).toEqual([]);
 });

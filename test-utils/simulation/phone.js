@@ -1,90 +1,102 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
+import { createSeededRandom } from '../server/random.js';
 import {
+  ACTION_KINDS,
   createActionOutbox,
+  createFileManager,
   createHttpClient,
   createPersistentQueue,
-  createUnreachableError,
-  kinds,
   loadTimeSync,
 } from './appModules.js';
-
-const FAULT_PROBABILITY = 0.08;
+import { createDeviceStorage } from './deviceStorage.js';
+import { addNetworkFaults } from './network.js';
 
 // Gives each phone its own Date.now, across every callback that its code schedules.
 const clockSkewStorage = new AsyncLocalStorage();
 export const getTrueTime = Date.now;
 Date.now = () => getTrueTime() + (clockSkewStorage.getStore() ?? 0);
 
-/** AsyncStorage over `valuesByKey`. Once `isAlive()` is false, calls never settle, as after a crash. */
-function createStorage(valuesByKey, isAlive) {
-  const guardOperation =
-    (operation) =>
-    async (...args) =>
-      isAlive() ? operation(...args) : new Promise(() => {});
-  return {
-    getItem: guardOperation((key) => valuesByKey.get(key) ?? null),
-    setItem: guardOperation((key, value) => valuesByKey.set(key, value)),
-    removeItem: guardOperation((key) => valuesByKey.delete(key)),
-    getAllKeys: guardOperation(() => [...valuesByKey.keys()]),
-    multiGet: guardOperation((keys) => keys.map((key) => [key, valuesByKey.get(key) ?? null])),
-  };
+const ignoreEvent = () => {};
+
+async function loadQueue(storage, keyPrefix) {
+  const queue = createPersistentQueue({ storage, keyPrefix, onChange: ignoreEvent });
+  await queue.reloadItems();
+  return queue;
 }
 
-function addNetworkFaults(sendRequest, getRandom, faultCounts) {
-  function shouldInject(faultName) {
-    if (getRandom() >= FAULT_PROBABILITY) return false;
-    faultCounts[faultName] += 1;
-    return true;
-  }
-  return async (request) => {
-    if (shouldInject('droppedRequests')) throw createUnreachableError();
-    if (shouldInject('duplicateRequests')) sendRequest(request).catch(() => {});
-    const response = await sendRequest(request);
-    if (shouldInject('lostResponses')) throw createUnreachableError();
-    return response;
-  };
-}
-
-/** The app's real queue, replayer and HTTP client, on a faulty network with a skewed clock. */
-export async function createPhone({ serverUrl, user, clockSkewMs, getRandom, faultCounts }) {
-  const valuesByKey = new Map();
+/** The app's real queues, file manager and HTTP client, on a faulty network with a skewed clock. */
+export async function createPhone({ serverUrl, user, clockSkewMs, seed, faultCounts }) {
+  const { token } = user;
   const deviceId = randomUUID();
-  const runOnPhone = (task) => clockSkewStorage.run(clockSkewMs, task);
-  let launchCount = 0;
-  let queue;
+  const { openStorage, countFiles } = createDeviceStorage();
+  const [requestLink, uploadLink] = ['requests', 'uploads'].map((name) => ({
+    serverUrl,
+    token,
+    getRandom: createSeededRandom(`${seed} ${name}`),
+    faultCounts: faultCounts[name],
+  }));
+  let actionQueue;
+  let uploadQueue;
   let outbox;
+  let files;
 
-  async function launchApp() {
+  const getQueuedItems = () => [...actionQueue.getItems(), ...uploadQueue.getItems()];
+
+  function stopApp() {
     outbox?.stopReplay();
-    launchCount += 1;
-    const launchNumber = launchCount;
-    const storage = createStorage(valuesByKey, () => launchNumber === launchCount);
+    files?.stopReplay();
+  }
+
+  /** Follows openSession. `draftFileIds` are the photos of a form that has not been submitted. */
+  async function launchApp(draftFileIds = []) {
+    stopApp();
+    const { storage, fileStorage } = openStorage();
     const timeSync = await loadTimeSync({ storage, storageKey: 'timeSync' });
-    const httpClient = createHttpClient({
-      serverUrl,
-      token: user.token,
-      onResponse: timeSync.recordServerTime,
-    });
-    queue = createPersistentQueue({ storage, keyPrefix: 'actions', onChange: () => {} });
-    await queue.reloadItems();
+    const onResponse = timeSync.recordServerTime;
+    const sendRequest = createHttpClient({ serverUrl, token, onResponse });
+    actionQueue = await loadQueue(storage, 'actions');
+    uploadQueue = await loadQueue(storage, 'uploads');
     outbox = createActionOutbox({
-      queue,
-      kinds,
+      queue: actionQueue,
+      kinds: ACTION_KINDS,
       timeSync,
       deviceId,
       actor: { id: user.id, name: user.name },
-      sendRequest: addNetworkFaults(httpClient, getRandom, faultCounts),
+      sendRequest: addNetworkFaults(sendRequest, requestLink),
       getPosition: async () => ({ lat: 52.4862, lng: -1.8904 }),
-      onSent: () => {},
+      onSent: ignoreEvent,
     });
+    files = createFileManager({
+      fileStorage,
+      queue: uploadQueue,
+      sendRequest: addNetworkFaults(sendRequest, uploadLink),
+      outbox,
+      onProgress: ignoreEvent,
+    });
+    await files.deleteUnreferencedFiles([getQueuedItems(), draftFileIds]);
+    drainQueues();
   }
 
-  await runOnPhone(launchApp);
+  const drainQueues = () => Promise.all([outbox.drainQueue(), files.drainQueue()]);
+
+  const bindToPhone =
+    (task) =>
+    (...args) =>
+      clockSkewStorage.run(clockSkewMs, task, ...args);
+
+  const restartApp = bindToPhone(launchApp);
+  await restartApp();
   return {
-    restartApp: () => runOnPhone(launchApp),
-    enqueueAction: (action) => runOnPhone(() => outbox.enqueueAction(action)),
-    drainQueue: () => runOnPhone(() => outbox.drainQueue()),
-    getQueuedItems: () => queue.getItems(),
+    restartApp,
+    stopApp,
+    storePhoto: bindToPhone((fileId, bytes) => files.storeFile(fileId, bytes)),
+    enqueuePhoto: bindToPhone((fileId) => files.enqueueUpload(fileId, { fileKind: 'photo' })),
+    enqueueAction: bindToPhone((action) => outbox.enqueueAction(action)),
+    dismissAction: bindToPhone((clientId) => outbox.dismissAction(clientId)),
+    drainActions: bindToPhone(() => outbox.drainQueue()),
+    drainQueues: bindToPhone(drainQueues),
+    getQueuedItems,
+    countFiles,
   };
 }
