@@ -20,8 +20,8 @@ export function buildRunnerOptions(services) {
   return { ...buildConnectionOptions(services.settings.databaseUrl, services.log), taskList };
 }
 
-/** `events` is an EventEmitter that receives graphile-worker's events. */
-export function startJobRunner(services, events) {
+/** `events` is an EventEmitter for graphile-worker's events. The caller must close `pgPool`. */
+export function startJobRunner(services, { pgPool, events }) {
   const cronItems = tasks
     .filter((task) => task.schedule)
     .map(({ name, schedule, backfillMs = DEFAULT_BACKFILL_MS }) => ({
@@ -31,9 +31,10 @@ export function startJobRunner(services, events) {
     }));
   return run({
     ...buildRunnerOptions(services),
+    connectionString: undefined,
+    pgPool,
     events,
     concurrency: 4,
-    maxPoolSize: 5,
     parsedCronItems: parseCronItems(cronItems),
   });
 }

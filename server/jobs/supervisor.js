@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isConnectionError } from '../connectionErrors.js';
+import { createJobPool } from './connection.js';
 import { trackJobs } from './jobTracker.js';
 import { startJobRunner } from './runner.js';
 
@@ -33,9 +34,15 @@ export function superviseJobRunner(services) {
     // A runner caches a failure of its first query, and could then never fetch a job.
     events.on('worker:getJob:error', interruptRunner);
     releaseJobs = trackJobs(events);
-    const runner = await startJobRunner(services, events);
-    const hasStopped = await Promise.race([runner.promise.then(() => true), interruption]);
-    if (!hasStopped) await runner.stop();
+    const pgPool = createJobPool(services.settings.databaseUrl, services.log);
+    try {
+      const runner = await startJobRunner(services, { pgPool, events });
+      const hasStopped = await Promise.race([runner.promise.then(() => true), interruption]);
+      if (!hasStopped) await runner.stop();
+    } finally {
+      // Not awaited, because a query on a dead connection can block it indefinitely.
+      pgPool.end();
+    }
   }
 
   async function releaseStoppedRunner() {
