@@ -39,8 +39,12 @@ export function addNetworkFaults(sendRequest, link) {
     }
     if (shouldInject('delayed')) await sleep(REQUEST_DELAY_MS);
     if (shouldInject('duplicated')) sendRequest(request).catch(() => {});
+    // If the server is down there is no response to lose, so the link's next one is lost instead.
+    link.losesNextResponse ||= faults.includes('responseLost');
     const response = await sendRequest(request);
-    if (shouldInject('responseLost')) throw createUnreachableError();
-    return response;
+    if (!link.losesNextResponse) return response;
+    link.losesNextResponse = false;
+    faultCounts.responseLost += 1;
+    throw createUnreachableError();
   };
 }
