@@ -72,6 +72,8 @@ test('a screen’s URL survives a reload and Back', async ({ openApp, liveEvent 
 
   await page.reload();
   await expect(getText(page, 'Carys Morgan')).toBeVisible();
+  // The navigator sets the title in the effects that also subscribe it to history changes.
+  await expect(page).toHaveTitle(/^Shift/);
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'My Shifts' })).toBeVisible();
 });
