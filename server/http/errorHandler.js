@@ -1,15 +1,8 @@
 import { MEGABYTE } from '../../rules/limits.js';
+import { isConnectionError } from '../connectionErrors.js';
 import { ApiError } from './errors.js';
 
 const UNIQUE_VIOLATION = '23505';
-const CONNECTION_CODE_PATTERN =
-  /^(08|53|57P|3D000|55000|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
-const CONNECTION_MESSAGE_PATTERN = /Connection (terminated|ended)|not queryable|timeout expired/i;
-
-const isConnectionError = (error) =>
-  error.name === 'KnexTimeoutError' ||
-  CONNECTION_CODE_PATTERN.test(error.code) ||
-  CONNECTION_MESSAGE_PATTERN.test(error.message);
 
 const formatByteLimit = (byteCount) =>
   byteCount < MEGABYTE ? `${byteCount / 1024} KB` : `${byteCount / MEGABYTE} MB`;
