@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { MEGABYTE } from '../rules/limits.js';
+import { CONTENT_HASH_PATTERN } from '../server/http/webApp.js';
 import { runExpo } from './expoCli.js';
 import { copyVendorAssets } from './vendorAssets.js';
 
@@ -27,6 +28,8 @@ await generateSW({
   // Replaces the default, which ignores the fonts that Expo exports under assets/node_modules.
   globIgnores: ['metadata.json'],
   maximumFileSizeToCacheInBytes: 10 * MEGABYTE,
+  // Chromium reuses a script's compiled code only if it is cached under its unaltered URL.
+  dontCacheBustURLsMatching: CONTENT_HASH_PATTERN,
   swDest: join(OUTPUT_DIRECTORY, 'service-worker.js'),
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|health|\.well-known)(\/|$)/],

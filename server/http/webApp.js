@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import express from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
-const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
+export const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 
 function setCacheHeader(response, filePath) {
   const isImmutable = CONTENT_HASH_PATTERN.test(filePath);
