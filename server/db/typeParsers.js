@@ -3,11 +3,12 @@ import pg from 'pg';
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 
 /**
- * Converts "2027-07-10 17:00:00.5+00" to "2027-07-10T17:00:00.500Z". Requires the session time zone
- * to be UTC. It avoids Date, which dominated the time of a large board.
+ * Converts "2027-07-10 17:00:00.5+00", or the same in PostgreSQL's JSON format, to
+ * "2027-07-10T17:00:00.500Z". Requires the session time zone to be UTC. It avoids Date, which
+ * dominated the time of a large board.
  */
-function parseUtcTimestamp(text) {
-  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+export function parseUtcTimestamp(text) {
+  const milliseconds = text.slice(20, text.indexOf('+')).padEnd(3, '0').slice(0, 3);
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 

@@ -1,5 +1,5 @@
-import { toIso } from '../../../rules/time.js';
 import { prepareStatement } from '../../db/statements.js';
+import { parseUtcTimestamp } from '../../db/typeParsers.js';
 import { buildLicenceColumnsSql } from '../certificates/licenceEvaluator.js';
 
 /** The `entries` columns that rules/attendance.js and the attendance history need. */
@@ -18,9 +18,9 @@ export const buildUserEntriesSql = (kindsSql) => `(
 /** Converts the timestamps of a `buildUserEntriesSql` entry from PostgreSQL's JSON format. */
 export const normaliseEntry = (entry) => ({
   ...entry,
-  occurredAt: toIso(entry.occurredAt),
-  receivedAt: toIso(entry.receivedAt),
-  deviceAt: entry.deviceAt && toIso(entry.deviceAt),
+  occurredAt: parseUtcTimestamp(entry.occurredAt),
+  receivedAt: parseUtcTimestamp(entry.receivedAt),
+  deviceAt: entry.deviceAt && parseUtcTimestamp(entry.deviceAt),
 });
 
 /**
