@@ -39,6 +39,7 @@ function sumPresenceMs(entries) {
 function getOutcome({ start, end }, { status, arrival }, now) {
   if (status === 'left') return arrival ? 'worked' : 'no_check_in';
   const displayStatus = getDisplayStatus({ status, start, end }, now);
+  if (displayStatus === 'late') return 'expected';
   return displayStatus === 'arrived' ? 'on_shift' : displayStatus;
 }
 

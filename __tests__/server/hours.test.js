@@ -60,6 +60,14 @@ test('counts no hours for someone who never arrived', async () => {
   expect((await getHoursRows())[0]).toMatchObject({ Status: 'Never arrived', 'Worked hours': '0' });
 });
 
+test('lists someone who is late for a running shift as not arrived yet', async () => {
+  const { saveShift, downloadFile } = await createHoursFixture();
+  await saveShift();
+  server.setTime(toEventInstant('19:00'));
+  const [row] = parseCsv(await downloadFile(`/hours.csv?${EVENT_RANGE}`));
+  expect(row.Status).toBe('Not arrived yet');
+});
+
 test('omits a cancelled shift that nobody worked', async () => {
   const { saveShift, getHoursRows } = await createHoursFixture();
   await saveShift({ ...(await saveShift()), cancelled: true });
