@@ -56,6 +56,24 @@ describe('a board that has already been cached', () => {
     expect(await fixture.getBoardRows()).toMatchObject([{ licenceState: 'not_required' }]);
   });
 
+  test('shows each exchange of tabard numbers between two stewards', async () => {
+    const { admin, steward, createUser, saveShift, getBoardRows } = fixture;
+    const colleague = await createUser('Ben Hughes');
+    await saveShift({ userId: colleague.id, start: toEventInstant('19:00') });
+
+    async function assignAndReadNumbers(stewardNumber, colleagueNumber) {
+      await admin.ok.patch(`/users/${steward.id}`, { tabardNumber: stewardNumber });
+      await admin.ok.patch(`/users/${colleague.id}`, { tabardNumber: colleagueNumber });
+      return (await getBoardRows()).map((row) => row.tabardNumber);
+    }
+
+    // Whether a weak checksum collides depends on the rows' random ids, so several pairs are tried.
+    for (const number of ['2', '3', '4', '5', '6']) {
+      await assignAndReadNumbers('1', number);
+      expect(await assignAndReadNumbers(number, '1')).toEqual([number, '1']);
+    }
+  });
+
   test('shows the reversal of a change that committed during a rebuild', async () => {
     const renameSteward = (name) =>
       fixture.admin.ok.patch(`/users/${fixture.steward.id}`, { name });

@@ -14,16 +14,21 @@ export async function selectSetupRevision({ db, actor }) {
   return revision;
 }
 
+// hash_record_extended is linear in the hashes of the columns, so its sum would not change when two
+// rows exchange a value. Hashing its result removes the linearity.
+const buildRowHashSql = (alias) =>
+  `hashtextextended(cast(hash_record_extended(${alias}, 0) as text), 0)`;
+
 const buildChecksumSql = (table, conditionSql) => `
-  (select sum(hash_record_extended(r, 0)) from ${table} r where ${conditionSql})`;
+  (select sum(${buildRowHashSql('r')}) from ${table} r where ${conditionSql})`;
 
 // Must cover every table that liveRows.js reads, except entries.
 const selectChecksums = prepareStatement(`
   with a as (select * from assignments where "eventId" = :eventId and "teamId" = any(:teamIds)),
     t as (select * from teams where id = any(:teamIds))
   select id, sum(hash) as checksum from (
-    select id, hash_record_extended(t, 0) as hash from t
-    union all select "teamId", hash_record_extended(a, 0) from a
+    select id, ${buildRowHashSql('t')} as hash from t
+    union all select "teamId", ${buildRowHashSql('a')} from a
     union all select "teamId", ${buildChecksumSql('users', 'r.id = a."userId"')} from a
     union all select "teamId", ${buildChecksumSql('certificates', 'r."userId" = a."userId"')} from a
     union all select id, ${buildChecksumSql('certificate_types', 'r."orgId" = :orgId')} from t
