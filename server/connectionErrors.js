@@ -1,6 +1,7 @@
 const CONNECTION_CODE_PATTERN =
   /^(08|53|57P|3D000|55000|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
-const CONNECTION_MESSAGE_PATTERN = /Connection (terminated|ended)|not queryable|timeout expired/i;
+const CONNECTION_MESSAGE_PATTERN =
+  /Connection (terminated|ended)|not queryable|timeout expired|pool after calling end/i;
 
 export const isConnectionError = (error) =>
   error.name === 'KnexTimeoutError' ||

@@ -83,6 +83,28 @@ test('jobs run after the job runner’s first query fails', async () => {
   expect(getMessagesTo('after-start@example.org')).toHaveLength(1);
 });
 
+test('the server keeps running if a job’s deletion is retried after its runner has stopped', async () => {
+  // As in a PostgreSQL restart: the runner retries after the first error, and stops at the second.
+  await server.db.raw(`
+    create function fail_runner_deletion() returns trigger language plpgsql as $$ begin
+      if current_query() like '%complete_jobs%' then return old; end if;
+      if old.payload ->> 'to' = 'first@example.org' then raise cannot_connect_now; end if;
+      if old.payload ->> 'to' = 'second@example.org' then raise admin_shutdown; end if;
+      return old;
+    end $$;
+    create trigger fail_runner_deletion before delete on graphile_worker._private_jobs
+    for each row execute function fail_runner_deletion()`);
+  await inviteUser('first@example.org');
+  await waitUntil(() => getMessagesTo('first@example.org').length > 0);
+  await inviteUser('second@example.org');
+
+  const { childProcess } = server;
+  const hasRetried = () =>
+    childProcess.logLines.some((line) => /pool after calling end.*Job runner failed/.test(line));
+  await waitUntil(() => hasRetried() || childProcess.exitCode !== null);
+  expect(childProcess.exitCode).toBeNull();
+});
+
 test('a code request returns mail_unavailable while the SMTP server is down', async () => {
   const { body } = await runWithSmtpDown(() =>
     createApiAgent(server.url).post('/auth/request-code', { email: admin.email }),
