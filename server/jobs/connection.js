@@ -3,8 +3,7 @@ import pg from 'pg';
 
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' };
 
-export const buildConnectionOptions = (connectionString, log) => ({
-  connectionString,
+export const buildSharedOptions = (log) => ({
   logger: new Logger(() => (level, message) => log[PINO_LEVELS[level]](message)),
   noHandleSignals: true,
 });
@@ -21,4 +20,4 @@ export function createJobPool(connectionString, log) {
 }
 
 export const migrateJobSchema = (databaseUrl, log) =>
-  runMigrations(buildConnectionOptions(databaseUrl, log));
+  runMigrations({ ...buildSharedOptions(log), connectionString: databaseUrl });

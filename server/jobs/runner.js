@@ -1,7 +1,7 @@
 import { parseCronItems, run } from 'graphile-worker';
 import { HOUR_MS } from '../../rules/time.js';
 import { importModules } from '../importModules.js';
-import { buildConnectionOptions } from './connection.js';
+import { buildSharedOptions } from './connection.js';
 
 // Runs a daily job at start-up if no server was running at its scheduled time.
 const DEFAULT_BACKFILL_MS = 23 * HOUR_MS;
@@ -10,14 +10,14 @@ const DEFAULT_BACKFILL_MS = 23 * HOUR_MS;
 // `schedule` in UTC and its `backfillMs`.
 const tasks = await importModules(new URL('./tasks/', import.meta.url));
 
-export function buildRunnerOptions(services) {
+export function buildRunnerOptions(services, pgPool) {
   const taskList = {};
   for (const { name, runTask } of tasks) {
     taskList[name] = async (payload) => {
       await runTask(payload, services);
     };
   }
-  return { ...buildConnectionOptions(services.settings.databaseUrl, services.log), taskList };
+  return { ...buildSharedOptions(services.log), pgPool, taskList };
 }
 
 /** `events` is an EventEmitter for graphile-worker's events. The caller must close `pgPool`. */
@@ -30,9 +30,7 @@ export function startJobRunner(services, { pgPool, events }) {
       options: { backfillPeriod: backfillMs },
     }));
   return run({
-    ...buildRunnerOptions(services),
-    connectionString: undefined,
-    pgPool,
+    ...buildRunnerOptions(services, pgPool),
     events,
     concurrency: 4,
     parsedCronItems: parseCronItems(cronItems),

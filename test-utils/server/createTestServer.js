@@ -8,6 +8,7 @@ import { createApp } from '../../server/app.js';
 import { openDatabase } from '../../server/db/connection.js';
 import { createSession } from '../../server/features/auth/sessions.js';
 import { createOrganisation } from '../../server/features/organisations/service.js';
+import { createJobPool } from '../../server/jobs/connection.js';
 import { buildRunnerOptions } from '../../server/jobs/runner.js';
 import { createLogger } from '../../server/logger.js';
 import { toEventInstant } from './fixtures.js';
@@ -39,7 +40,11 @@ export function createTestServer(settingOverrides = {}) {
       const input = { name: orgName, adminName: 'Sam Okafor', adminEmail: email };
       return server.signIn(await createOrganisation(server.db, input));
     },
-    runJobs: () => runOnce(buildRunnerOptions(server.services)),
+    async runJobs() {
+      const pgPool = createJobPool(database.url, server.services.log);
+      // runOnce does not await the query that releases a job. Closing the pool does.
+      await runOnce(buildRunnerOptions(server.services, pgPool)).finally(() => pgPool.end());
+    },
   };
 
   function captureLogLine(line) {
