@@ -1,14 +1,9 @@
+import { countBlockedQueries } from '../../test-utils/server/countBlockedQueries.js';
 import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 import { waitUntil } from '../../test-utils/server/waitUntil.js';
 
 const server = setUpTestServer();
-
-async function isQueryWaitingForLock() {
-  const { rowCount } = await server.db.raw(`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
-  return rowCount > 0;
-}
 
 describe('a board that has already been cached', () => {
   let fixture;
@@ -83,7 +78,7 @@ describe('a board that has already been cached', () => {
     await server.db.transaction(async (transaction) => {
       await transaction.raw('lock table entries');
       rebuild = fixture.getBoardRows();
-      await waitUntil(isQueryWaitingForLock);
+      await waitUntil(async () => (await countBlockedQueries(server.db)) > 0);
       await renameSteward('Asha Khan');
     });
     await rebuild;

@@ -3,6 +3,7 @@ import { createApiAgent } from '../../dev/server/apiAgent.js';
 import { addDaysToDate, getLondonDate } from '../../rules/time.js';
 import { enqueueJobs } from '../../server/jobs/enqueue.js';
 import { createCertificateFixture } from '../../test-utils/server/certificateFixture.js';
+import { countBlockedQueries } from '../../test-utils/server/countBlockedQueries.js';
 import {
   findFreePort,
   spawnServerProcess,
@@ -91,13 +92,6 @@ describe('jobs', () => {
     reminders: countMail(steward.email, /expires on/),
   });
 
-  async function countBlockedQueries() {
-    const { rowCount } = await server.db.raw(`
-      select from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`);
-    return rowCount;
-  }
-
   /**
    * Starts `copyCount` jobs of each of DAILY_MAIL_TASKS on new work, and blocks them part-way until
    * `onBlocked()` has resolved. Returns the work's fixture.
@@ -112,7 +106,7 @@ describe('jobs', () => {
         await enqueueJobs(server, taskName, Array(copyCount).fill({}));
       }
       const jobCount = copyCount * DAILY_MAIL_TASKS.length;
-      await waitUntil(async () => (await countBlockedQueries()) >= jobCount);
+      await waitUntil(async () => (await countBlockedQueries(server.db)) >= jobCount);
       await onBlocked?.();
     });
     return fixture;
@@ -186,6 +180,14 @@ describe('jobs', () => {
         select distinct count(*)::integer as "runCount" from scheduled_runs
         group by task_id, scheduled_at`);
       expect(rows).toEqual([{ runCount: 1 }]);
+    });
+
+    test('a frequent job skips its schedules that were missed long ago', async () => {
+      const { rows } = await server.db.raw(`
+        select distinct scheduled_at::timestamptz > now() - interval '1 hour' as "isRecent"
+        from scheduled_runs join graphile_worker._private_tasks task on task.id = task_id
+        where identifier = 'unlock_abandoned_jobs'`);
+      expect(rows).toEqual([{ isRecent: true }]);
     });
   });
 });
