@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiAgent } from '../../dev/server/apiAgent.js';
 import { addDaysToDate, getLondonDate } from '../../rules/time.js';
-import { enqueueJobs } from '../../server/jobs/enqueue.js';
+import { enqueueJobs, enqueueMail } from '../../server/jobs/enqueue.js';
 import { createCertificateFixture } from '../../test-utils/server/certificateFixture.js';
 import { countBlockedQueries } from '../../test-utils/server/countBlockedQueries.js';
 import {
@@ -113,8 +113,9 @@ describe('jobs', () => {
   }
 
   test('each e-mail is sent once', async () => {
-    const emails = Array.from({ length: 30 }, (unused, index) => `invited${index}@example.org`);
-    await Promise.all(emails.map((email, index) => inviteUser(agents[index % 2], email)));
+    const emails = Array.from({ length: 30 }, (unused, index) => `steward${index}@example.org`);
+    const messages = emails.map((to) => ({ to, subject: 'Shift changed', text: 'Gate 5' }));
+    await enqueueMail(server, messages);
     await waitForJobs();
     expect(emails.map((email) => countMail(email))).toEqual(emails.map(() => 1));
   });
