@@ -22,7 +22,7 @@ export function buildBulkInsertSql(table, columns) {
   const columnList = columns.map((column) => `"${column}"`).join(', ');
   return `
     insert into ${table} (${columnList})
-    select ${columnList} from json_populate_recordset(null::${table}, :rows)`;
+    select ${columnList} from jsonb_populate_recordset(null::${table}, :rows)`;
 }
 
 /** Returns `(db, rows) => returnedRows`, which inserts any number of rows in one statement. */
