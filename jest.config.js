@@ -1,13 +1,16 @@
+const { availableParallelism } = require('node:os');
 const expoPreset = require('jest-expo/jest-preset');
 
 // These packages publish only ES modules, so the app's tests must transform them.
 const ESM_PACKAGES = '@noble|@reduxjs|@formatjs|immer|react-redux|@shopify/flash-list';
+// More workers could exceed PostgreSQL's default max_connections of 100.
+const MAX_WORKER_COUNT = 8;
 
 module.exports = {
   // With a cold cache, the first app test also compiles the app.
   testTimeout: 180_000,
   // The default leaves one core free, so a two-core machine would run the files serially.
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
     {
       displayName: 'node',
