@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { act, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import {
   advanceTime,
   launchSignedIn,
@@ -95,6 +95,32 @@ test('an alert that is pushed, polled and restored shows one notification', asyn
   await restartApp({ pushChannel });
   await screen.findByRole('button', { name: 'Alerts, 1 unread' });
   expect(getNotificationRequests()).toHaveLength(1);
+});
+
+describe('when no frame is drawn', () => {
+  let frameSpy;
+  beforeEach(() => {
+    frameSpy = jest.spyOn(global, 'requestAnimationFrame');
+  });
+  afterEach(() => frameSpy.mockRestore());
+
+  test('an app that starts in the background receives a push', async () => {
+    const { shift, pushChannel, pushPayload } = await launchWithPushChannel();
+    frameSpy.mockReturnValue(0);
+    AppState.currentState = 'background';
+    await restartApp({ pushChannel });
+    await pushPayload(changeShift(shift));
+    expect(getNotificationRequests()).toHaveLength(1);
+  });
+
+  test('an app that is hidden as it starts receives a push', async () => {
+    const { shift, pushChannel, pushPayload } = await launchWithPushChannel();
+    frameSpy.mockReturnValue(0);
+    await restartApp({ pushChannel });
+    await setAppState('background');
+    await pushPayload(changeShift(shift));
+    expect(getNotificationRequests()).toHaveLength(1);
+  });
 });
 
 test('tapping the notification opens the shift', async () => {
