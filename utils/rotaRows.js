@@ -5,6 +5,14 @@ import { formatInterval, getLondonDate } from '../rules/time';
 import { createWarning, listPersonWarnings } from './rotaWarnings';
 import { formatShiftTimes } from '../rules/shiftText';
 
+const UNLISTED_POST = {
+  name: 'Unlisted post',
+  zoneId: 'unlisted',
+  zoneName: 'Other posts',
+  requiredTypeIds: [],
+  archived: true,
+};
+
 const listPosts = (venue) =>
   venue.floors.flatMap((floor) =>
     floor.zones.flatMap((zone) =>
@@ -85,14 +93,23 @@ const toBooking = ({ id, userId, postName, start, end, period, isPending }) => (
   isEditable: !isPending,
 });
 
+/** No response names an archived post that only staged shifts use, but they must stay editable. */
+function addUnlistedPosts(lookups, shifts) {
+  const unlistedPosts = shifts
+    .filter(({ postId }) => !lookups.postsById.has(postId))
+    .map(({ postId }) => ({ ...UNLISTED_POST, id: postId }));
+  if (unlistedPosts.length === 0) return lookups;
+  return { ...lookups, postsById: indexById([...unlistedPosts, ...lookups.postsById.values()]) };
+}
+
 /**
- * Returns `lookups` with `rows` and `bookingsByUser`. `shifts` come from applyEdits. A cancelled
- * shift has a row only until its cancellation is saved.
+ * Returns `loadedLookups` with `rows` and `bookingsByUser`. `shifts` come from applyEdits. A
+ * cancelled shift has a row only until its cancellation is saved.
  */
-export function buildRota(shifts, lookups, now) {
-  const rows = shifts
-    .filter((shift) => shift.isStaged || !shift.cancelled)
-    .map((shift) => buildRow(shift, lookups, now));
+export function buildRota(shifts, loadedLookups, now) {
+  const listedShifts = shifts.filter((shift) => shift.isStaged || !shift.cancelled);
+  const lookups = addUnlistedPosts(loadedLookups, listedShifts);
+  const rows = listedShifts.map((shift) => buildRow(shift, lookups, now));
   const bookings = rows.filter((row) => row.userId && !row.cancelled).map(toBooking);
   const bookingsByUser = groupBy(bookings, (booking) => booking.userId);
   for (const row of rows) row.warnings = listRowWarnings(row, bookingsByUser, now);

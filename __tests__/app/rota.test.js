@@ -219,3 +219,15 @@ test('a shift keeps its post’s name after the post and its venue are archived'
   expect(await screen.findByText(/Archived/)).toBeOnTheScreen();
   expect(screen.getByText('Gate 4')).toBeOnTheScreen();
 });
+
+test('a slot that is staged at a post stays listed after the post is archived', async () => {
+  await launchRota({ isBooked: true });
+  const [{ posts }] = server.state.venues[0].floors[0].zones;
+  posts.push({ ...posts[0], id: randomUUID(), name: 'Gate 5' });
+  await advanceTime(3000);
+  await pressButton('Add slots at Gate 5');
+  await pressButton('Add to the rota');
+  posts[1].archived = true;
+  await advanceTime(3000);
+  expect(screen.getByRole('button', { name: /^Assign Unlisted post/ })).toBeOnTheScreen();
+});
