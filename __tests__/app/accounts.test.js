@@ -34,6 +34,15 @@ test('search ignores case and accents', async () => {
   expect(screen.queryByText('Asha Patel')).toBeNull();
 });
 
+test('an account stays open while it is requested again after its deactivation', async () => {
+  await pressButton(/Asha Patel/);
+  await pressButton(/^Deactivate/);
+  server.injectFaults('GET /users', [null, 'hang']);
+  await pressButton('Yes, deactivate');
+  await advanceTime(200);
+  expect(screen.getByRole('button', { name: /^Reactivate/ })).toBeOnTheScreen();
+});
+
 test('a deactivation sends only the active field', async () => {
   await deactivateAccount(/Asha Patel/);
   expect(server.getWrites('PATCH /users/:id')).toEqual([
@@ -124,6 +133,13 @@ describe('a deactivated account', () => {
     const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
     expect(storedText).toContain('Siân Price');
     expect(storedText).not.toContain('Huw Evans');
+  });
+
+  test('that is listed opens after the connection is lost', async () => {
+    await pressButton('Show deactivated accounts');
+    await setConnected(false);
+    await pressButton(/Huw Evans/);
+    expect(screen.getByRole('button', { name: /^Reactivate/ })).toBeOnTheScreen();
   });
 
   test('can be found by search and reactivated', async () => {

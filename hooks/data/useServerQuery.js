@@ -11,9 +11,10 @@ const DEFAULT_POLL_MS = 15 * 60_000;
 
 /**
  * Returns the cached response of `query` with queued actions applied. Polls while the screen is
- * focused. `error` is set only when there is no data to show.
+ * focused. `error` is set only when there is no data to show. `getInitialBody()` may return a body
+ * to show until the first response.
  */
-export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}) {
+export function useServerQuery(query, args = {}, { enabled = true, pollMs, getInitialBody } = {}) {
   const { queries } = useSession();
   const isFocused = useIsScreenFocused();
   const options = queries.buildQueryOptions(query, args);
@@ -23,6 +24,11 @@ export function useServerQuery(query, args = {}, { enabled = true, pollMs } = {}
     subscribed: isFocused,
     refetchInterval: pollMs ?? query.pollMs ?? DEFAULT_POLL_MS,
     refetchIntervalInBackground: query.pollsInBackground,
+    initialData() {
+      const initialBody = getInitialBody?.();
+      return initialBody && { etag: null, body: initialBody };
+    },
+    initialDataUpdatedAt: 0,
   });
 
   const pendingActions = usePendingActions(query, isFocused);

@@ -45,6 +45,12 @@ export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onSto
     };
   }
 
+  /** The `items` of each cached response of the list `query` whose arguments include `args`. */
+  const listCachedItems = (query, args = {}) =>
+    queryClient
+      .getQueriesData({ queryKey: [query.name, args] })
+      .flatMap(([, cached]) => cached?.body.items ?? []);
+
   /** Writes a sent `action` into the cache, so that dequeuing it does not revert the screen. */
   async function commitAction(action) {
     const { applyTo = {}, invalidates = [] } = kinds[action.kind];
@@ -72,5 +78,12 @@ export function createQueryStore({ storage, keyPrefix, kinds, sendRequest, onSto
   }
 
   const { restoreQueries } = persistence;
-  return { queryClient, buildQueryOptions, commitAction, restoreQueries, clearQueries };
+  return {
+    queryClient,
+    buildQueryOptions,
+    listCachedItems,
+    commitAction,
+    restoreQueries,
+    clearQueries,
+  };
 }
