@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { addDaysToDate, HOUR_MS } from '../../rules/time';
-import { launchSignedIn, pressButton, pressByRole, server } from '../../test-utils/app/appDriver';
+import {
+  fillField,
+  launchSignedIn,
+  pressButton,
+  pressByRole,
+  server,
+  setConnected,
+} from '../../test-utils/app/appDriver';
 import { launchControlScreen, storeStaffedEvent } from '../../test-utils/app/boardFixtures';
 import { openCaptainTool } from '../../test-utils/app/captainDriver';
 import { buildUser } from '../../test-utils/app/fixtures';
@@ -73,18 +80,39 @@ test('a captain’s empty inbox does not claim that the event has no concerns', 
   expect(await screen.findByText('No concerns to show')).toBeOnTheScreen();
 });
 
-test('a past event can be requested and selected', async () => {
-  const { events } = server.state;
-  events.push({
-    ...events.at(-1),
-    id: randomUUID(),
-    name: 'Old final',
-    date: '2021-03-01',
-    isPast: true,
+describe('once earlier events are shown', () => {
+  beforeEach(async () => {
+    const { events } = server.state;
+    events.push({
+      ...events.at(-1),
+      id: randomUUID(),
+      name: 'Old final',
+      date: '2021-03-01',
+      isPast: true,
+    });
+    await launchControlScreen('Who’s available');
+    await pressButton(/^Event:/);
+    await pressButton('Show earlier events');
   });
-  await launchControlScreen('Who’s available');
-  await pressButton(/^Event:/);
-  await pressButton('Show earlier events');
-  await pressByRole('radio', /Old final/);
-  expect(await screen.findByRole('button', { name: 'Event: Old final' })).toBeOnTheScreen();
+
+  async function searchOffline(searchText) {
+    await setConnected(false);
+    await fillField('Search', searchText);
+    await screen.findByText('The earlier events couldn’t be loaded');
+  }
+
+  test('one can be selected', async () => {
+    await pressByRole('radio', /Old final/);
+    expect(await screen.findByRole('button', { name: 'Event: Old final' })).toBeOnTheScreen();
+  });
+
+  test('one is found by a search that cannot reach the server', async () => {
+    await searchOffline('final');
+    expect(screen.getByRole('radio', { name: /Old final/ })).toBeOnTheScreen();
+  });
+
+  test('a search that cannot reach the server does not report that nothing matches', async () => {
+    await searchOffline('derby');
+    expect(screen.queryByText('No matches')).toBeNull();
+  });
 });

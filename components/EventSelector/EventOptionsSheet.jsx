@@ -24,6 +24,7 @@ export function EventOptionsSheet({ selection, onClose }) {
       emptyMessage="There are no recent or upcoming events."
       footer={hasFooter && <PastRecordsFooter past={past} subject="earlier events" />}
       isAlwaysSearchable={past.isRequested}
+      isIncomplete={!past.isLoaded}
       onSearch={setSearchText}
       onChange={selection.selectEvent}
       onClose={onClose}

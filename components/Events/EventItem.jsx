@@ -12,7 +12,7 @@ function getStaffingTone({ shiftCount, filledCount }) {
 
 export function EventItem({ event, onOpen }) {
   const isWide = useIsWide();
-  // Events from the history query have no staffing totals.
+  // Events from pastEventsQuery have no staffing totals.
   const hasTotals = event.shiftCount !== undefined && !event.cancelled;
   const chips = (
     <Row gap="xs" wraps>

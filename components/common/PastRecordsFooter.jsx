@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { Button } from './Button';
-import { Column } from './Layout';
 import { Notice } from './Notice';
 
 /**
@@ -14,11 +13,12 @@ export function PastRecordsFooter({ past, subject, isSpaced }) {
   return (
     <View style={isSpaced && styles.spaced}>
       {error ? (
-        <Notice tone="caution" title={`The ${subject} couldn’t be loaded`} message={error.message}>
-          <Column align="flex-start">
-            <Button label="Retry" icon="refresh" size="small" onPress={refetch} />
-          </Column>
-        </Notice>
+        <Notice
+          tone="caution"
+          title={`The ${subject} couldn’t be loaded`}
+          message={error.message}
+          action={{ label: 'Retry', icon: 'refresh', onPress: refetch }}
+        />
       ) : (
         <Button
           label={records.length > 0 ? `Show more ${subject}` : `Show ${subject}`}

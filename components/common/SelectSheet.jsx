@@ -10,7 +10,7 @@ import { VirtualList } from './VirtualList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-function SearchableOptions({ options, renderOption, onSearch }) {
+function SearchableOptions({ options, isIncomplete, renderOption, onSearch }) {
   const [searchText, setSearchText] = useState('');
   const matchesSearch = createSearchMatcher(searchText);
   const matches = options.filter((option) => matchesSearch(option.label, option.description));
@@ -26,7 +26,11 @@ function SearchableOptions({ options, renderOption, onSearch }) {
       <VirtualList
         data={matches}
         keyExtractor={(option) => String(option.value)}
-        empty={<EmptyMessage icon="search" title="No matches" message="Try fewer letters." />}
+        empty={
+          isIncomplete ? null : (
+            <EmptyMessage icon="search" title="No matches" message="Try fewer letters." />
+          )
+        }
         renderItem={({ item, index }) => (
           <PanelSegment isFirst={index === 0} isLast={index === matches.length - 1}>
             {renderOption(item)}
@@ -37,12 +41,16 @@ function SearchableOptions({ options, renderOption, onSearch }) {
   );
 }
 
-/** Each of `options` is `{ value, label, description }`. A long list gets a search field. */
+/**
+ * Each of `options` is `{ value, label, description }`. A long list gets a search field.
+ * `isIncomplete` means that more options are loading, or have failed to load.
+ */
 export function SelectSheet({
   options,
   value,
   emptyMessage,
   isAlwaysSearchable,
+  isIncomplete,
   onSearch,
   onChange,
   onClose,
@@ -71,10 +79,15 @@ export function SelectSheet({
   return (
     <Sheet {...sheetProps} scrolls={!isSearchable} onClose={onClose}>
       {isSearchable && (
-        <SearchableOptions options={options} renderOption={renderOption} onSearch={onSearch} />
+        <SearchableOptions
+          options={options}
+          isIncomplete={isIncomplete}
+          renderOption={renderOption}
+          onSearch={onSearch}
+        />
       )}
       {!isSearchable && options.length > 0 && <Panel isList>{options.map(renderOption)}</Panel>}
-      {options.length === 0 && (
+      {!isSearchable && options.length === 0 && (
         <EmptyMessage icon="list-outline" title="Nothing to choose yet" message={emptyMessage} />
       )}
     </Sheet>

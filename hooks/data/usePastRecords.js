@@ -23,9 +23,10 @@ function combinePages(results) {
 /**
  * The pages of `query`, a list's "past" scope, that have been requested, with queued actions applied.
  * `loadMore` is null unless there is another page. Pass the result to PastRecordsFooter.
+ * Until a search is answered, `records` are those already loaded, so callers must filter them too.
  */
 export function usePastRecords(query, { searchText = '', ...filters }, { enabled }) {
-  const { buildQueryOptions, queryClient } = useSession().queries;
+  const { buildQueryOptions, listCachedItems, queryClient } = useSession().queries;
   const isFocused = useIsScreenFocused();
   const args = { ...filters, search: useDebouncedValue(searchText.trim()) };
   const queryKeyJson = JSON.stringify([query.name, args]);
@@ -41,16 +42,20 @@ export function usePastRecords(query, { searchText = '', ...filters }, { enabled
     combine: combinePages,
   });
   const pendingActions = usePendingActions(query, isFocused);
-  const records = useMemo(
-    () => applyActions({ items }, pendingActions, ACTION_KINDS, JSON.parse(queryKeyJson)).items,
-    [items, pendingActions, queryKeyJson],
-  );
+  const isLoaded = !isLoading && !error;
+  const records = useMemo(() => {
+    const queryKey = JSON.parse(queryKeyJson);
+    const [, { search, ...filterArgs }] = queryKey;
+    const cachedItems = search && !isLoaded ? listCachedItems(query, filterArgs) : [];
+    const body = { items: mergeById(items, cachedItems) };
+    return applyActions(body, pendingActions, ACTION_KINDS, queryKey).items;
+  }, [items, isLoaded, listCachedItems, pendingActions, query, queryKeyJson]);
 
   return {
     records,
     isLoading,
     error,
-    isLoaded: !isLoading && !error,
+    isLoaded,
     refetch: () => queryClient.refetchQueries({ queryKey: [query.name], type: 'active' }),
     loadMore: nextOffset
       ? () => setOffsetsByKey({ [queryKeyJson]: [...offsets, nextOffset] })
