@@ -156,6 +156,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     width: 88,
+    paddingVertical: GAP.sm,
     paddingHorizontal: GAP.xs + 2,
   },
 });
