@@ -1,5 +1,5 @@
 import { getButton, getText, pressButton } from './support/actions.js';
-import { installVirtualCamera } from './support/captainSteps.js';
+import { goOfflineAfterPrefetch, installVirtualCamera } from './support/captainSteps.js';
 import {
   fillReport,
   listConcerns,
@@ -7,7 +7,7 @@ import {
   sendReport,
   takePhoto,
 } from './support/concernSteps.js';
-import { goOffline, goOnline } from './support/device.js';
+import { goOnline } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
 const WEAK_SIGNAL_BYTES_PER_SECOND = 200_000 / 8;
@@ -44,7 +44,7 @@ test('Restart: each offline action lands once, in order', async ({
   server,
 }) => {
   const { page, shift } = await openReportForm({ openApp, liveEvent });
-  await goOffline(page);
+  await goOfflineAfterPrefetch(page, [], ['myConcerns']);
   await page.goto(`/shifts/${shift.id}/badge`);
   await pressButton(page, 'Check in');
   await expect(getText(page, 'Saved, will sync.')).toBeVisible();
@@ -100,7 +100,7 @@ test('twenty photos queued offline survive a restart and all land', async ({
   const { page } = await openReportForm({ openApp, liveEvent });
   // Chromium's fake camera is slow to start at full resolution, twenty times over.
   await installVirtualCamera(page);
-  await goOffline(page);
+  await goOfflineAfterPrefetch(page, [], ['myConcerns']);
   for (let reportNumber = 1; reportNumber <= 20; reportNumber += 1) {
     await takePhoto(page);
     await sendReport(page, `Report ${reportNumber}`);

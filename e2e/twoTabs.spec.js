@@ -1,4 +1,5 @@
 import { getButton, getField, getText, pressButton, signIn } from './support/actions.js';
+import { goOfflineAfterPrefetch } from './support/captainSteps.js';
 import {
   fillReport,
   listConcerns,
@@ -6,7 +7,7 @@ import {
   sendReport,
   takePhoto,
 } from './support/concernSteps.js';
-import { goOffline, goOnline, waitForStoredDraft } from './support/device.js';
+import { goOnline, waitForStoredDraft } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Opens Report Concern in two offline tabs of one browser. */
@@ -14,7 +15,7 @@ async function openTwoTabs({ openApp, liveEvent }) {
   const shift = await liveEvent.saveShift();
   const firstTab = await openApp(liveEvent.steward, { path: '/report', goesOffline: true });
   await getButton(firstTab, 'Send report').waitFor();
-  await goOffline(firstTab);
+  await goOfflineAfterPrefetch(firstTab, [], ['myConcerns', 'myAbsences']);
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto('/report');
   await getButton(secondTab, 'Send report').waitFor();
