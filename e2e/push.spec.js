@@ -4,6 +4,9 @@ import { createDevicePage } from './support/device.js';
 import { spawnDevServer } from './support/devServer.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 
+// The first page load waits for Metro. With a cold cache on two busy cores, that takes minutes.
+const BUNDLE_TIMEOUT_MS = 900_000;
+
 // The local push channel exists only in the dev entry point, which seeds and bundles on start.
 const test = baseTest.extend({
   devServer: async ({}, provide) => {
@@ -12,23 +15,24 @@ const test = baseTest.extend({
     await devServer.stop();
   },
 
-  phone: async ({ browser, devServer }, provide) => {
-    const page = await createDevicePage(browser, devServer, { permissions: ['notifications'] });
-    await devServer.waitForApp();
-    await page.goto('/');
-    await devServer.waitForApi();
-    await pressButton(page, 'Get started');
-    await requestSignInCode(page, TEST_LOGINS.steward);
-    await getField(page, 'Sign-in code').waitFor();
-    const registration = page.waitForResponse('**/api/me/device-tokens');
-    await getField(page, 'Sign-in code').fill(await devServer.readLatestCode());
-    await registration;
-    await provide(page);
-    await page.context().close();
-  },
+  phone: [
+    async ({ browser, devServer }, provide) => {
+      const page = await createDevicePage(browser, devServer, { permissions: ['notifications'] });
+      await devServer.waitForApp();
+      await page.goto('/');
+      await devServer.waitForApi();
+      await pressButton(page, 'Get started');
+      await requestSignInCode(page, TEST_LOGINS.steward);
+      await getField(page, 'Sign-in code').waitFor();
+      const registration = page.waitForResponse('**/api/me/device-tokens');
+      await getField(page, 'Sign-in code').fill(await devServer.readLatestCode());
+      await registration;
+      await provide(page);
+      await page.context().close();
+    },
+    { timeout: BUNDLE_TIMEOUT_MS },
+  ],
 });
-
-test.describe.configure({ timeout: 300_000 });
 
 /** A browser's equivalent of locking the phone. */
 function hidePage() {
