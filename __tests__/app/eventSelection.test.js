@@ -83,13 +83,14 @@ test('a captain’s empty inbox does not claim that the event has no concerns', 
 describe('once earlier events are shown', () => {
   beforeEach(async () => {
     const { events } = server.state;
-    events.push({
+    const buildPastEvent = (name, date) => ({
       ...events.at(-1),
       id: randomUUID(),
-      name: 'Old final',
-      date: '2021-03-01',
+      name,
+      date,
       isPast: true,
     });
+    events.push(buildPastEvent('Old final', '2021-03-01'), buildPastEvent('Replay', '2024-03-01'));
     await launchControlScreen('Who’s available');
     await pressButton(/^Event:/);
     await pressButton('Show earlier events');
@@ -100,6 +101,13 @@ describe('once earlier events are shown', () => {
     await fillField('Search', searchText);
     await screen.findByText('The earlier events couldn’t be loaded');
   }
+
+  test('only they are listed, newest first', async () => {
+    await screen.findByRole('radio', { name: /Old final/ });
+    const options = screen.getAllByRole('radio');
+    expect(options).toHaveLength(2);
+    expect(options[0]).toHaveTextContent(/Replay/);
+  });
 
   test('one can be selected', async () => {
     await pressByRole('radio', /Old final/);

@@ -18,7 +18,8 @@ export function EventOptionsSheet({ selection, onClose }) {
   const hasFooter = Boolean(past.loadMore) || !past.isLoaded;
   return (
     <SelectSheet
-      title="Event"
+      title={past.isRequested ? 'Earlier events' : 'Event'}
+      listKey={past.isRequested ? 'past' : 'current'}
       options={events.map(toOption)}
       value={selection.event?.id}
       emptyMessage="There are no recent or upcoming events."

@@ -10,7 +10,7 @@ import { VirtualList } from './VirtualList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-function SearchableOptions({ options, isIncomplete, renderOption, onSearch }) {
+function SearchableOptions({ options, listKey, isIncomplete, renderOption, onSearch }) {
   const [searchText, setSearchText] = useState('');
   const matchesSearch = createSearchMatcher(searchText);
   const matches = options.filter((option) => matchesSearch(option.label, option.description));
@@ -24,6 +24,7 @@ function SearchableOptions({ options, isIncomplete, renderOption, onSearch }) {
     <>
       <SearchField label="Search" value={searchText} onChange={changeSearchText} />
       <VirtualList
+        key={listKey}
         data={matches}
         keyExtractor={(option) => String(option.value)}
         empty={
@@ -44,9 +45,11 @@ function SearchableOptions({ options, isIncomplete, renderOption, onSearch }) {
 /**
  * Each of `options` is `{ value, label, description }`. A long list gets a search field.
  * `isIncomplete` means that more options are loading, or have failed to load.
+ * A change of `listKey` scrolls back to the first option.
  */
 export function SelectSheet({
   options,
+  listKey,
   value,
   emptyMessage,
   isAlwaysSearchable,
@@ -81,6 +84,7 @@ export function SelectSheet({
       {isSearchable && (
         <SearchableOptions
           options={options}
+          listKey={listKey}
           isIncomplete={isIncomplete}
           renderOption={renderOption}
           onSearch={onSearch}
