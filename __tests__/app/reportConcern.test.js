@@ -72,6 +72,45 @@ test('a half-written report survives a restart', async () => {
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Smell of gas by the');
 });
 
+describe('with a draft from another event', () => {
+  let previousEventId;
+  let currentEventId;
+
+  beforeEach(async () => {
+    const { shift } = await launchAtEvent();
+    await fillReport('Smell of gas');
+    const { event, floors } = addEvent();
+    previousEventId = shift.eventId;
+    currentEventId = event.id;
+    Object.assign(shift, { eventId: event.id, floorId: floors[0].id });
+    await restartApp();
+    await openTab('Report');
+  });
+
+  test('a new report is sent for the current event', async () => {
+    await pressButton('Delete it and start a new one');
+    await sendReport();
+    expect(getSentConcerns()).toMatchObject([{ eventId: currentEventId }]);
+  });
+
+  test('the draft can be sent for its own event', async () => {
+    await pressButton('Finish that report');
+    await pressButton('Send report');
+    expect(getSentConcerns()).toMatchObject([
+      { eventId: previousEventId, description: 'Smell of gas' },
+    ]);
+  });
+});
+
+test('a steward who is moved to another post is asked about their draft', async () => {
+  const { shift } = await launchAtEvent();
+  await fillReport();
+  shift.x = 0.9;
+  await restartApp();
+  await openTab('Report');
+  expect(await screen.findByText('You started a report and didn’t send it')).toBeOnTheScreen();
+});
+
 test('an unsent report says that control has not got it, until it is sent', async () => {
   await launchAtEvent();
   await setConnected(false);

@@ -17,6 +17,7 @@ import { EventSelector } from '../EventSelector';
 import { PhotoField } from '../Photo';
 import { CategoryChoices } from './CategoryChoices';
 import { ClearFormButton } from './ClearFormButton';
+import { DraftChoice } from './DraftChoice';
 import { LocationFields } from './LocationFields';
 import { PinSummary } from './PinSummary';
 
@@ -34,13 +35,21 @@ const HINTS_BY_SOURCE = {
 function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
   const isOnline = useIsOnline();
   const { scrollRef, contentRef, registerSection, scrollToSection } = useSectionScroll();
-  const { form, location } = useConcernForm({
+  const { form, location, draftChoice } = useConcernForm({
     defaults,
     source,
     onInvalidSection: scrollToSection,
     onSubmitted,
   });
   const isFromRadio = source === 'radio';
+
+  if (draftChoice) {
+    return (
+      <Page {...pageProps}>
+        <DraftChoice values={form.values} location={location} draftChoice={draftChoice} />
+      </Page>
+    );
+  }
 
   const footer = (
     <FormSubmit

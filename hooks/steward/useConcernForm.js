@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { findNearestPost } from '../../rules/concerns';
 import { concernSchema } from '../../rules/schemas/concerns';
 import { validateSchema } from '../../rules/schemas/validate';
@@ -29,13 +30,18 @@ export function useConcernForm({ defaults, source, onInvalidSection, onSubmitted
   const submitAction = useSubmitAction();
   const enqueueUpload = useEnqueueUpload();
   const { events, eventId, getFloors, getInitialPin } = defaults;
+  const defaultLocation = { eventId, ...getInitialPin(eventId) };
   const form = useSchemaForm({
     schema: concernSchema,
-    initialValues: { ...EMPTY_FIELDS, source, eventId, ...getInitialPin(eventId) },
+    initialValues: { ...EMPTY_FIELDS, source, ...defaultLocation },
     draftKey: `concern.${source}`,
     onSubmit: submitConcern,
   });
   const { values } = form;
+  // A restored draft keeps its event and pin, which would misplace a new report typed over it.
+  const [needsDraftChoice, setNeedsDraftChoice] = useState(() =>
+    Object.entries(defaultLocation).some(([field, value]) => values[field] !== value),
+  );
 
   function resolveLocation(fields) {
     const floors = getFloors(fields.eventId);
@@ -87,8 +93,16 @@ export function useConcernForm({ defaults, source, onInvalidSection, onSubmitted
     return form.submitForm();
   }
 
+  const keepDraft = () => setNeedsDraftChoice(false);
+
+  function discardDraft() {
+    form.resetForm();
+    setNeedsDraftChoice(false);
+  }
+
   return {
     form: { ...form, submitForm },
+    draftChoice: needsDraftChoice ? { keepDraft, discardDraft } : null,
     location: {
       ...resolveLocation(values),
       events,
