@@ -53,8 +53,8 @@ function buildRow(shift, lookups, now) {
   const post = lookups.postsById.get(shift.postId);
   const absence = lookups.absencesByShift.get(shift.id);
   const period = toPeriod(shift);
-  // Reassigning a shift in progress books the new assignee only from now.
-  const isInProgress = stored?.userId && period.startMs < now && now < period.endMs;
+  // Filling or reassigning a shift in progress books the new assignee only from now.
+  const isInProgress = stored && period.startMs < now && now < period.endMs;
   const handoverPeriod = isInProgress ? { ...period, startMs: now } : period;
   return {
     ...shift,

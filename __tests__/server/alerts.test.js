@@ -5,7 +5,11 @@ import { listDeviceTokens } from '../../server/features/alerts/deviceTokens.js';
 import { raiseAlerts } from '../../server/features/alerts/service.js';
 import { commitWrite } from '../../server/http/transaction.js';
 import { runTask as deleteOldAlerts } from '../../server/jobs/tasks/deleteOldAlerts.js';
-import { createEventFixture, EVENT_DATE } from '../../test-utils/server/fixtures.js';
+import {
+  createEventFixture,
+  EVENT_DATE,
+  toEventInstant,
+} from '../../test-utils/server/fixtures.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
 const server = setUpTestServer();
@@ -66,6 +70,19 @@ test('Taken off: one removal alert for the former holder, one booking alert for 
     ['Taken off: Town v Rovers', steward.id],
   ]);
   expect(mail.map(({ to }) => to).sort()).toEqual([captain.email, steward.email].sort());
+});
+
+test('someone replaced during their shift is told that they are taken off', async () => {
+  const { steward, captain, shift, saveShift } = await createBookedFixture();
+  server.setTime(toEventInstant('18:15'));
+  await saveShift({ ...shift, userId: captain.id });
+  const { mail } = await deliverQueued();
+  expect(mail.filter(({ to }) => to === steward.email)).toMatchObject([
+    {
+      subject: 'Taken off: Town v Rovers',
+      text: expect.stringMatching(/no longer needed at Gate 4.*Your shift ended at 18:15\./),
+    },
+  ]);
 });
 
 test('a cancelled shift alerts its holder', async () => {

@@ -134,6 +134,20 @@ test('Relief: reassigning a shift in progress splits it, and the replacement is 
   expect(getDisplayStatus(rows[1], checkOutAt)).toBe('expected');
 });
 
+test('filling an open slot in progress books only the rest of it', async () => {
+  const { steward, saveShift, getBoardRows } = await createEventFixture(server);
+  const slot = await saveShift({ userId: null });
+  const filledAt = toEventInstant('20:00');
+
+  server.setTime(filledAt);
+  await saveShift({ ...slot, userId: steward.id });
+
+  expect(await getBoardRows()).toMatchObject([
+    { userId: null, start: slot.start, end: filledAt },
+    { userId: steward.id, start: filledAt, end: slot.end },
+  ]);
+});
+
 test.each(['postId', 'teamId', 'userId', 'id'])(
   'a %s from another organisation returns 404',
   async (field) => {

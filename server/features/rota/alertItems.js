@@ -1,4 +1,5 @@
 import { describeShiftChanges, formatShiftTimes } from '../../../rules/shiftText.js';
+import { getLondonTime } from '../../../rules/time.js';
 
 const getBookedUserId = (shift) => (shift && !shift.cancelled ? shift.userId : null);
 
@@ -11,10 +12,10 @@ const addNames = (shift, { locations, teams }) => ({
 const describeBooking = (shift) => `${shift.postName} on ${formatShiftTimes(shift)}`;
 
 /** Returns a `raiseAlerts` item for each user whose booking differs between `before` and `after`. */
-export function buildAlertItems({ before, after }, lookups) {
+export function buildAlertItems({ before, after, isEndedByHandover }, lookups) {
   const { event } = lookups;
   const previousUserId = getBookedUserId(before);
-  const currentUserId = getBookedUserId(after);
+  const currentUserId = isEndedByHandover ? null : getBookedUserId(after);
   const previous = before && addNames(before, lookups);
   const current = addNames(after, lookups);
   const buildItem = (userId, heading, text) => ({
@@ -35,7 +36,10 @@ export function buildAlertItems({ before, after }, lookups) {
   if (previousUserId) {
     const cancellationHeading = event.cancelled ? 'Event cancelled' : 'Shift cancelled';
     const heading = after.cancelled ? cancellationHeading : 'Taken off';
-    const text = `You are no longer needed at ${describeBooking(previous)}.`;
+    const handoverText = isEndedByHandover
+      ? ` Your shift ended at ${getLondonTime(after.end)}.`
+      : '';
+    const text = `You are no longer needed at ${describeBooking(previous)}.${handoverText}`;
     items.push(buildItem(previousUserId, heading, text));
   }
   if (currentUserId) {

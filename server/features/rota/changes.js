@@ -33,15 +33,15 @@ function buildChange(stored, requested, lookups, now) {
 const isInProgress = (shift, now) => !shift.cancelled && shift.start < now && now < shift.end;
 
 const isHandover = (stored, requested, now) =>
-  Boolean(stored?.userId) &&
+  Boolean(stored) &&
   stored.userId !== requested.userId &&
   isInProgress(stored, now) &&
   !requested.cancelled &&
   requested.end > now;
 
 /**
- * Returns the `{ before, after }` pairs for one edit. Reassigning a shift in progress splits it at
- * `now`, so that each assignee's attendance covers only their own interval.
+ * Returns the `{ before, after }` pairs for one edit. Filling or reassigning a shift in progress
+ * splits it at `now`, so that each assignee's attendance covers only their own interval.
  */
 export function buildShiftChanges(stored, requested, lookups, now) {
   if (!isHandover(stored, requested, now)) return [buildChange(stored, requested, lookups, now)];
@@ -49,7 +49,7 @@ export function buildShiftChanges(stored, requested, lookups, now) {
   const id = deriveUuid(stored.id, stored.version, 'handover');
   const start = requested.start > now ? requested.start : now;
   return [
-    buildChange(stored, { ...stored, end: now }, lookups, now),
+    { ...buildChange(stored, { ...stored, end: now }, lookups, now), isEndedByHandover: true },
     buildChange(undefined, { ...requested, id, start }, lookups, now),
   ];
 }
