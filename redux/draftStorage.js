@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS } from '../rules/time';
-import { readStoredEntries } from '../services/offline/storedEntries';
+import { listStoredKeys } from '../services/offline/storedEntries';
 
 const DRAFT_PREFIX = 'draft.';
 const SAVED_AT_PREFIX = 'draftSavedAt.';
@@ -8,15 +8,24 @@ const MAX_AGE_MS = 90 * DAY_MS;
 // The newest drafts never expire, so a device clock that jumps forward cannot delete current work.
 const RETAINED_DRAFT_COUNT = 20;
 
-async function readValuesByKey(prefix) {
-  const entries = await readStoredEntries(AsyncStorage, prefix);
-  return Object.fromEntries(
-    entries.map(([storageKey, json]) => [storageKey.slice(prefix.length), JSON.parse(json)]),
-  );
+/** Reads each key separately, because on Android one value over 2 MB fails a whole multiGet. */
+async function readValues(prefix) {
+  const valuesByKey = {};
+  async function readValue(storageKey) {
+    const json = await AsyncStorage.getItem(storageKey);
+    // Another browser tab may have removed the key since it was listed.
+    if (json) valuesByKey[storageKey.slice(prefix.length)] = JSON.parse(json);
+  }
+  const storageKeys = await listStoredKeys(AsyncStorage, prefix);
+  const results = await Promise.allSettled(storageKeys.map(readValue));
+  return { valuesByKey, isComplete: results.every(({ status }) => status === 'fulfilled') };
 }
 
-/** Every stored draft by key, including those that other browser tabs have written. */
-export const loadStoredDrafts = () => readValuesByKey(DRAFT_PREFIX);
+/**
+ * Resolves to `{ valuesByKey, isComplete }`, including drafts that other browser tabs have written.
+ * An unreadable draft is omitted, stays in storage, and makes `isComplete` false.
+ */
+export const loadStoredDrafts = () => readValues(DRAFT_PREFIX);
 
 const removeDraft = (key) => AsyncStorage.multiRemove([DRAFT_PREFIX + key, SAVED_AT_PREFIX + key]);
 
@@ -49,11 +58,11 @@ export function createDraftStorage() {
 
   return {
     async getItem() {
-      const savedAtMsByKey = await readValuesByKey(SAVED_AT_PREFIX);
+      const savedAtMsByKey = (await readValues(SAVED_AT_PREFIX)).valuesByKey;
       lastSavedAtMs = Math.max(0, ...Object.values(savedAtMsByKey));
       // Failed writes are ignored, so that drafts still load on a full device.
       await Promise.allSettled(listAbandonedKeys(savedAtMsByKey).map(removeDraft));
-      lastDrafts = await loadStoredDrafts();
+      lastDrafts = (await loadStoredDrafts()).valuesByKey;
       const undatedKeys = Object.keys(lastDrafts).filter((key) => !(key in savedAtMsByKey));
       await Promise.allSettled(undatedKeys.map(writeSavedAt));
       return lastDrafts;

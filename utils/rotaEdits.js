@@ -41,6 +41,9 @@ export function applyEdits(storedById, edits) {
   );
 }
 
+export const countStagedShifts = (storedById, edits) =>
+  applyEdits(storedById, edits).filter((shift) => shift.isStaged).length;
+
 /** The item of POST /events/:id/rota that saves `shift`. */
 export const toShiftRequest = (shift) =>
   pickFields(shift, ['id', 'version', ...EDITABLE_SHIFT_FIELDS]);

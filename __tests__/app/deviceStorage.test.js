@@ -22,6 +22,17 @@ async function writeOtherDrafts(draftCount) {
   for (let index = 0; index < draftCount; index += 1) await writeDraft(`other.${index}`);
 }
 
+/** Makes an AsyncStorage method reject for keys that match `keyPattern`. Returns its undo. */
+function injectStorageFault(methodName, keyPattern) {
+  const method = AsyncStorage[methodName];
+  const implementation = method.getMockImplementation();
+  method.mockImplementation(async (keys, ...args) => {
+    if ([keys].flat().some((key) => keyPattern.test(key))) throw new Error(`${methodName} failed`);
+    return implementation(keys, ...args);
+  });
+  return () => method.mockImplementation(implementation);
+}
+
 describe('a draft', () => {
   test.each([
     [89, 20, true],
@@ -59,6 +70,12 @@ describe('a draft', () => {
     expect(await loadDrafts()).not.toHaveProperty('rota');
   });
 
+  test('that is not valid JSON does not hide the others', async () => {
+    await AsyncStorage.setItem('draft.concern', '{"note":');
+    await writeDraft('rota');
+    expect(await loadDrafts()).toEqual({ rota: { note: 'rota' } });
+  });
+
   test('that has no stored time loads on a full device', async () => {
     await AsyncStorage.setItem('draft.rota', '{}');
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
@@ -78,6 +95,27 @@ describe('at launch', () => {
     await writeOtherDrafts(20);
     await restartApp();
   }
+
+  async function restartWithUnreadableDraft(keyPattern) {
+    const removeFault = injectStorageFault('multiGet', keyPattern);
+    await restartApp().finally(removeFault);
+  }
+
+  test('an unreadable draft does not stop the queue', async () => {
+    await setConnected(false);
+    await pressButton('Send report');
+    await writeDraft('rota');
+    await restartWithUnreadableDraft(/^draft\.rota/);
+    await setConnected(true);
+    expect(server.state.concerns).toHaveLength(1);
+  });
+
+  test('an unreadable draft keeps its photo', async () => {
+    await takePhoto();
+    await restartWithUnreadableDraft(/^draft\..*concern/);
+    expect(screen.getByRole('heading', { name: 'My Shifts' })).toBeOnTheScreen();
+    expect(Paths.document.list()).toHaveLength(1);
+  });
 
   test('an abandoned draft is deleted with its photo', async () => {
     await takePhoto();

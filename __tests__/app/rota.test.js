@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { LIMITS } from '../../rules/limits';
 import { buildInterval } from '../../rules/time';
 import {
   advanceTime,
@@ -182,6 +183,37 @@ test('more slots than one save can hold are rejected in the form', async () => {
   await fillField('Slots at each post', '5001');
   await pressButton('Add to the rota');
   expect(screen.getByRole('alert')).toHaveTextContent(/5,000/);
+});
+
+describe('with as many staged changes as one save can hold', () => {
+  async function stageMaximumSlots() {
+    await pressButton('Add slots at Gate 4');
+    await fillField('Slots at each post', String(LIMITS.shiftsPerSave));
+    await pressButton('Add to the rota');
+  }
+
+  test('another change is refused with the limit', async () => {
+    await launchRota();
+    await stageMaximumSlots();
+    await pressButton('Add slots at Gate 4');
+    await pressButton('Add to the rota');
+    expect(screen.getByText(/over the limit of 5,000 unsaved changes/)).toBeOnTheScreen();
+    expect(screen.getByText('5,000 unsaved changes')).toBeOnTheScreen();
+  });
+
+  test('a refused save that cannot be restored is kept', async () => {
+    await launchRota();
+    await assignPerson();
+    await setConnected(false);
+    await saveRota();
+    server.injectFaults('POST /events/:id/rota', [
+      new MemoryApiError(409, 'stale_version', 'Stale.'),
+    ]);
+    await setConnected(true);
+    await stageMaximumSlots();
+    await pressButton('Bring my changes back');
+    expect(screen.getByText('Bring my changes back')).toBeOnTheScreen();
+  });
 });
 
 test('filling gives the reason for a slot left open', async () => {

@@ -32,6 +32,11 @@ export function useSessionLifecycle() {
       await endSession(null);
     }
 
+    async function loadDrafts() {
+      const { valuesByKey, isComplete } = await loadStoredDrafts();
+      return { drafts: [store.getState().drafts, valuesByKey], isComplete };
+    }
+
     function handleOpened(session) {
       if (session) setResult({ account, session: { ...session, signOut } });
       else store.dispatch(clearAccount(null));
@@ -40,7 +45,7 @@ export function useSessionLifecycle() {
 
     const sessionPromise = openSession({
       account,
-      loadDrafts: async () => [store.getState().drafts, await loadStoredDrafts()],
+      loadDrafts,
       onSyncChange: (changes) => store.dispatch(updateSyncState(changes)),
       onSignedOut: endSession,
     }).then(handleOpened, () => setResult({ account, session: null }));

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { addEdits } from '../../utils/rotaEdits';
-import { showErrorToast } from '../../utils/toast';
+import { LIMITS } from '../../rules/limits';
+import { addEdits, countStagedShifts } from '../../utils/rotaEdits';
+import { formatCount } from '../../utils/text';
+import { showErrorToast, showToast } from '../../utils/toast';
 import { useDraft } from '../data/useDraft';
 import { useSession } from '../data/useSession';
 
 const NO_EDITS = {};
 const MAX_UNDO_STEPS = 30;
+const OVER_LIMIT_MESSAGE = `That would be over the limit of ${formatCount(LIMITS.shiftsPerSave, 'unsaved change')}. Save the rota first.`;
 
 /** An event's staged edits (see utils/rotaEdits.js), which survive a restart. */
 export function useRotaEdits(eventId, storedById) {
@@ -33,7 +36,20 @@ export function useRotaEdits(eventId, storedById) {
     return Object.fromEntries(Object.entries(edits).filter(([id]) => !omittedIds.has(id)));
   }
 
-  const stageChanges = (changes) => replaceEdits(addEdits(edits, storedById, changes));
+  /**
+   * Returns false, and stages nothing, if `changes` would grow the edits beyond one save. The limit
+   * also keeps the draft below the 2 MB that AsyncStorage can read back on Android.
+   */
+  function stageChanges(changes) {
+    const newEdits = addEdits(edits, storedById, changes);
+    const newCount = countStagedShifts(storedById, newEdits);
+    if (newCount > LIMITS.shiftsPerSave && newCount > countStagedShifts(storedById, edits)) {
+      showToast(OVER_LIMIT_MESSAGE, { tone: 'danger' });
+      return false;
+    }
+    replaceEdits(newEdits);
+    return true;
+  }
 
   return {
     edits,
@@ -50,14 +66,14 @@ export function useRotaEdits(eventId, storedById) {
       setUndoStack([]);
     },
     restoreRefusedSave() {
-      stageChanges(
+      const isStaged = stageChanges(
         refusedSave.payload.shifts.map((shift) => ({
           ...shift,
           ...edits[shift.id],
           version: shift.version,
         })),
       );
-      outbox.dismissAction(refusedSave.clientId).catch(showErrorToast);
+      if (isStaged) outbox.dismissAction(refusedSave.clientId).catch(showErrorToast);
     },
   };
 }

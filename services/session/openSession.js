@@ -18,7 +18,8 @@ async function enqueueBadgeKey(account, credentials, outbox) {
 
 /**
  * Opens `account` ({ serverUrl, user }) and starts syncing. Resolves to null if it has no stored
- * credentials. `loadDrafts()` resolves to unsubmitted form values, whose files must be retained.
+ * credentials. `loadDrafts()` resolves to `{ drafts, isComplete }`: unsubmitted form values, whose
+ * files must be retained, and whether all of them could be read.
  * `onSignedOut(message)` runs on a 401, or with null when another browser tab signs out.
  */
 export async function openSession({ account, loadDrafts, onSyncChange, onSignedOut }) {
@@ -52,7 +53,9 @@ export async function openSession({ account, loadDrafts, onSyncChange, onSignedO
     return Promise.all([drainQueues(), refetch]);
   }
 
-  await deleteUnusedFiles([queries.queryClient.getQueriesData({}), await loadDrafts()]);
+  const { drafts, isComplete } = await loadDrafts();
+  // An unreadable draft may name a photo, and may be readable at the next launch.
+  if (isComplete) await deleteUnusedFiles([queries.queryClient.getQueriesData({}), drafts]);
   deleteExportedFiles();
   try {
     await enqueueBadgeKey(account, credentials, outbox);
@@ -83,7 +86,7 @@ export async function openSession({ account, loadDrafts, onSyncChange, onSignedO
     closeSession();
     await deleteCredentials(account);
     await queries.clearQueries();
-    await deleteUnusedFiles(await loadDrafts());
+    await deleteUnusedFiles((await loadDrafts()).drafts);
     deleteExportedFiles();
   }
 
