@@ -7,6 +7,7 @@ const SAVED_AT_PREFIX = 'draftSavedAt.';
 const MAX_AGE_MS = 90 * DAY_MS;
 // The newest drafts never expire, so a device clock that jumps forward cannot delete current work.
 const RETAINED_DRAFT_COUNT = 20;
+const RETRY_DELAY_MS = 5000;
 
 /** Reads each key separately, because on Android one value over 2 MB fails a whole multiGet. */
 async function readValues(prefix) {
@@ -38,11 +39,14 @@ const listAbandonedKeys = (savedAtMsByKey) =>
 /**
  * A redux-persist storage engine for unserialised state. It writes only the drafts that have
  * changed, each under its own key, so two browser tabs cannot overwrite each other's drafts.
- * Loading deletes abandoned drafts.
+ * Loading deletes abandoned drafts. A failed write is retried until it succeeds, and
+ * `onWriteSettled({ hasUnstoredDraft })` runs after each attempt.
  */
-export function createDraftStorage() {
+export function createDraftStorage(onWriteSettled) {
+  const failedKeys = new Set();
   let lastDrafts = {};
   let lastSavedAtMs = 0;
+  let retryTimer;
 
   function writeSavedAt(key) {
     // Increases even if the device clock moves backwards.
@@ -55,6 +59,25 @@ export function createDraftStorage() {
       AsyncStorage.setItem(DRAFT_PREFIX + key, JSON.stringify(draft)),
       writeSavedAt(key),
     ]);
+
+  async function persistDraft(key) {
+    try {
+      await (key in lastDrafts ? writeDraft(key, lastDrafts[key]) : removeDraft(key));
+      failedKeys.delete(key);
+    } catch {
+      failedKeys.add(key);
+    }
+  }
+
+  async function persistDrafts(keys) {
+    await Promise.all(keys.map(persistDraft));
+    const hasUnstoredDraft = failedKeys.size > 0;
+    clearTimeout(retryTimer);
+    if (hasUnstoredDraft) {
+      retryTimer = setTimeout(() => persistDrafts([...failedKeys]), RETRY_DELAY_MS);
+    }
+    onWriteSettled?.({ hasUnstoredDraft });
+  }
 
   return {
     async getItem() {
@@ -73,9 +96,7 @@ export function createDraftStorage() {
       );
       // Copied because redux-persist mutates `drafts`.
       lastDrafts = { ...drafts };
-      return Promise.all(
-        changedKeys.map((key) => (key in drafts ? writeDraft(key, drafts[key]) : removeDraft(key))),
-      );
+      return persistDrafts(changedKeys);
     },
   };
 }

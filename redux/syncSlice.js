@@ -4,6 +4,8 @@ import { clearAccount } from './accountSlice';
 const initialState = {
   isOnline: true,
   isStorageFull: false,
+  // Separate from isStorageFull, which any successful cache write clears.
+  hasUnstoredDraft: false,
   lastSyncAt: null,
   actions: [],
   uploads: [],

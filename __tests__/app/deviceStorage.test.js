@@ -83,6 +83,36 @@ describe('a draft', () => {
   });
 });
 
+describe('a draft that cannot be written', () => {
+  let removeFault;
+
+  beforeEach(async () => {
+    await launchAtEvent();
+    removeFault = injectStorageFault('setItem', /^draft/);
+    await fillReport('Bins across the exit');
+    await advanceTime(100);
+  });
+
+  afterEach(() => {
+    removeFault();
+  });
+
+  test('shows "Storage full" until a retry succeeds', async () => {
+    expect(screen.getByText('Storage full')).toBeOnTheScreen();
+    removeFault();
+    await advanceTime(5000);
+    expect(screen.queryByText('Storage full')).toBeNull();
+  });
+
+  test('survives a restart once there is space', async () => {
+    removeFault();
+    await advanceTime(5000);
+    await restartApp();
+    await openTab('Report');
+    expect(screen.getByDisplayValue('Bins across the exit')).toBeOnTheScreen();
+  });
+});
+
 describe('at launch', () => {
   beforeEach(async () => {
     await launchAtEvent();

@@ -5,7 +5,9 @@ import { useNow } from '../common/useNow';
 
 export const useIsOnline = () => useSelector((state) => state.sync.isOnline);
 
-function describeSync({ isOnline, isStorageFull, lastSyncAt, actions, uploads }, now) {
+function describeSync(sync, now) {
+  const { isOnline, lastSyncAt, actions, uploads } = sync;
+  const isStorageFull = sync.isStorageFull || sync.hasUnstoredDraft;
   const items = [...actions, ...uploads].filter((item) => !item.isSilent);
   const refusedCount = items.filter((item) => item.state === 'refused').length;
   const waitingCount = items.length - refusedCount;
