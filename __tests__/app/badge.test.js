@@ -101,6 +101,58 @@ test.each([
   },
 );
 
+test('opening the badge starts a fix', async () => {
+  await openBadge();
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+});
+
+describe('the position service', () => {
+  let position;
+
+  // A new module instance, as after a launch.
+  beforeEach(() => {
+    jest.isolateModules(() => {
+      position = jest.requireActual('../../services/device/position');
+    });
+  });
+
+  const denyPermission = ({ canAskAgain }) =>
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      status: 'denied',
+      granted: false,
+      canAskAgain,
+    });
+
+  test.each([
+    [1, true],
+    [0, false],
+  ])('prompts %i times in a launch when canAskAgain is %s', async (promptCount, canAskAgain) => {
+    denyPermission({ canAskAgain });
+    await position.preparePosition();
+    await position.preparePosition();
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(promptCount);
+  });
+
+  test('does not prompt on submit', async () => {
+    denyPermission({ canAskAgain: true });
+    expect(await position.getPosition()).toBeNull();
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [9000, true],
+    [11_000, false],
+    [-60_000, false],
+  ])('uses a last known fix that is %i ms old: %s', async (ageMs, isUsed) => {
+    Location.getLastKnownPositionAsync.mockImplementation(async ({ maxAge }) =>
+      ageMs <= maxAge
+        ? { coords: { latitude: 1, longitude: 1 }, timestamp: Date.now() - ageMs }
+        : null,
+    );
+    expect((await position.getPosition()).lat).toBe(isUsed ? 1 : 52.4862);
+  });
+});
+
 test('Check in is disabled, with the reason, before the window opens', async () => {
   await launchWithShift(buildInterval(EVENT_DATE, '21:00', '23:00'));
   await pressButton('View shift');

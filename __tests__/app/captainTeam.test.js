@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Location from 'expo-location';
 import { Dimensions, Linking } from 'react-native';
+import { TEAM_POLL_MS } from '../../hooks/captain/useTeamRows';
 import { buildInterval, MINUTE_MS, toInstant } from '../../rules/time';
 import {
   advanceTime,
@@ -69,6 +70,14 @@ describe('tapping a row', () => {
     const [arrival, undo] = getMarks();
     expect(undo).toMatchObject({ action: 'undo', voidedEntryId: arrival.clientId });
   });
+});
+
+test('a team that includes the captain starts a fix for their own mark', async () => {
+  const ownRow = buildTeamRow('Carys Morgan');
+  await openTeam([ownRow]);
+  ownRow.userId = server.state.users[0].id;
+  await advanceTime(TEAM_POLL_MS);
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
 });
 
 describe('opening a name', () => {

@@ -4,7 +4,9 @@ import { absencesQuery } from '../../services/api/absences';
 import { eventPreChecksQuery } from '../../services/api/preChecks';
 import { hideToast, showErrorToast } from '../../utils/toast';
 import { useNow } from '../common/useNow';
+import { usePreparePosition } from '../common/usePreparePosition';
 import { useStableCallback } from '../common/useStableCallback';
+import { useCurrentUser } from '../data/useCurrentUser';
 import { useServerQuery } from '../data/useServerQuery';
 import { useAttendanceMarks } from './useAttendanceMarks';
 import { useLedEvent } from './useLedEvent';
@@ -27,6 +29,9 @@ export function useTeam({ eventId, teamId }) {
   const { markRows } = useAttendanceMarks();
   const [openRowKey, setOpenRowKey] = useState(null);
   const [isReleasing, setIsReleasing] = useState(false);
+  const ownUserId = useCurrentUser().id;
+  // Only a captain's mark on their own row attaches a position.
+  usePreparePosition({ enabled: rows.some((row) => row.userId === ownUserId) });
 
   const rowByKey = useMemo(() => new Map(rows.map((row) => [getAssignmentKey(row), row])), [rows]);
   const latestPreCheckByPost = new Map(preChecks.map((preCheck) => [preCheck.postId, preCheck]));

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { requestPositionPermission } from '../../services/device/position';
+import { preparePosition } from '../../services/device/position';
 import { usePlatformServices } from '../common/usePlatformServices';
 
 /** `lockState` is locked, prompting, unlocked, failed or not_enrolled. */
@@ -12,7 +12,7 @@ export function useBadgeLock() {
   const unlockBadge = useCallback(async () => {
     setLockState('prompting');
     // Requested first: Android's permission dialog backgrounds the app, which would relock it.
-    await requestPositionPermission().catch(() => false);
+    await preparePosition().catch(() => false);
     setLockState(await deviceLock.requestUnlock().catch(() => 'failed'));
   }, [deviceLock]);
 

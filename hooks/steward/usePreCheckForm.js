@@ -1,7 +1,7 @@
 import { preCheckSchema } from '../../rules/schemas/preChecks';
 import { validateSchema } from '../../rules/schemas/validate';
 import { playSuccessHaptic } from '../../services/device/haptics';
-import { usePositionPermission } from '../common/usePositionPermission';
+import { usePreparePosition } from '../common/usePreparePosition';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { useEnqueueUpload } from '../data/useEnqueueUpload';
 import { useSubmitAction } from '../data/useSubmitAction';
@@ -30,7 +30,7 @@ function describeIssues(results) {
 export function usePreCheckForm({ shift, template, draftKey, onInvalidItem, onSubmitted }) {
   const submitAction = useSubmitAction();
   const enqueueUpload = useEnqueueUpload();
-  usePositionPermission();
+  usePreparePosition();
 
   async function submitPreCheck(values) {
     const title = `Pre-check: ${shift.postName}`;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { myConcernsQuery } from '../../services/api/concerns';
-import { usePositionPermission } from '../common/usePositionPermission';
+import { usePreparePosition } from '../common/usePreparePosition';
 import { useServerQuery } from '../data/useServerQuery';
 import { useReportDefaults } from './useReportDefaults';
 
@@ -10,7 +10,7 @@ export function useReportConcern() {
   const navigation = useNavigation();
   const [submittedId, setSubmittedId] = useState(null);
   const { data } = useServerQuery(myConcernsQuery, {}, { enabled: Boolean(submittedId) });
-  usePositionPermission();
+  usePreparePosition();
   useEffect(() => navigation.addListener('blur', () => setSubmittedId(null)), [navigation]);
 
   return {

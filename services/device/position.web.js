@@ -1,3 +1,5 @@
+let hasPrompted = false;
+
 // expo-location is not used here, because on the web it accepts a cached fix of any age.
 export const getPosition = () =>
   new Promise((resolve) => {
@@ -9,8 +11,9 @@ export const getPosition = () =>
   });
 
 /** Browsers prompt on the first position request. The prompt is not modal, so it is not awaited. */
-export async function requestPositionPermission() {
+export async function preparePosition() {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
-  if (state === 'prompt') getPosition();
-  return state === 'granted';
+  if (state !== 'prompt' || hasPrompted) return;
+  hasPrompted = true;
+  getPosition();
 }

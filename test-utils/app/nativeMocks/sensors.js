@@ -27,12 +27,18 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
 }));
 
 beforeEach(() => {
   LocalAuthentication.isEnrolledAsync.mockResolvedValue(true);
   LocalAuthentication.authenticateAsync.mockResolvedValue({ success: true });
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+  });
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockImplementation(async () => ({
     coords: { latitude: 52.4862, longitude: -1.8904 },
     timestamp: Date.now(),
