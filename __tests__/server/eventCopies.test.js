@@ -53,6 +53,22 @@ test('shifts are copied as open slots by default', async () => {
   ]);
 });
 
+test('a shift that changed hands twice is copied as one open slot', async () => {
+  const shift = await fixture.saveShift();
+  server.setTime(toEventInstant('18:17'));
+  await fixture.saveShift({ ...shift, userId: null });
+  server.setTime(toEventInstant('18:40'));
+  await fixture.saveShift({
+    ...(await listShifts(admin, event)).at(-1),
+    userId: fixture.captain.id,
+  });
+
+  expect(await listShifts(admin, event)).toHaveLength(3);
+  expect((await createCopy({ includesPeople: true })).shifts).toMatchObject([
+    { userId: null, ...buildInterval(COPY_DATE, '18:00', '22:00') },
+  ]);
+});
+
 test('includesPeople books the same people', async () => {
   await fixture.saveShift();
 

@@ -5,6 +5,7 @@ import { getOrgRow, queryOrgRows } from '../../db/orgScope.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
 import { lockOrganisation } from '../organisations/lock.js';
+import { mergeHandovers } from '../rota/handovers.js';
 import { saveShifts } from '../rota/service.js';
 import { selectAnswersForDate, selectPlannedShifts } from './queries.js';
 import { findAssigneeConflicts, reopenShifts, rescheduleOrReject } from './rescheduling.js';
@@ -90,7 +91,7 @@ export async function copyEvent(context) {
   const { db, params, input } = context;
   await lockOrganisation(context);
   const event = await getOrgRow(context, 'events', params.id);
-  const plannedShifts = await selectPlannedShifts(db, { eventId: event.id });
+  const plannedShifts = mergeHandovers(await selectPlannedShifts(db, { eventId: event.id }));
   const shifts = plannedShifts.filter((shift) => !shift.isArchived);
   assertWithinShiftLimit(shifts.length, input.copies.length);
   const teams = await loadSourceTeams(context, event.id);

@@ -1,5 +1,5 @@
 import { EDITABLE_SHIFT_FIELDS } from '../../../rules/schemas/rota.js';
-import { deriveUuid } from '../../hashing.js';
+import { deriveSuccessorId } from './handovers.js';
 
 export const hasShiftChanged = (stored, requested) =>
   !stored || EDITABLE_SHIFT_FIELDS.some((field) => stored[field] !== requested[field]);
@@ -46,7 +46,7 @@ const isHandover = (stored, requested, now) =>
 export function buildShiftChanges(stored, requested, lookups, now) {
   if (!isHandover(stored, requested, now)) return [buildChange(stored, requested, lookups, now)];
 
-  const id = deriveUuid(stored.id, stored.version, 'handover');
+  const id = deriveSuccessorId(stored.id, stored.version);
   const start = requested.start > now ? requested.start : now;
   return [
     { ...buildChange(stored, { ...stored, end: now }, lookups, now), isEndedByHandover: true },
