@@ -108,7 +108,7 @@ test('a steward who is moved to another post is asked about their draft', async 
   shift.x = 0.9;
   await restartApp();
   await openTab('Report');
-  expect(await screen.findByText('You started a report and didn’t send it')).toBeOnTheScreen();
+  expect(await screen.findByText('You have an unfinished report')).toBeOnTheScreen();
 });
 
 test('an unsent report says that control has not got it, until it is sent', async () => {

@@ -14,11 +14,15 @@ export function DraftChoice({ values, location, draftChoice }) {
   const contentText = joinParts(values.category, values.photoFileId && 'Photo', values.description);
 
   return (
-    <Panel title="You started a report and didn’t send it" subtitle={locationText}>
+    <Panel title="You have an unfinished report" subtitle={locationText}>
       {Boolean(contentText) && <StyledText numberOfLines={4}>{contentText}</StyledText>}
       <Column gap="sm">
-        <Button label="Delete it and start a new one" onPress={draftChoice.discardDraft} />
         <Button label="Finish that report" tone="brand" onPress={draftChoice.keepDraft} />
+        <Button
+          label="Delete it and start a new one"
+          tone="danger"
+          onPress={draftChoice.discardDraft}
+        />
       </Column>
     </Panel>
   );
