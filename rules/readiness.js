@@ -27,11 +27,11 @@ function formatExcerpt(text) {
   return `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`;
 }
 
-/** The item for a post that is short, or critical with no licensed person present, or null. */
+/** The item for a post that is short of licensed people, or null. */
 function findStaffingItem(post, { presentCount, neededCount, dueGroups }) {
   const unlicensedRows = dueGroups.filter((row) => isPresent(row) && row.licenceLapsed);
   const isUncovered = post.critical && unlicensedRows.length === presentCount;
-  if (!isUncovered && presentCount === neededCount) return null;
+  if (!isUncovered && presentCount === neededCount && unlicensedRows.length === 0) return null;
 
   const absentRows = dueGroups.filter((row) => row.userId && !isPresent(row));
   const openSlotCount = dueGroups.filter((row) => !row.userId).length;

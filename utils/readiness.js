@@ -14,7 +14,7 @@ export const OUTSTANDING_SECTIONS = {
     getTarget: getStaffingTarget,
   },
   short_post: {
-    title: 'Posts that are short',
+    title: 'Posts short of people or licences',
     label: 'Short posts',
     icon: 'people',
     tone: 'caution',

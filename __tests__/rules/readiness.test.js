@@ -46,6 +46,13 @@ test('a lapsed licence does not cover a critical post', () => {
   ]);
 });
 
+test('a lapsed licence on a full post is named', () => {
+  const rows = [buildRow({ licenceLapsed: true })];
+  expect(listRecordedItems(rows)).toEqual([
+    { type: 'short_post', text: 'Gate 4: 1 of 1 present. No valid licence: Asha Patel.' },
+  ]);
+});
+
 test('a critical post that is missing from the rota is outstanding', () => {
   const rows = [buildRow({ postId: 'exit' })];
   expect(listRecordedItems(rows, { post: { critical: true } })).toEqual([
