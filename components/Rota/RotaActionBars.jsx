@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
+import { useNow } from '../../hooks/common/useNow';
+import { buildSwapChanges } from '../../utils/rotaSwap';
 import { formatCount } from '../../utils/text';
 import { Button, IconButton, Panel, Row, StyledText } from '../common';
 
@@ -22,14 +24,9 @@ function BarButton(props) {
 }
 
 /** The Button props of each action that applies to the selected `rows`. */
-function listSelectionActions(rows, onStage, onOpenSheet) {
+function listSelectionActions(rows, now, onStage, onOpenSheet) {
   const [first, second] = rows;
   const stageForAll = (fields) => onStage(rows.map(({ id }) => ({ id, ...fields })));
-  const swapAssignees = () =>
-    onStage([
-      { id: first.id, userId: second.userId },
-      { id: second.id, userId: first.userId },
-    ]);
   const slotNoun = rows.length === 1 ? 'slot' : 'slots';
 
   if (rows.every((row) => row.cancelled)) {
@@ -42,7 +39,7 @@ function listSelectionActions(rows, onStage, onOpenSheet) {
       label: first.userId ? 'Reassign' : 'Assign',
       onPress: () => onOpenSheet({ name: 'assign', row: first }),
     },
-    canSwap && { label: 'Swap', onPress: swapAssignees },
+    canSwap && { label: 'Swap', onPress: () => onStage(buildSwapChanges(rows, now)) },
     { label: 'Move', onPress: () => onOpenSheet({ name: 'move', rows }) },
     { label: 'Change times', onPress: () => onOpenSheet({ name: 'retime', rows }) },
     rows.some((row) => row.userId) && {
@@ -59,6 +56,7 @@ function listSelectionActions(rows, onStage, onOpenSheet) {
 
 export function SelectionBar({ list, onStage, onOpenSheet }) {
   const { selectedRows, selectAllRows, clearSelection } = list;
+  const now = useNow();
   const summary = (
     <>
       <IconButton label="Clear selection" icon="close" onPress={clearSelection} />
@@ -70,7 +68,7 @@ export function SelectionBar({ list, onStage, onOpenSheet }) {
   );
   return (
     <ActionBar summary={summary}>
-      {listSelectionActions(selectedRows, onStage, onOpenSheet).map((action) => (
+      {listSelectionActions(selectedRows, now, onStage, onOpenSheet).map((action) => (
         <BarButton key={action.label} {...action} />
       ))}
     </ActionBar>
