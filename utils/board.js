@@ -18,8 +18,15 @@ const STATUS_FIGURES = [
   { status: 'open', label: 'Open slots', tone: 'caution' },
 ];
 
-/** The display status of a board row, or "open" for an open slot. */
-export const getRowStatus = (row, now) => (row.userId ? getDisplayStatus(row, now) : 'open');
+/** The display status of a board row. A slot with no assignee is "open", then "unfilled" once over. */
+export function getRowStatus(row, now) {
+  if (row.userId) return getDisplayStatus(row, now);
+  return toMillis(now) < toMillis(row.end) ? 'open' : 'unfilled';
+}
+
+/** The `rows` that count towards a post's total. */
+export const listCountedRows = (rows, now) =>
+  rows.filter((row) => !row.removed && getRowStatus(row, now) !== 'unfilled');
 
 export function countRowsByStatus(rows, now) {
   const statusCounts = { arrived: 0, expected: 0, late: 0, never_arrived: 0, open: 0 };

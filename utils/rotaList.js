@@ -2,9 +2,9 @@ import { getDistinctValues, groupBy } from '../rules/collections';
 import { createSearchMatcher } from '../rules/search';
 
 const STATE_PREDICATES = {
-  needed: (row) => !row.cancelled,
+  needed: (row) => !row.cancelled && !row.isUnfilledPart,
   filled: (row) => !row.cancelled && Boolean(row.userId),
-  open: (row) => !row.cancelled && !row.userId,
+  open: (row) => !row.cancelled && !row.userId && !row.isUnfilledPart,
   warning: (row) => row.warnings.length > 0,
 };
 

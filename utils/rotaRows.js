@@ -56,15 +56,19 @@ function buildRow(shift, lookups, now) {
   // Filling or reassigning a shift in progress books the new assignee only from now.
   const isInProgress = stored && period.startMs < now && now < period.endMs;
   const handoverPeriod = isInProgress ? { ...period, startMs: now } : period;
+  // Filling a running slot ends its first part at the time of the save. Its second part is counted.
+  const isUnfilledPart = !shift.userId && shift.end === stored?.updatedAt;
   return {
     ...shift,
-    name: getAssigneeName(shift, lookups),
+    name: isUnfilledPart ? 'Not filled' : getAssigneeName(shift, lookups),
     person: lookups.peopleById.get(shift.userId),
     postName: post?.name,
     teamName: lookups.teamsById.get(shift.teamId)?.name,
     requiredTypes: getRequiredTypes(lookups.certificateTypes, post),
     absence: absence?.userId === shift.userId && !shift.cancelled ? absence : null,
     hasEnded: period.endMs <= now,
+    isUnfilledPart,
+    isHandover: Boolean(isInProgress && stored.userId) && stored.userId !== shift.userId,
     period: stored?.userId === shift.userId ? period : handoverPeriod,
     handoverPeriod,
   };

@@ -187,3 +187,12 @@ test('an earlier look-back answer is not shown for a time that fails to load', a
   expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
   expect(screen.queryByText('Asha Patel')).toBeNull();
 });
+
+test('a slot that ended with nobody assigned is not counted as a gap', async () => {
+  const { rows } = storeStaffedEvent();
+  Object.assign(rows[1], { userId: null, ...buildInterval(EVENT_DATE, '16:00', '17:00') });
+  await launchControlScreen('Live Board');
+
+  expect(await screen.findByText('Not filled')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 1 on post')).toBeOnTheScreen();
+});

@@ -263,3 +263,37 @@ test('a slot that is staged at a post stays listed after the post is archived', 
   await advanceTime(3000);
   expect(screen.getByRole('button', { name: /^Assign Unlisted post/ })).toBeOnTheScreen();
 });
+
+describe('during a shift', () => {
+  const RUNNING_INTERVAL = buildInterval(EVENT_DATE, '17:00', '22:00');
+
+  test('a swap moves both people and leaves each with their own shift', async () => {
+    const { person, shift } = await launchRota({ shift: RUNNING_INTERVAL, isBooked: true });
+    const { posts } = server.state.venues[0].floors[0].zones[0];
+    const otherPost = { ...posts[0], id: randomUUID(), name: 'Gate 5' };
+    const otherPerson = buildPerson({ name: 'Ben Hughes' });
+    const otherShift = { ...shift, id: randomUUID(), postId: otherPost.id, userId: otherPerson.id };
+    posts.push(otherPost);
+    server.state.rotaPeople.push(otherPerson);
+    server.state.rotaShifts.push(otherShift);
+    await restartApp();
+    await openRota();
+
+    await pressByRole('checkbox', /^Asha Patel/);
+    await pressByRole('checkbox', /^Ben Hughes/);
+    await pressButton('Swap');
+    await saveRota();
+    expect(getSavedShifts()).toMatchObject([
+      { id: shift.id, userId: person.id, postId: otherPost.id },
+      { id: otherShift.id, userId: otherPerson.id, postId: posts[0].id },
+    ]);
+  });
+
+  test('the review says that someone who is taken off must check out', async () => {
+    await launchRota({ shift: RUNNING_INTERVAL, isBooked: true });
+    await pressByRole('checkbox', /^Asha Patel/);
+    await pressButton('Unassign');
+    await pressButton('Review and save');
+    expect(screen.getByText(/Whoever is taken off must check out/)).toBeOnTheScreen();
+  });
+});

@@ -4,7 +4,11 @@ import { convertLabelsToOptions } from '../../utils/filterOptions';
 import { Column } from '../common';
 import { FilterBar, FilterFigures } from '../FilterBar';
 
-const STATUS_OPTIONS = convertLabelsToOptions({ ...STATUS_LABELS, open: 'Open slots' });
+const STATUS_OPTIONS = convertLabelsToOptions({
+  ...STATUS_LABELS,
+  open: 'Open slots',
+  unfilled: 'Not filled',
+});
 
 export function BoardFilters({ board }) {
   const { filters, updateFilters, statusCounts, teamOptions, zoneOptions } = board;

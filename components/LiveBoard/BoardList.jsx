@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useHasPainted } from '../../hooks/common/useHasPainted';
-import { getRowStatus } from '../../utils/board';
+import { getRowStatus, listCountedRows } from '../../utils/board';
 import { PanelSegment, Row, StyledText, VirtualList } from '../common';
 import { NoMatchesMessage } from '../FilterBar';
 import { BoardFilters } from './BoardFilters';
@@ -13,8 +13,8 @@ const DRAW_DISTANCE = 400;
 /** `rows` are all of one post's rows, including those that a filter hides. */
 function PostHeading({ rows, now }) {
   const [{ postName, zoneName }] = rows;
-  const bookedRows = rows.filter((row) => !row.removed);
-  const arrivedCount = bookedRows.filter((row) => getRowStatus(row, now) === 'arrived').length;
+  const countedRows = listCountedRows(rows, now);
+  const arrivedCount = countedRows.filter((row) => getRowStatus(row, now) === 'arrived').length;
   return (
     <Row gap={null} align="baseline" wraps style={styles.heading}>
       <StyledText role="heading" aria-level={2} variant="bodyStrong">
@@ -25,7 +25,7 @@ function PostHeading({ rows, now }) {
           {zoneName}
         </StyledText>
         <StyledText variant="label" color="second" isNumeric style={styles.count}>
-          {arrivedCount} of {bookedRows.length} on post
+          {arrivedCount} of {countedRows.length} on post
         </StyledText>
       </Row>
     </Row>

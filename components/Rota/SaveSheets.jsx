@@ -72,6 +72,9 @@ function SaveFooter({ review, onClose }) {
   if (stagedRows.length === 0) return <Button label="Done" size="large" onPress={onClose} />;
   return (
     <>
+      {stagedRows.some((row) => row.isHandover) && (
+        <Notice message="A shift that has started changes hands when you save. Whoever is taken off must check out, or be marked Left." />
+      )}
       {!isOnline && (
         <Notice tone="caution" message="You are offline. Nobody is told until this syncs." />
       )}

@@ -18,6 +18,11 @@ function getStateLabel(row) {
   return isUnseen(row) && !row.hasEnded ? 'Not seen' : null;
 }
 
+function getNameColour(row) {
+  if (row.userId) return 'strong';
+  return row.isUnfilledPart ? 'second' : 'caution';
+}
+
 function getTileStyle(row, isSelected, { page, fieldEdge, tones }) {
   const borderStyle = row.userId ? 'solid' : 'dashed';
   if (isSelected) return { backgroundColor: tones.brand.fill, borderColor: tones.brand.ink };
@@ -50,7 +55,7 @@ export const SlotTile = memo(function SlotTile(props) {
         <Column flex={1} gap={null}>
           <StyledText
             variant="bodyStrong"
-            color={row.userId ? 'strong' : 'caution'}
+            color={getNameColour(row)}
             style={row.cancelled && styles.cancelled}
           >
             {row.name}

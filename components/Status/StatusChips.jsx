@@ -6,6 +6,7 @@ import { Chip } from '../common';
 /** `status` is a display status, or "open" for an unfilled slot. */
 export function AttendanceChip({ status }) {
   if (status === 'open') return <Chip label="Open slot" tone="caution" />;
+  if (status === 'unfilled') return <Chip label="Not filled" />;
   return <Chip label={STATUS_LABELS[status]} tone={ATTENDANCE_TONES[status]} />;
 }
 

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/tokens';
-import { getRowStatus } from '../../utils/board';
+import { getRowStatus, listCountedRows } from '../../utils/board';
 import { countRows, hasReleasableRow } from '../../utils/teams';
 import { Button, EmptyMessage, KeyedList } from '../common';
 import { TeamFilters } from './TeamFilters';
@@ -13,7 +13,7 @@ const TeamContext = createContext(null);
 function PostCell({ postId }) {
   const team = useContext(TeamContext);
   const postRows = team.filters.rowsByPost.get(postId);
-  const shiftRows = postRows.filter((row) => !row.removed);
+  const shiftRows = listCountedRows(postRows, team.now);
   return (
     <TeamPostHeading
       postName={postRows[0].postName}

@@ -110,13 +110,13 @@ function MemberRow({ row, status, isAbsent, onMarkArrived, onOpen }) {
   );
 }
 
-function OpenSlotRow({ row }) {
+function OpenSlotRow({ row, status }) {
   return (
     <ListItem
       leading={<IconWell icon="person-add-outline" tone="neutral" size={44} />}
       title="Nobody assigned"
       subtitle={formatInterval(row)}
-      trailing={<AttendanceChip status="open" />}
+      trailing={<AttendanceChip status={status} />}
     />
   );
 }
@@ -130,7 +130,7 @@ const arePropsEqual = ({ row, ...previous }, next) =>
 export const TeamRow = memo(function TeamRow({ isFirst, isLast, ...props }) {
   return (
     <PanelSegment isFirst={isFirst} isLast={isLast}>
-      {props.row.userId ? <MemberRow {...props} /> : <OpenSlotRow row={props.row} />}
+      {props.row.userId ? <MemberRow {...props} /> : <OpenSlotRow {...props} />}
     </PanelSegment>
   );
 }, arePropsEqual);
