@@ -54,7 +54,7 @@ function buildRow(shift, lookups, now) {
   const absence = lookups.absencesByShift.get(shift.id);
   const period = toPeriod(shift);
   // Filling or reassigning a shift in progress books the new assignee only from now.
-  const isInProgress = stored && period.startMs < now && now < period.endMs;
+  const isInProgress = Boolean(stored) && period.startMs < now && now < period.endMs;
   const handoverPeriod = isInProgress ? { ...period, startMs: now } : period;
   // Filling a running slot ends its first part at the time of the save. Its second part is counted.
   const isUnfilledPart = !shift.userId && shift.end === stored?.updatedAt;
@@ -68,7 +68,7 @@ function buildRow(shift, lookups, now) {
     absence: absence?.userId === shift.userId && !shift.cancelled ? absence : null,
     hasEnded: period.endMs <= now,
     isUnfilledPart,
-    isHandover: Boolean(isInProgress && stored.userId) && stored.userId !== shift.userId,
+    isHandover: isInProgress && stored.userId !== shift.userId,
     period: stored?.userId === shift.userId ? period : handoverPeriod,
     handoverPeriod,
   };

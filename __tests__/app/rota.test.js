@@ -294,6 +294,6 @@ describe('during a shift', () => {
     await pressByRole('checkbox', /^Asha Patel/);
     await pressButton('Unassign');
     await pressButton('Review and save');
-    expect(screen.getByText(/Whoever is taken off must check out/)).toBeOnTheScreen();
+    expect(screen.getByText(/Anyone taken off must check out/)).toBeOnTheScreen();
   });
 });
