@@ -1,5 +1,10 @@
 import { countBlockedQueries } from '../../test-utils/server/countBlockedQueries.js';
 import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
+import {
+  createLicensedPostFixture,
+  EXPIRED_ISSUE_DATE,
+  VALID_ISSUE_DATE,
+} from '../../test-utils/server/licensedPostFixture.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 import { waitUntil } from '../../test-utils/server/waitUntil.js';
 
@@ -100,4 +105,58 @@ describe('a board that has already been cached', () => {
     await admin.ok.post('/teams', { eventId: event.id, name: 'Alpha', captainId: captain.id });
     expect(await fixture.getBoardRows()).toHaveLength(1);
   });
+});
+
+describe('the licence state of someone who has checked in', () => {
+  async function createCheckedInFixture(issuedOn) {
+    const fixture = await createLicensedPostFixture(server, issuedOn);
+    await fixture.recordAction('check_in', '17:55');
+    const getLicenceState = async () =>
+      (await fixture.getBoardRows(fixture.captain))[0].licenceState;
+    return { ...fixture, getLicenceState };
+  }
+
+  test('is that of the post that they were moved to', async () => {
+    const fixture = await createCheckedInFixture(EXPIRED_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '18:30');
+    expect(await fixture.getLicenceState()).toBe('expired');
+  });
+
+  test('follows a rejection', async () => {
+    const fixture = await createCheckedInFixture(VALID_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '18:30');
+    await fixture.rejectCertificate('19:00');
+    expect(await fixture.getLicenceState()).toBe('rejected');
+  });
+
+  test('follows a new requirement of their post', async () => {
+    const fixture = await createCheckedInFixture(EXPIRED_ISSUE_DATE);
+    await fixture.requireLicence(fixture.post, '19:00');
+    expect(await fixture.getLicenceState()).toBe('expired');
+  });
+
+  test('follows a renewal while they are stood down', async () => {
+    const fixture = await createCheckedInFixture(EXPIRED_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '18:30');
+    await fixture.recordAction('stood_down', '18:40', { agent: fixture.captain });
+    await fixture.renewCertificate('19:00');
+    expect(await fixture.getLicenceState()).toBe('valid');
+  });
+
+  test('is the one recorded at check-out once the shift has ended', async () => {
+    const fixture = await createCheckedInFixture(EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_out', '21:00');
+    await fixture.requireLicence(fixture.post, '21:30');
+    await fixture.getBoardRows();
+    server.setTime(toEventInstant('22:00'));
+    expect(await fixture.getLicenceState()).toBe('not_required');
+  });
+});
+
+test('a certificate that expired between the shift’s start and the arrival is flagged', async () => {
+  const fixture = await createLicensedPostFixture(server, '2024-07-10');
+  const interval = { start: toEventInstant('23:30'), end: toEventInstant('04:00', 1) };
+  const nightShift = await fixture.saveShift({ ...interval, postId: fixture.otherPost.id });
+  await fixture.recordAttendance(nightShift, 'check_in', '00:05', { dayOffset: 1 });
+  expect((await fixture.getBoardRows()).at(-1).licenceState).toBe('expired');
 });

@@ -3,6 +3,11 @@ import {
   createSolidImage,
   toEventInstant,
 } from '../../test-utils/server/fixtures.js';
+import {
+  createLicensedPostFixture,
+  EXPIRED_ISSUE_DATE,
+  VALID_ISSUE_DATE,
+} from '../../test-utils/server/licensedPostFixture.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
 const server = setUpTestServer();
@@ -124,6 +129,64 @@ describe('for someone who had not arrived, the answer is unchanged by', () => {
     const pastBoard = await getPastBoard(fixture, '15:00');
     await reviewAt('16:00', 'rejected');
     expect(await getPastBoard(fixture, '15:00')).toEqual(pastBoard);
+  });
+});
+
+describe('the licence of someone who had arrived', () => {
+  async function listLicenceStates(fixture, times) {
+    const boards = await Promise.all(times.map((time) => getPastBoard(fixture, time)));
+    return boards.map(({ items }) => items[0].licenceState);
+  }
+
+  test('is that of the post that they held at each time', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.moveSteward(fixture.otherPost, '18:30');
+    await fixture.moveSteward(fixture.post, '20:30');
+    const states = await listLicenceStates(fixture, ['18:00', '20:00', '21:00']);
+    expect(states).toEqual(['not_required', 'expired', 'not_required']);
+  });
+
+  test('is that of the booked post after a check-in at another', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '17:00');
+    await fixture.recordAction('check_in', '17:55', { postId: fixture.post.id });
+    expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['expired']);
+  });
+
+  test('is valid from the time of a renewal', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '17:00');
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.renewCertificate('19:00');
+    expect(await listLicenceStates(fixture, ['18:59', '19:00'])).toEqual(['expired', 'valid']);
+  });
+
+  test('is rejected from the time of a rejection', async () => {
+    const fixture = await createLicensedPostFixture(server, VALID_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '17:00');
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.rejectCertificate('19:00');
+    expect(await listLicenceStates(fixture, ['18:59', '19:00'])).toEqual(['valid', 'rejected']);
+  });
+
+  test('counts a renewal that synced later together with the check-in', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '17:00');
+    await fixture.renewCertificate('23:00', { deviceAt: toEventInstant('17:30') });
+    await fixture.recordAction('check_in', '23:00', { deviceAt: toEventInstant('17:55') });
+    expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['valid']);
+  });
+
+  test('follows a new requirement of the post from their next entry', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.requireLicence(fixture.post, '19:00');
+    await fixture.recordAction('arrived', '19:30', { agent: fixture.captain });
+    expect(await listLicenceStates(fixture, ['18:30', '19:30'])).toEqual([
+      'not_required',
+      'expired',
+    ]);
   });
 });
 

@@ -7,6 +7,7 @@ const server = setUpTestServer();
 
 const FIRST_STEP_MS = toMillis(toEventInstant('17:00'));
 const STEP_MS = 7 * MINUTE_MS;
+const AFTER_SHIFTS_INSTANT = toEventInstant('23:00');
 const TIMEOUT_MS = 120_000;
 
 // `delayMinutes` makes entries arrive in a different order from that in which they occurred.
@@ -14,6 +15,7 @@ const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...['check_in', 'check_out', 'arrived', 'stood_down', 'left', 'undo', 'correct'],
     ...['move', 'reassign', 'unassign', 'toggle_cancelled'],
+    ...['add_certificate', 'reject_certificate'],
   ),
   shiftIndex: fc.nat(3),
   stewardIndex: fc.nat(2),
@@ -21,11 +23,12 @@ const stepArbitrary = fc.record({
 });
 
 /** Sends one random write. A refusal is a valid outcome. */
-async function applyStep({ admin, captain, stewards, event, otherPost, ...fixture }, step, nowMs) {
+async function applyStep(fixture, step, nowMs) {
+  const { admin, captain, stewards, event, post, otherPost, certificate } = fixture;
   const { items: shifts } = await admin.ok.get(`/events/${event.id}/rota`);
   const shift = shifts[step.shiftIndex % shifts.length];
   const shiftChanges = {
-    move: { postId: otherPost.id },
+    move: { postId: shift.postId === post.id ? otherPost.id : post.id },
     reassign: { userId: stewards[step.stewardIndex].id },
     unassign: { userId: null },
     toggle_cancelled: { cancelled: !shift.cancelled },
@@ -33,6 +36,15 @@ async function applyStep({ admin, captain, stewards, event, otherPost, ...fixtur
   if (shiftChanges) return fixture.postRota([{ ...shift, ...shiftChanges }]);
 
   const steward = stewards.find(({ id }) => id === shift.userId) ?? stewards[step.stewardIndex];
+  if (step.action === 'add_certificate') {
+    const { typeId, issuedOn } = certificate;
+    return steward.postFieldWrite('/certificates', { typeId, issuedOn });
+  }
+  if (step.action === 'reject_certificate') {
+    const review = { review: 'rejected', note: 'Not on the register' };
+    return admin.post(`/certificates/${certificate.id}/review`, review);
+  }
+
   const subject = { shiftId: shift.id, userId: steward.id };
   const occurredAt = toIso(nowMs - step.delayMinutes * MINUTE_MS);
   const entries = await server
@@ -55,27 +67,36 @@ async function applyStep({ admin, captain, stewards, event, otherPost, ...fixtur
 async function assertBoardsMatch(steps) {
   server.setTime(toEventInstant('12:00'));
   const fixture = await createEventFixture(server);
-  const { admin, steward, event, createUser, saveShift } = fixture;
+  const { admin, steward, event, otherPost, createUser, saveShift } = fixture;
   const stewards = [steward, await createUser('Ben Hughes'), await createUser('Chloe Barker')];
   const type = await admin.ok.post('/certificate-types', {
     name: 'Door licence',
     requiredForRole: true,
   });
+  const postType = await admin.ok.post('/certificate-types', { name: 'SIA', validityMonths: 36 });
+  await admin.ok.patch(`/posts/${otherPost.id}`, { requiredTypeIds: [postType.id] });
+  await steward.ok.postFieldWrite('/certificates', { typeId: postType.id, issuedOn: '2022-01-10' });
   await saveShift();
   await saveShift({ userId: stewards[1].id, start: toEventInstant('18:30') });
-  await steward.ok.postFieldWrite('/certificates', { typeId: type.id, issuedOn: '2027-01-10' });
+  const certificate = await steward.ok.postFieldWrite('/certificates', {
+    typeId: type.id,
+    issuedOn: '2027-01-10',
+  });
 
   let nowMs = FIRST_STEP_MS;
   for (const step of steps) {
     nowMs += STEP_MS;
     server.setTime(nowMs);
-    const { status } = await applyStep({ ...fixture, stewards }, step, nowMs);
+    const { status } = await applyStep({ ...fixture, stewards, certificate }, step, nowMs);
     expect(status).toBeLessThan(500);
   }
 
-  const liveRows = await fixture.getBoardRows();
-  const { items: pastRows } = await admin.ok.get(`/events/${event.id}/board?at=${toIso(nowMs)}`);
-  expect(pastRows).toEqual(liveRows);
+  for (const at of [toIso(nowMs), AFTER_SHIFTS_INSTANT]) {
+    server.setTime(at);
+    const liveRows = await fixture.getBoardRows();
+    const { items: pastRows } = await admin.ok.get(`/events/${event.id}/board?at=${at}`);
+    expect(pastRows).toEqual(liveRows);
+  }
 }
 
 test(

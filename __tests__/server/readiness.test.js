@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { listOutstandingItems } from '../../rules/readiness.js';
 import { createEventFixture, toEventInstant } from '../../test-utils/server/fixtures.js';
+import {
+  createLicensedPostFixture,
+  EXPIRED_ISSUE_DATE,
+} from '../../test-utils/server/licensedPostFixture.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
 const server = setUpTestServer();
@@ -89,4 +93,16 @@ test('a captain cannot sign off', async () => {
   const { captain, postSignOff } = await createReadinessFixture();
   const { status } = await postSignOff({ outstanding: [], reason: 'Looks fine' }, captain);
   expect(status).toBe(403);
+});
+
+test('a critical post is not covered by someone moved there with a lapsed licence', async () => {
+  const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+  await fixture.recordAction('check_in', '17:30');
+  await fixture.moveSteward(fixture.otherPost, '17:45');
+  const { body } = await fixture.admin.postFieldWrite(`/events/${fixture.event.id}/sign-offs`, {
+    outstanding: [],
+  });
+  expect(body.error.fields.reason).toContain(
+    'Gate 5: 1 of 1 present. No valid licence: Asha Patel.',
+  );
 });

@@ -1,23 +1,8 @@
-import { deriveAttendance } from '../../../rules/attendance.js';
 import { getDistinctValues, groupBy, indexById } from '../../../rules/collections.js';
-import { getLondonDate } from '../../../rules/time.js';
 import { loadLicenceEvaluator } from '../certificates/licenceEvaluator.js';
+import { getLicenceBasis } from './licenceBasis.js';
 import { selectEventAttendance, selectTeamAssignments } from './queries.js';
 import { serialiseBoardRow } from './serialise.js';
-
-/** An arrival entry holds its own licence state, so only the others need their certificates. */
-async function addLicences(context, staffing) {
-  const notArrived = staffing.filter(
-    ({ assignment, entries }) => assignment.userId && !deriveAttendance(entries).arrival,
-  );
-  if (notArrived.length === 0) return;
-  const userIds = notArrived.map(({ assignment }) => assignment.userId);
-  const getLicence = await loadLicenceEvaluator(context, userIds);
-  for (const item of notArrived) {
-    const { userId, start } = item.assignment;
-    item.licence = getLicence(userId, item.location, getLondonDate(start));
-  }
-}
 
 /**
  * Returns a board row for each shift of `teams`, including open slots. A removed assignment is
@@ -28,21 +13,24 @@ export async function loadBoardRows(context, { eventId, teams, loadLocations }) 
   const assignments = await selectTeamAssignments(context.db, { eventId, teamIds });
   const userIds = getDistinctValues(assignments.map((assignment) => assignment.userId));
   const attendanceEntries = await selectEventAttendance(context.db, { eventId, userIds });
+  const getLicence = await loadLicenceEvaluator(context, userIds);
   const locations = await loadLocations();
 
   const entriesByUserId = groupBy(attendanceEntries, (entry) => entry.userId);
   const listEntries = ({ userId, shiftId }) =>
     entriesByUserId.get(userId)?.filter((entry) => entry.shiftId === shiftId) ?? [];
   const teamsById = indexById(teams);
-  const staffing = assignments
-    .map((assignment) => ({
-      assignment,
-      location: locations.get(assignment.postId),
-      team: teamsById.get(assignment.teamId),
-      licence: null,
-      entries: listEntries(assignment),
-    }))
-    .filter(({ assignment, entries }) => !assignment.removed || entries.length > 0);
-  await addLicences(context, staffing);
-  return staffing.map(serialiseBoardRow);
+
+  function buildRow(assignment) {
+    const entries = listEntries(assignment);
+    const location = locations.get(assignment.postId);
+    const { departure, date } = getLicenceBasis(assignment, entries, context.now);
+    const { userId, teamId } = assignment;
+    const licenceState =
+      userId && (departure?.licenceState ?? getLicence(userId, location, date).state);
+    const team = teamsById.get(teamId);
+    return serialiseBoardRow({ assignment, location, team, licenceState, entries });
+  }
+
+  return assignments.map(buildRow).filter((row) => !row.removed || row.entries.length > 0);
 }

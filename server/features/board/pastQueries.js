@@ -9,7 +9,7 @@ const PAST_ENTRIES_SQL = `entries where "eventId" = :eventId and "occurredAt" <=
 export const selectPastBookings = prepareStatement(`
   select e."shiftId", e."userId", e."postId", e.action = 'cancelled' as cancelled,
     e.detail -> 'team' as team, e.detail ->> 'start' as start, e.detail ->> 'end' as "end",
-    e.detail -> 'licence' as licence
+    e.detail -> 'licence' as licence, e."occurredAt" as "bookedAt"
   from (
     select max(number) as number
     from ${PAST_ENTRIES_SQL} and kind = 'shift' group by "shiftId", "userId") latest
@@ -41,6 +41,7 @@ export const selectPastLocations = prepareSnapshotQuery('postId', 'location');
 
 const CERTIFICATE_COLUMNS_SQL = 'id, "userId", "typeId", number, "issuedOn", "expiresOn", review';
 
+/** The certificates of `:userIds` that had been added, and `:includedIds` even if added later. */
 export const selectPastCertificates = prepareStatement(`
   select distinct on (id) ${CERTIFICATE_COLUMNS_SQL}
   from (
@@ -48,7 +49,8 @@ export const selectPastCertificates = prepareStatement(`
     from certificate_versions where "supersededAt" > :at
     union all
     select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", cast(null as bigint) from certificates) versions
-  where "userId" in (select unnest(cast(:userIds as uuid[]))) and "createdAt" <= :at
+  where "userId" in (select unnest(cast(:userIds as uuid[])))
+    and ("createdAt" <= :at or id in (select unnest(cast(:includedIds as uuid[]))))
   order by id, "versionNumber" nulls last`);
 
 export const selectPastBriefings = prepareStatement(`

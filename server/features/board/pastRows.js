@@ -1,12 +1,9 @@
-import { deriveAttendance } from '../../../rules/attendance.js';
 import { groupBy } from '../../../rules/collections.js';
-import { evaluateLicence } from '../../../rules/licences.js';
-import { getLondonDate } from '../../../rules/time.js';
+import { loadPastLicenceEvaluator } from './pastLicences.js';
 import {
   selectPastAttendance,
   selectPastBookings,
   selectPastBriefings,
-  selectPastCertificates,
   selectPastUsers,
 } from './pastQueries.js';
 import { serialiseBoardRow } from './serialise.js';
@@ -33,22 +30,13 @@ function listAssignments(bookings = [], entries = []) {
   const retrospectiveAssignments = [...entriesByUser.values()]
     .filter(([{ userId }]) => !bookings.some((booking) => booking.userId === userId))
     .map((userEntries) => {
-      const [{ shiftId, userId, snapshot }] = userEntries;
-      return { ...snapshot, shiftId, userId, removed: false, entries: userEntries };
+      const [{ shiftId, userId, occurredAt: bookedAt, snapshot }] = userEntries;
+      return { ...snapshot, shiftId, userId, bookedAt, removed: false, entries: userEntries };
     });
 
   return [...bookedAssignments, ...retrospectiveAssignments]
     .filter((assignment) => !assignment.removed || assignment.entries.length > 0)
     .filter((assignment) => assignment.userId || retrospectiveAssignments.length === 0);
-}
-
-/** The licence recorded at arrival. Before one, the booked types against `certificates`. */
-function getPastLicence(assignment, entries, certificates = []) {
-  const { arrival } = deriveAttendance(entries);
-  if (arrival) return arrival.snapshot.licence;
-  if (!assignment.userId) return null;
-  const types = assignment.licence.items.map((item) => ({ id: item.typeId, name: item.typeName }));
-  return evaluateLicence(getLondonDate(assignment.start), types, certificates);
 }
 
 // The live board's order.
@@ -65,11 +53,12 @@ export async function loadPastRows(db, bindings, locations) {
     selectPastBriefings(db, bindings),
   ]);
   const usersById = new Map(users.map(({ id, snapshot }) => [id, snapshot]));
-  const certificates = await selectPastCertificates(db, {
-    ...bindings,
+  const pastAttendance = attendance.filter((entry) => entry.occurredAt <= bindings.at);
+  const getLicence = await loadPastLicenceEvaluator(db, {
+    at: bindings.at,
     userIds: [...usersById.keys()],
+    attendance: pastAttendance,
   });
-  const certificatesByUser = groupBy(certificates, (certificate) => certificate.userId);
   const briefingTimes = new Map(briefings.map(({ userId, briefedAt }) => [userId, briefedAt]));
   const excludedIds = findExcludedIds(attendance, bindings.at);
 
@@ -77,12 +66,12 @@ export async function loadPastRows(db, bindings, locations) {
     const { userId, postId, team } = assignment;
     const { name = null, tabardNumber = null } = usersById.get(userId) ?? {};
     const entries = assignment.entries.filter((entry) => !excludedIds.has(entry.id));
-    const licence = getPastLicence(assignment, entries, certificatesByUser.get(userId));
+    const licence = userId && getLicence(assignment, entries);
     const row = serialiseBoardRow({
       assignment: { ...assignment, name, tabardNumber, phone: null },
       location: locations.get(postId),
       team,
-      licence,
+      licenceState: licence?.state ?? null,
       entries: entries.map(({ snapshot, ...entry }) => entry),
     });
     const details = {
@@ -94,7 +83,6 @@ export async function loadPastRows(db, bindings, locations) {
   }
 
   const bookingsByShift = groupBy(bookings, (booking) => booking.shiftId);
-  const pastAttendance = attendance.filter((entry) => entry.occurredAt <= bindings.at);
   const entriesByShift = groupBy(pastAttendance, (entry) => entry.shiftId);
   return [...new Set([...bookingsByShift.keys(), ...entriesByShift.keys()])]
     .flatMap((id) => listAssignments(bookingsByShift.get(id), entriesByShift.get(id)))

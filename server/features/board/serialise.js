@@ -2,13 +2,9 @@ import { deriveAttendance } from '../../../rules/attendance.js';
 import { getFileUrl } from '../../../rules/files.js';
 import { isLapsed } from '../../../rules/licences.js';
 
-/**
- * After an arrival, `licenceState` is the state recorded at that arrival. `entries` lets a client
- * merge its own queued actions and derive the status with the same rule.
- */
-export function serialiseBoardRow({ assignment, location, team, licence, entries }) {
-  const { status, checkInAt, checkOutAt, markedBy, arrival } = deriveAttendance(entries);
-  const licenceState = arrival?.licenceState ?? licence?.state ?? null;
+/** `entries` lets a client merge its own queued actions and derive the status with the same rule. */
+export function serialiseBoardRow({ assignment, location, team, licenceState, entries }) {
+  const { status, checkInAt, checkOutAt, markedBy } = deriveAttendance(entries);
   return {
     shiftId: assignment.shiftId,
     userId: assignment.userId,

@@ -2,9 +2,9 @@ import { LRUCache } from 'lru-cache';
 import { groupBy, indexById } from '../../../rules/collections.js';
 import { MEGABYTE } from '../../../rules/limits.js';
 import { loadBoardRows } from './liveRows.js';
-import { selectSetupRevision, selectTeamChecksums, selectTeamEntryCounts } from './versions.js';
+import { selectSetupRevision, selectTeamChecksums, selectTeamCounts } from './versions.js';
 
-// A fragment is `{ json, entryCount, checksum, revision }`: one team's serialised rows, and the
+// A fragment is `{ json, version, checksum, revision }`: one team's serialised rows, and the
 // values from versions.js that they were built from. Between two polls only a few teams change.
 const fragmentCache = new LRUCache({
   // Fits 20,000 rows with three entries each.
@@ -23,15 +23,15 @@ async function revalidateFragments(context, { eventId, teams, revision }) {
   const checksumsById = indexById(
     await selectTeamChecksums(context, eventId, getIds(teamsToChecksum)),
   );
-  const countsById = indexById(await selectTeamEntryCounts(context, eventId, getIds(teams)));
+  const countsById = indexById(await selectTeamCounts(context, eventId, getIds(teams)));
 
   return teams.map(({ id }, index) => {
     const cachedFragment = cachedFragments[index];
     const { checksum } = checksumsById.get(id) ?? cachedFragment;
-    const entryCount = countsById.get(id)?.entryCount ?? 0;
-    const isCurrent =
-      cachedFragment?.checksum === checksum && cachedFragment.entryCount === entryCount;
-    return { json: isCurrent ? cachedFragment.json : null, entryCount, checksum, revision };
+    const { entryCount = 0, endedShiftCount = 0 } = countsById.get(id) ?? {};
+    const version = `${checksum} ${entryCount} ${endedShiftCount}`;
+    const json = cachedFragment?.version === version ? cachedFragment.json : null;
+    return { json, version, checksum, revision };
   });
 }
 

@@ -42,14 +42,17 @@ export async function selectTeamChecksums({ db, actor }, eventId, teamIds) {
   return selectChecksums(db, { orgId: actor.orgId, eventId, teamIds });
 }
 
-const selectEntryCounts = prepareStatement(`
-  select a."teamId" as id, sum((
+const selectCounts = prepareStatement(`
+  select a."teamId" as id, count(*) filter (where a."end" <= :now) as "endedShiftCount", sum((
     select count(*) from entries
     where "eventId" = :eventId and kind = 'attendance' and "userId" = a."userId")) as "entryCount"
   from assignments a
   where a."eventId" = :eventId and a."teamId" = any(:teamIds)
   group by a."teamId"`);
 
-/** Entries are append-only, so `entryCount` changes whenever a team's attendance does. */
-export const selectTeamEntryCounts = ({ db }, eventId, teamIds) =>
-  selectEntryCounts(db, { eventId, teamIds });
+/**
+ * Entries are append-only, so `entryCount` changes whenever a team's attendance does.
+ * `endedShiftCount` covers the dependence of getLicenceBasis on `now`.
+ */
+export const selectTeamCounts = ({ db, now }, eventId, teamIds) =>
+  selectCounts(db, { eventId, teamIds, now });
