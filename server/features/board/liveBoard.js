@@ -3,7 +3,7 @@ import { isAdmin } from '../../../rules/roles.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { limitConcurrency } from '../../http/concurrency.js';
 import { FileResponse } from '../../http/responses.js';
-import { loadPostLocations } from '../venues/locations.js';
+import { loadBoardLookups } from './liveRows.js';
 import { selectAllTeams, selectOwnTeams } from './queries.js';
 import { loadTeamFragments } from './teamFragments.js';
 import { selectSetupRevision } from './versions.js';
@@ -46,8 +46,8 @@ export async function getLiveBoard(context) {
   const selectTeams = isAdmin(actor) ? selectAllTeams : selectOwnTeams;
   const teams = await selectTeams(db, { eventId, userId: actor.id });
   // Loaded at most once, and only if a team is stale.
-  let locationsPromise;
-  const loadLocations = () => (locationsPromise ??= loadPostLocations(context, venueId));
-  const body = generateBoardJson(context, { eventId, teams, revision, loadLocations });
+  let lookupsPromise;
+  const loadLookups = () => (lookupsPromise ??= loadBoardLookups(context, venueId));
+  const body = generateBoardJson(context, { eventId, teams, revision, loadLookups });
   return new FileResponse({ contentType: 'application/json', body });
 }

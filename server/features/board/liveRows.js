@@ -1,34 +1,45 @@
 import { getDistinctValues, groupBy, indexById } from '../../../rules/collections.js';
-import { loadLicenceEvaluator } from '../certificates/licenceEvaluator.js';
+import { evaluateLicence, getRequiredTypes } from '../../../rules/licences.js';
+import { queryOrgRows } from '../../db/orgScope.js';
+import { loadPostLocations } from '../venues/locations.js';
 import { getLicenceBasis } from './licenceBasis.js';
 import { selectEventAttendance, selectTeamAssignments } from './queries.js';
 import { serialiseBoardRow } from './serialise.js';
 
+/** The inputs of loadBoardRows that all teams share. */
+export async function loadBoardLookups(context, venueId) {
+  const locations = await loadPostLocations(context, venueId);
+  const types = await queryOrgRows(context, 'certificate_types');
+  return { locations, types };
+}
+
 /**
  * Returns a board row for each shift of `teams`, including open slots. A removed assignment is
- * included only if it has attendance entries. `loadLocations` wraps loadPostLocations.
+ * included only if it has attendance entries. `loadLookups` wraps loadBoardLookups.
  */
-export async function loadBoardRows(context, { eventId, teams, loadLocations }) {
+export async function loadBoardRows(context, { eventId, teams, loadLookups }) {
   const teamIds = teams.map((team) => team.id);
   const assignments = await selectTeamAssignments(context.db, { eventId, teamIds });
   const userIds = getDistinctValues(assignments.map((assignment) => assignment.userId));
   const attendanceEntries = await selectEventAttendance(context.db, { eventId, userIds });
-  const getLicence = await loadLicenceEvaluator(context, userIds);
-  const locations = await loadLocations();
+  const { locations, types } = await loadLookups();
 
   const entriesByUserId = groupBy(attendanceEntries, (entry) => entry.userId);
   const listEntries = ({ userId, shiftId }) =>
     entriesByUserId.get(userId)?.filter((entry) => entry.shiftId === shiftId) ?? [];
   const teamsById = indexById(teams);
 
+  function getLicenceState(assignment, location, entries) {
+    const { departure, date } = getLicenceBasis(assignment, entries, context.now);
+    if (departure) return departure.licenceState;
+    return evaluateLicence(date, getRequiredTypes(types, location), assignment.certificates).state;
+  }
+
   function buildRow(assignment) {
     const entries = listEntries(assignment);
     const location = locations.get(assignment.postId);
-    const { departure, date } = getLicenceBasis(assignment, entries, context.now);
-    const { userId, teamId } = assignment;
-    const licenceState =
-      userId && (departure?.licenceState ?? getLicence(userId, location, date).state);
-    const team = teamsById.get(teamId);
+    const team = teamsById.get(assignment.teamId);
+    const licenceState = assignment.userId && getLicenceState(assignment, location, entries);
     return serialiseBoardRow({ assignment, location, team, licenceState, entries });
   }
 

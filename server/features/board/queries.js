@@ -1,9 +1,13 @@
 import { prepareStatement } from '../../db/statements.js';
 import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
 
+// `certificates` has only the columns that decide a licence state, because every row carries it.
 export const selectTeamAssignments = prepareStatement(`
   select a."shiftId", a."userId", a."postId", a."teamId", a.start, a."end",
-    a.cancelled or a.former as removed, u.name, u."tabardNumber", u.phone, u."photoFileId"
+    a.cancelled or a.former as removed, u.name, u."tabardNumber", u.phone, u."photoFileId",
+    (select coalesce(json_agg(c), '[]') from (
+      select "typeId", "issuedOn", "expiresOn", review
+      from certificates where "userId" = a."userId") c) as certificates
   from assignments a
   left join users u on u.id = a."userId"
   where a."eventId" = :eventId and a."teamId" = any(:teamIds)

@@ -4,7 +4,7 @@ import { listOutstandingItems, toRecordedItem } from '../../../rules/readiness.j
 import { getOrgRow } from '../../db/orgScope.js';
 import { createFieldError } from '../../http/errors.js';
 import { loadActiveConcerns } from '../board/pastBoard.js';
-import { loadBoardRows } from '../board/liveRows.js';
+import { loadBoardLookups, loadBoardRows } from '../board/liveRows.js';
 import { selectArchivedPosts } from '../events/queries.js';
 import { listTeams } from '../events/teams.js';
 import { appendEntries } from '../record/append.js';
@@ -50,7 +50,7 @@ async function assertNothingOutstanding(context, event) {
   const rows = await loadBoardRows(context, {
     eventId: event.id,
     teams: await listTeams(context, event.id),
-    loadLocations: () => loadPostLocations(context, event.venueId),
+    loadLookups: () => loadBoardLookups(context, event.venueId),
   });
   const [firstItem] = listOutstandingItems(rows, await getReadiness(context), context.now);
   if (!firstItem) return;
