@@ -1,8 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { ALTERED_RECORD_WARNING } from '../../rules/exports.js';
+import { buildReportModel } from '../../server/features/eventReport/model.js';
 import { createExportFixture, findSeal } from '../../test-utils/server/exportFixture.js';
 import { toEventInstant } from '../../test-utils/server/fixtures.js';
+import {
+  createLicensedPostFixture,
+  EXPIRED_ISSUE_DATE,
+} from '../../test-utils/server/licensedPostFixture.js';
 import {
   createMatchDayFixture,
   reportConcern,
@@ -88,6 +93,129 @@ test('someone moved during a shift appears at both posts', async () => {
   await fixture.saveShift({ ...shift, postId: fixture.otherPost.id });
 
   expect(await getReportText(fixture)).toMatch(/19:15 Moved to Gate 5 .* 19:15 Moved from Gate 4/);
+});
+
+test('a move onto a post with a lapsed licence is an exception', async () => {
+  const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+  await fixture.recordAction('check_in', '17:55');
+  await fixture.moveSteward(fixture.otherPost, '18:30');
+  const text = await getReportText(fixture);
+
+  expect(text).toContain('1 Licence exceptions');
+  expect(text).toContain('18:30 Moved from Gate 4 Still on shift No Licence lapsed');
+  expect(text).toContain('Asha Patel Gate 5 18:30 Moved here SIA No. 111, expired 10 Jan 2025');
+});
+
+test('a check-in at the former post gives a row at each post, with no time for the move', async () => {
+  const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+  await fixture.moveSteward(fixture.otherPost, '17:00');
+  const offlineFields = { postId: fixture.post.id, deviceAt: toEventInstant('17:55') };
+  await fixture.recordAction('check_in', '18:05', offlineFields);
+  await fixture.recordAction('check_out', '22:00');
+  const text = await getReportText(fixture);
+
+  expect(text).toMatch(/Gate 4 · .* 17:55 Own badge .* Time not recorded Moved to Gate 5/);
+  expect(text).toMatch(/Gate 5 · .* Time not recorded Moved from Gate 4 .* 22:00 Own badge/);
+});
+
+describe('the model of one steward’s shift', () => {
+  let fixture;
+  beforeEach(async () => {
+    fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+  });
+
+  /** Applies `steps`, each "<time> <action> <gate number>", and builds the model from the record. */
+  async function buildModel(steps) {
+    const { event, post, otherPost } = fixture;
+    for (const [time, action, gateNumber] of steps.map((step) => step.split(' '))) {
+      const gate = { 4: post, 5: otherPost }[gateNumber];
+      if (action === 'move') await fixture.moveSteward(gate, time);
+      else if (action === 'require') await fixture.requireLicence(gate, time);
+      else if (action === 'renew') await fixture.renewCertificate(time);
+      else await fixture.recordAction(action, time, { postId: gate.id });
+    }
+    const entries = await server.db('entries').where({ eventId: event.id }).orderBy('number');
+    return buildReportModel(event, entries, toEventInstant('23:00'));
+  }
+
+  function describePeriods({ assignments: [{ periods }], formatTime }) {
+    const formatBound = (entry) => (entry ? formatTime(entry.occurredAt) : '?');
+    return periods.map(
+      ({ location, startEntry, endEntry }) =>
+        `${location.postName} ${formatBound(startEntry)}-${formatBound(endEntry)}`,
+    );
+  }
+
+  test.each([
+    [
+      'a move and a move back',
+      ['17:55 check_in 4', '19:00 move 5', '20:00 move 4', '22:00 check_out 4'],
+      ['Gate 4 17:55-19:00', 'Gate 5 19:00-20:00', 'Gate 4 20:00-22:00'],
+    ],
+    [
+      'a move after leaving',
+      ['17:55 check_in 4', '20:00 check_out 4', '20:30 move 5'],
+      ['Gate 4 17:55-20:00'],
+    ],
+    [
+      'a move between leaving and returning',
+      ['17:55 check_in 4', '19:00 check_out 4', '19:30 move 5', '20:00 check_in 5'],
+      ['Gate 4 17:55-19:00', 'Gate 5 20:00-?'],
+    ],
+    [
+      'a check-out at the former post',
+      ['17:55 check_in 4', '19:00 move 5', '22:00 check_out 4'],
+      ['Gate 4 17:55-19:00', 'Gate 5 19:00-?', 'Gate 4 ?-22:00'],
+    ],
+    [
+      'a check-in at the former post, with no check-out',
+      ['17:00 move 5', '17:55 check_in 4'],
+      ['Gate 4 17:55-?', 'Gate 5 ?-?'],
+    ],
+    [
+      'a move back to the post of the check-in',
+      ['17:00 move 5', '17:55 check_in 4', '18:10 move 4', '22:00 check_out 4'],
+      ['Gate 4 17:55-22:00'],
+    ],
+  ])('lists the periods for %s', async (description, steps, expectedPeriods) => {
+    expect(describePeriods(await buildModel(steps))).toEqual(expectedPeriods);
+  });
+
+  test('has no period for a move on the day after a missing check-out', async () => {
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.moveSteward(fixture.otherPost, '09:00', 1);
+    expect(describePeriods(await buildModel([]))).toEqual(['Gate 4 17:55-?']);
+  });
+
+  test('has the booked post as unattended if every entry is at the former post', async () => {
+    const model = await buildModel(['17:00 move 5', '17:55 check_in 4', '22:00 check_out 4']);
+    expect(model.assignments[0].unattendedBooking.postId).toBe(fixture.otherPost.id);
+  });
+
+  test.each([
+    [
+      'a lapse that was renewed mid-shift',
+      ['17:00 move 5', '17:55 check_in 5', '19:00 renew', '22:00 check_out 5'],
+      ['Gate 5 17:55'],
+    ],
+    [
+      'a requirement added mid-shift',
+      ['17:55 check_in 4', '19:00 require 4', '22:00 check_out 4'],
+      ['Gate 4 22:00'],
+    ],
+    [
+      'two moves onto the same post',
+      ['17:55 check_in 4', '18:30 move 5', '19:00 move 4', '19:30 move 5'],
+      ['Gate 5 18:30'],
+    ],
+    ['a move after a renewal', ['17:55 check_in 4', '18:00 renew', '18:30 move 5'], []],
+  ])('lists the licence exceptions for %s', async (description, steps, expectedExceptions) => {
+    const { licenceExceptions, formatTime } = await buildModel(steps);
+    const exceptions = licenceExceptions.map(
+      ({ detail, occurredAt }) => `${detail.location.postName} ${formatTime(occurredAt)}`,
+    );
+    expect(exceptions).toEqual(expectedExceptions);
+  });
 });
 
 test('someone replaced before the shift is not listed as absent', async () => {

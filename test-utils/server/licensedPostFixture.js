@@ -22,8 +22,8 @@ export async function createLicensedPostFixture(server, issuedOn) {
 
   const recordAction = (action, time, body) => fixture.recordAttendance(shift, action, time, body);
 
-  async function moveSteward(post, time) {
-    server.setTime(toEventInstant(time));
+  async function moveSteward(post, time, dayOffset) {
+    server.setTime(toEventInstant(time, dayOffset));
     shift = await fixture.saveShift({ ...shift, postId: post.id });
   }
 

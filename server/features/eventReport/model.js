@@ -1,7 +1,9 @@
 import { getAssignmentKey } from '../../../rules/attendance.js';
 import { groupBy } from '../../../rules/collections.js';
 import { deriveShiftOutcome } from '../../../rules/hours.js';
+import { isLapsed } from '../../../rules/licences.js';
 import { formatTimeRelativeTo, getStartOfDay, toMillis } from '../../../rules/time.js';
+import { findUnattendedBooking, listPostPeriods } from './postPeriods.js';
 
 /** Whether `booking`, its user's last entry in `shiftHistory`, still stood when the shift ended. */
 function isBookingInForce(booking, shiftHistory) {
@@ -9,16 +11,6 @@ function isBookingInForce(booking, shiftHistory) {
   if (!nextEntry) return true;
   return Boolean(booking.userId) && toMillis(nextEntry.occurredAt) >= toMillis(booking.detail.end);
 }
-
-/** The entries among `bookings` that moved the user to another post while they were present. */
-const findMoves = (bookings, { arrival, departure }) =>
-  bookings.filter(
-    ({ action, occurredAt, postId, detail }) =>
-      action === 'changed' &&
-      postId !== detail.before.location.postId &&
-      occurredAt > arrival.occurredAt &&
-      (!departure || occurredAt < departure.occurredAt),
-  );
 
 /** One item per open shift, and per person who was booked until the end or who arrived. */
 function buildAssignments(shiftEntries, attendanceEntries, now) {
@@ -28,19 +20,25 @@ function buildAssignments(shiftEntries, attendanceEntries, now) {
 
   return [...groupBy(allBookings, getAssignmentKey)].flatMap(([key, bookings]) => {
     const booking = bookings.at(-1);
-    const attendance = deriveShiftOutcome(
-      booking.detail,
-      attendanceByAssignment.get(key) ?? [],
-      now,
-    );
+    const entries = attendanceByAssignment.get(key) ?? [];
+    const attendance = deriveShiftOutcome(booking.detail, entries, now);
     const { arrival } = attendance;
     if (!arrival && !isBookingInForce(booking, historyByShift.get(booking.shiftId))) return [];
 
-    const { user, location, licence } = (arrival ?? booking).detail;
+    const { user } = (arrival ?? booking).detail;
     const { userId, start, end } = booking.detail;
-    const moves = arrival ? findMoves(bookings, attendance) : [];
-    return { ...attendance, userId, user, location, licence, start, end, moves };
+    const periods = listPostPeriods(bookings, entries);
+    const unattendedBooking = arrival ? findUnattendedBooking(bookings, periods) : booking;
+    return { ...attendance, userId, user, start, end, periods, unattendedBooking };
   });
+}
+
+/** For each post of `periods`, the first entry there that recorded a lapsed licence. */
+function listLicenceExceptions({ periods }) {
+  const lapsedEntries = periods
+    .flatMap((period) => period.entries)
+    .filter((entry) => isLapsed(entry.licenceState));
+  return [...groupBy(lapsedEntries, (entry) => entry.postId).values()].map(([entry]) => entry);
 }
 
 /** Derives what the report's sections show from `entries`, given in number order. */
@@ -51,6 +49,7 @@ export function buildReportModel(event, entries, now) {
   return {
     assignments,
     arrivals: assignments.filter((assignment) => assignment.arrival),
+    licenceExceptions: assignments.flatMap(listLicenceExceptions),
     briefedUserIds: new Set(getEntries('briefed').map((entry) => entry.userId)),
     rejectedCertificateIds: new Set(getEntries('licence_note').map((entry) => entry.subjectId)),
     /** The entries of `kinds`, in time order. */

@@ -12,6 +12,8 @@ const PADDING = 4;
 const NOTE_INDENT = 14;
 const NOTE_LINE_HEIGHT = 16;
 
+export const toLine = (text, colour = 'second') => text && { text, colour };
+
 /** A cell is one line or an array of lines. A line is falsy, a string or `{ text, ...style }`. */
 const toLines = (cell) =>
   [cell]

@@ -1,11 +1,13 @@
+import { isArrival } from '../../../../rules/attendance.js';
 import { compareText, indexById } from '../../../../rules/collections.js';
 import { describeEntry } from '../../../../rules/entryText.js';
 import { isLapsed } from '../../../../rules/licences.js';
 import { drawHeading, drawParagraph } from '../pdf/document.js';
-import { drawTable } from '../pdf/table.js';
-import { describeLicenceItem } from './staffing.js';
+import { drawTable, toLine } from '../pdf/table.js';
+import { isMove } from '../postPeriods.js';
+import { describeLicenceItem } from './licenceCells.js';
 
-const LICENCE_COLUMNS = { Person: 24, Post: 22, Arrived: 12, Exception: 48 };
+const LICENCE_COLUMNS = { Person: 24, Post: 22, Recorded: 16, Exception: 44 };
 const AMENDMENT_COLUMNS = {
   Time: 12,
   Person: 22,
@@ -14,23 +16,28 @@ const AMENDMENT_COLUMNS = {
   'Recorded by': 22,
 };
 
-export function drawLicenceExceptions(doc, { arrivals, listEntries, formatTime }) {
-  const rows = arrivals
-    .filter(({ licence }) => isLapsed(licence.state))
-    .sort((a, b) => compareText(a.user.name, b.user.name))
-    .map(({ user, location, arrival, licence }) => ({
-      cells: [
-        user.name,
-        location.postName,
-        formatTime(arrival.occurredAt),
-        licence.items.filter((item) => isLapsed(item.state)).map(describeLicenceItem),
-      ],
-    }));
-  const subject = rows.length > 0 ? 'These people' : 'Nobody';
+function buildExceptionRow(entry, formatTime) {
+  const { user, location, licence } = entry.detail;
+  const action = isMove(entry) ? 'Moved here' : describeEntry(entry).action;
+  return {
+    cells: [
+      user.name,
+      location.postName,
+      [formatTime(entry.occurredAt), toLine(!isArrival(entry) && action)],
+      licence.items.filter((item) => isLapsed(item.state)).map(describeLicenceItem),
+    ],
+  };
+}
+
+export function drawLicenceExceptions(doc, { licenceExceptions, listEntries, formatTime }) {
+  const rows = licenceExceptions
+    .toSorted((a, b) => compareText(a.detail.user.name, b.detail.user.name))
+    .map((entry) => buildExceptionRow(entry, formatTime));
+  const subject = rows.length > 0 ? 'These people were' : 'Nobody was';
   drawHeading(
     doc,
     'Licence exceptions',
-    `${subject} arrived with a required licence expired, rejected or missing.`,
+    `${subject} recorded on a post with a required licence expired, rejected or missing.`,
   );
   drawTable(doc, LICENCE_COLUMNS, rows);
 

@@ -1,90 +1,93 @@
 import { compareText } from '../../../../rules/collections.js';
 import { OUTCOME_LABELS } from '../../../../rules/hours.js';
-import { isLapsed, LICENCE_LABELS } from '../../../../rules/licences.js';
 import { formatShiftTimes } from '../../../../rules/shiftText.js';
-import { formatDateWithYear, formatInterval, getLondonDate } from '../../../../rules/time.js';
-import {
-  describeLateness,
-  describeMethod,
-  formatLicenceNumber,
-  listEntryNotes,
-} from '../../record/labels.js';
+import { formatInterval, getLondonDate } from '../../../../rules/time.js';
+import { describeLateness, describeMethod, listEntryNotes } from '../../record/labels.js';
 import { drawHeading } from '../pdf/document.js';
-import { drawTable } from '../pdf/table.js';
+import { drawTable, toLine } from '../pdf/table.js';
+import { isMove } from '../postPeriods.js';
+import { buildLicenceCell } from './licenceCells.js';
 
 const COLUMNS = { Person: 18, Shift: 12, Arrived: 17, Left: 14, Briefed: 8, Licence: 36 };
-
-const toLine = (text, colour = 'second') => text && { text, colour };
-
-/** The type, number and expiry of `item`, an element of a licence snapshot's `items`. */
-export function describeLicenceItem({ typeName, state, number, expiresOn }) {
-  if (state === 'missing') return `${typeName}: none held`;
-  const certificate = `${typeName}\n${formatLicenceNumber(number)}`;
-  if (state === 'rejected') return `${certificate}, rejected`;
-  if (!expiresOn) return `${certificate}, never expires`;
-  return `${certificate}, ${state === 'expired' ? 'expired' : 'to'} ${formatDateWithYear(expiresOn)}`;
-}
-
-function buildLicenceCell({ state, items }, rejectedCertificateIds) {
-  const wasRejectedLater = items.some(
-    (item) => item.state !== 'rejected' && rejectedCertificateIds.has(item.certificateId),
-  );
-  return [
-    toLine(LICENCE_LABELS[state], isLapsed(state) ? 'danger' : 'strong'),
-    toLine(wasRejectedLater && 'Certificate rejected afterwards', 'danger'),
-    ...items.map((item) => toLine(describeLicenceItem(item))),
-  ];
-}
+const OUTCOME_COLOURS = { never_arrived: 'danger', expected: 'second', on_shift: 'second' };
+const UNKNOWN_TIME_LINE = toLine('Time not recorded', 'caution');
 
 const buildEntryCell = (entry, assignment, formatTime) => [
   formatTime(entry.occurredAt),
   toLine(entry.action === 'stood_down' && OUTCOME_LABELS.stood_down, 'caution'),
   toLine(describeMethod(entry)),
   toLine(entry.actorId !== entry.userId && `(${entry.actorName})`),
-  toLine(describeLateness(entry, assignment), 'caution'),
+  toLine(entry === assignment.arrival && describeLateness(entry, assignment), 'caution'),
   ...listEntryNotes(entry).map((note) => toLine(note)),
   toLine(entry.clockFlag && `Phone said ${formatTime(entry.deviceAt)}`),
 ];
 
-function buildAttendanceCells(assignment, formatTime) {
-  const { arrival, departure, outcome } = assignment;
-  const colour = { never_arrived: 'danger', expected: 'second', on_shift: 'second' }[outcome];
-  const outcomeCell = toLine(OUTCOME_LABELS[outcome], colour ?? 'caution');
-  const departureCell = departure && buildEntryCell(departure, assignment, formatTime);
-  if (!arrival) return [outcome !== 'stood_down' && outcomeCell, departureCell];
-  return [buildEntryCell(arrival, assignment, formatTime), departureCell ?? outcomeCell];
+const buildOutcomeCell = ({ outcome }) =>
+  toLine(OUTCOME_LABELS[outcome], OUTCOME_COLOURS[outcome] ?? 'caution');
+
+function buildArrivedCell(assignment, periodIndex, formatTime) {
+  const { startEntry, entries } = assignment.periods[periodIndex];
+  if (startEntry && !isMove(startEntry)) return buildEntryCell(startEntry, assignment, formatTime);
+  const originLine = toLine(`Moved from ${assignment.periods[periodIndex - 1].location.postName}`);
+  if (startEntry) return [formatTime(startEntry.occurredAt), originLine];
+  const rotaNote = isMove(entries[0]) && `Rota changed ${formatTime(entries[0].occurredAt)}`;
+  return [UNKNOWN_TIME_LINE, originLine, toLine(rotaNote)];
 }
 
-/** One row for each post that the person stood at during the shift. */
+function buildLeftCell(assignment, periodIndex, formatTime) {
+  const { endEntry } = assignment.periods[periodIndex];
+  if (endEntry && !isMove(endEntry)) return buildEntryCell(endEntry, assignment, formatTime);
+  const nextPeriod = assignment.periods[periodIndex + 1];
+  if (!nextPeriod) return buildOutcomeCell(assignment);
+  return [
+    endEntry ? formatTime(endEntry.occurredAt) : UNKNOWN_TIME_LINE,
+    toLine(`Moved to ${nextPeriod.location.postName}`),
+  ];
+}
+
+/** The Arrived and Left cells at the post of `assignment.unattendedBooking`. */
+function buildUnattendedCells(assignment, formatTime) {
+  const { arrival, departure, outcome } = assignment;
+  if (arrival) {
+    const postLine = toLine(`Arrived at ${arrival.detail.location.postName}`);
+    return [[toLine('Not recorded here', 'caution'), postLine], null];
+  }
+  return [
+    outcome !== 'stood_down' && buildOutcomeCell(assignment),
+    departure && buildEntryCell(departure, assignment, formatTime),
+  ];
+}
+
+/** One row for each period at a post, and one for a booked post that has no period. */
 function buildAssignmentRows(assignment, report) {
-  const { event, briefedUserIds, rejectedCertificateIds, formatTime } = report;
-  const { userId, user, licence, start, moves } = assignment;
+  const { event, briefedUserIds, formatTime } = report;
+  const { userId, user, start, periods, unattendedBooking } = assignment;
   const startsOnEventDate = getLondonDate(start) === event.date;
   const shiftCell = startsOnEventDate ? formatInterval(assignment) : formatShiftTimes(assignment);
   if (!userId) {
     const cells = [toLine('Open slot', 'caution'), shiftCell];
-    return [{ location: assignment.location, sortKey: `${start} 1`, cells }];
+    return [{ location: unattendedBooking.detail.location, sortKey: `${start} 1`, cells }];
   }
 
-  const [arrivalCell, departureCell] = buildAttendanceCells(assignment, formatTime);
-  const locations = [assignment.location, ...moves.map((move) => move.detail.location)];
-  const buildMoveCell = (move, text) => [formatTime(move.occurredAt), toLine(text)];
-  return locations.map((location, index) => ({
-    location,
+  const buildRow = (entries, attendanceCells) => ({
+    location: entries[0].detail.location,
     sortKey: `${start} 0 ${user.name}`,
     cells: [
       [user.name, toLine(user.tabardNumber && `Tabard ${user.tabardNumber}`)],
       shiftCell,
-      index === 0
-        ? arrivalCell
-        : buildMoveCell(moves[index - 1], `Moved from ${locations[index - 1].postName}`),
-      index === moves.length
-        ? departureCell
-        : buildMoveCell(moves[index], `Moved to ${locations[index + 1].postName}`),
+      ...attendanceCells,
       briefedUserIds.has(userId) ? 'Yes' : 'No',
-      buildLicenceCell(licence, rejectedCertificateIds),
+      buildLicenceCell(entries, report),
     ],
-  }));
+  });
+  const rows = periods.map(({ entries }, index) =>
+    buildRow(entries, [
+      buildArrivedCell(assignment, index, formatTime),
+      buildLeftCell(assignment, index, formatTime),
+    ]),
+  );
+  if (!unattendedBooking) return rows;
+  return [...rows, buildRow([unattendedBooking], buildUnattendedCells(assignment, formatTime))];
 }
 
 const describePost = ({ postName, zoneName, floorLabel, critical }) =>
@@ -97,7 +100,7 @@ export function drawStaffing(doc, report) {
     .sort((a, b) => compareText(a.group, b.group) || compareText(a.sortKey, b.sortKey));
   const description =
     rows.length > 0
-      ? 'Licences are as recorded on arrival, or at booking for anyone who did not arrive.'
+      ? 'Licences are as recorded on arrival or at a move, or at booking for anyone who did not arrive.'
       : 'No shifts were booked.';
   drawHeading(doc, 'Staffing by post', description);
   drawTable(doc, COLUMNS, rows);

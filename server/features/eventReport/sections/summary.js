@@ -1,7 +1,6 @@
 import { getDistinctValues } from '../../../../rules/collections.js';
 import { describeEntry } from '../../../../rules/entryText.js';
 import { ALTERED_RECORD_WARNING, formatIssueTime } from '../../../../rules/exports.js';
-import { isLapsed } from '../../../../rules/licences.js';
 import { formatNumber } from '../../../../rules/schemas/fields.js';
 import { formatDate } from '../../../../rules/time.js';
 import {
@@ -23,7 +22,7 @@ const FIGURE_WIDTH = (CONTENT_WIDTH + FIGURE_GAP) / FIGURES_PER_ROW - FIGURE_GAP
 
 /** Each figure is `[label, countedItems, colour]`. The colour applies if there are any items. */
 function listFigures(report) {
-  const { assignments, arrivals, listEntries } = report;
+  const { assignments, arrivals, licenceExceptions, listEntries } = report;
   const booked = assignments.filter(({ userId }) => userId);
   const concerns = listConcerns(report);
   return [
@@ -31,7 +30,7 @@ function listFigures(report) {
     ['People who arrived', getDistinctValues(arrivals.map(({ userId }) => userId))],
     ['Never arrived', booked.filter(({ outcome }) => outcome === 'never_arrived'), 'danger'],
     ['Open slots', assignments.filter(({ userId }) => !userId), 'caution'],
-    ['Licence exceptions', arrivals.filter(({ licence }) => isLapsed(licence.state)), 'danger'],
+    ['Licence exceptions', licenceExceptions, 'danger'],
     ['Arrived, not briefed', listUnbriefedNames(report), 'caution'],
     ['Pre-checks done', listEntries('pre_check')],
     ['Pre-check issues', listEntries('pre_check').flatMap(listIssues), 'caution'],
