@@ -170,6 +170,15 @@ describe('the licence of someone who had arrived', () => {
     expect(await listLicenceStates(fixture, ['18:59', '19:00'])).toEqual(['valid', 'rejected']);
   });
 
+  test('is valid before a rejection that predates the certificate_versions table', async () => {
+    const fixture = await createLicensedPostFixture(server, VALID_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '17:00');
+    await fixture.recordAction('check_in', '17:55');
+    const { id } = await fixture.rejectCertificate('19:00');
+    await server.db('certificate_versions').where({ id }).delete();
+    expect(await listLicenceStates(fixture, ['18:59'])).toEqual(['valid']);
+  });
+
   test('counts a renewal that synced later together with the check-in', async () => {
     const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
     await fixture.moveSteward(fixture.otherPost, '17:00');

@@ -39,16 +39,19 @@ const prepareSnapshotQuery = (idColumn, detailKey) =>
 export const selectPastUsers = prepareSnapshotQuery('userId', 'user');
 export const selectPastLocations = prepareSnapshotQuery('postId', 'location');
 
-const CERTIFICATE_COLUMNS_SQL = 'id, "userId", "typeId", number, "issuedOn", "expiresOn", review';
+const CERTIFICATE_COLUMNS_SQL = 'id, "userId", "typeId", number, "issuedOn", "expiresOn"';
+// A review made before migration 101 has no row in certificate_versions.
+const PAST_REVIEW_SQL = `case when "reviewedAt" > :at then 'unchecked' else review end`;
 
 /** The certificates of `:userIds` that had been added, and `:includedIds` even if added later. */
 export const selectPastCertificates = prepareStatement(`
-  select distinct on (id) ${CERTIFICATE_COLUMNS_SQL}
+  select distinct on (id) ${CERTIFICATE_COLUMNS_SQL}, review
   from (
-    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", "versionNumber"
+    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", "versionNumber", review
     from certificate_versions where "supersededAt" > :at
     union all
-    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", cast(null as bigint) from certificates) versions
+    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", cast(null as bigint), ${PAST_REVIEW_SQL}
+    from certificates) versions
   where "userId" in (select unnest(cast(:userIds as uuid[])))
     and ("createdAt" <= :at or id in (select unnest(cast(:includedIds as uuid[]))))
   order by id, "versionNumber" nulls last`);
