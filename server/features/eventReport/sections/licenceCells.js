@@ -19,12 +19,12 @@ export function buildLicenceCell(entries, { rejectedCertificateIds, formatTime }
   );
   return changes.flatMap(({ occurredAt, detail }, index) => {
     const { state, items } = detail.licence;
-    const timeSuffix = index > 0 ? ` by ${formatTime(occurredAt)}` : '';
+    const timePrefix = index > 0 ? `At ${formatTime(occurredAt)}: ` : '';
     const wasRejectedLater = items.some(
       (item) => item.state !== 'rejected' && rejectedCertificateIds.has(item.certificateId),
     );
     return [
-      toLine(LICENCE_LABELS[state] + timeSuffix, isLapsed(state) ? 'danger' : 'strong'),
+      toLine(timePrefix + LICENCE_LABELS[state], isLapsed(state) ? 'danger' : 'strong'),
       toLine(wasRejectedLater && 'Certificate rejected afterwards', 'danger'),
       ...items.map((item) => toLine(describeLicenceItem(item))),
     ];

@@ -8,7 +8,7 @@ import { drawTable, toLine } from '../pdf/table.js';
 import { isMove } from '../postPeriods.js';
 import { buildLicenceCell } from './licenceCells.js';
 
-const COLUMNS = { Person: 18, Shift: 12, Arrived: 17, Left: 14, Briefed: 8, Licence: 36 };
+const COLUMNS = { Person: 18, Shift: 12, Arrived: 17, Left: 16.5, Briefed: 8, Licence: 33.5 };
 const OUTCOME_COLOURS = { never_arrived: 'danger', expected: 'second', on_shift: 'second' };
 const UNKNOWN_TIME_LINE = toLine('Time not recorded', 'caution');
 
