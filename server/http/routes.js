@@ -66,7 +66,8 @@ export function defineWriteRoute(endpoint, options, handler) {
   return defineRoute(endpoint, route, async (context, request, response) => {
     const { input, envelope, bytes } = await parseWriteRequest(route, request, response);
     const provenance = buildProvenance(context, envelope);
-    Object.assign(context, { input, bytes, provenance, clientId: envelope.clientId });
+    const { clientId, lastServerTime } = envelope;
+    Object.assign(context, { input, bytes, provenance, clientId, lastServerTime });
 
     const consumesClientId = requiresClientId && !input.dryRun;
     const requestHash = consumesClientId ? computeRequestHash(context, endpoint, envelope) : null;

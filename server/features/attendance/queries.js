@@ -43,3 +43,16 @@ export const selectAssignment = prepareStatement(`
   where a."shiftId" = :shiftId and a."orgId" = :orgId
   order by a."userId" is not distinct from :userId desc, a.former
   limit 1`);
+
+/**
+ * Selects the times for which `:userId` was last booked on `:shiftId` by the instant `:at`. Selects
+ * nothing if the event was postponed since, because attendance must not carry over to the new date.
+ */
+export const selectPastShiftTimes = prepareStatement(`
+  select detail ->> 'start' as start, detail ->> 'end' as "end" from entries
+  where number = (
+      select max(number) filter (where "shiftId" = :shiftId and "occurredAt" <= :at) from entries
+      where "eventId" = :eventId and kind = 'shift' and "userId" = :userId)
+    and not exists (
+      select from entries
+      where "eventId" = :eventId and kind = 'event' and action = 'postponed' and "occurredAt" > :at)`);

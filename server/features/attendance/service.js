@@ -1,11 +1,16 @@
-import { deriveAttendance, getBadgeActionError, isBadgeAction } from '../../../rules/attendance.js';
+import {
+  deriveAttendance,
+  getBadgeActionError,
+  isBadgeAction,
+  isInCheckInWindow,
+} from '../../../rules/attendance.js';
 import { isAdmin } from '../../../rules/roles.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
 import { hadLeaderRole, isBackdatedUndo, wasCaptainOf } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
 import { buildAttendanceEntry } from './entries.js';
-import { normaliseEntry, selectAssignment } from './queries.js';
+import { normaliseEntry, selectAssignment, selectPastShiftTimes } from './queries.js';
 import { serialiseAttendance } from './serialise.js';
 
 async function assertAuthorised(context, assignment, input) {
@@ -53,6 +58,15 @@ function assertUndoable(entries, entryId) {
   }
 }
 
+/** Whether `entry` is a check-in that the shift allowed when its device last reached the server. */
+async function isCheckInForLastSeenShift({ db, lastServerTime }, entry) {
+  const { action, eventId, shiftId, userId, occurredAt } = entry;
+  if (action !== 'check_in') return false;
+  const at = lastServerTime ?? occurredAt;
+  const [shift] = await selectPastShiftTimes(db, { eventId, shiftId, userId, at });
+  return Boolean(shift) && isInCheckInWindow(shift, occurredAt);
+}
+
 /** A 409 that also appends a "refused" entry to the event's record. */
 function createRecordedError(entry, reason) {
   const refusedEntry = {
@@ -77,7 +91,9 @@ export async function recordAttendance(context) {
 
   if (input.voidedEntryId) assertUndoable(entries, input.voidedEntryId);
   const errorMessage = getBadgeActionError(assignment, entries, newEntry);
-  if (errorMessage) throw createRecordedError(newEntry, errorMessage);
+  if (errorMessage && !(await isCheckInForLastSeenShift(context, newEntry))) {
+    throw createRecordedError(newEntry, errorMessage);
+  }
 
   const [entry] = await appendEntries(context, [newEntry]);
   return serialiseAttendance(entry, deriveAttendance([...entries, entry]));
