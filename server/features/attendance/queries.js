@@ -1,6 +1,9 @@
 import { prepareStatement } from '../../db/statements.js';
 import { parseUtcTimestamp } from '../../db/typeParsers.js';
 import { buildLicenceColumnsSql } from '../certificates/licenceEvaluator.js';
+import { buildLaterCertificateChangeSql } from '../certificates/queries.js';
+import { PAST_CERTIFICATE_TYPES_SQL } from '../certificateTypes/versions.js';
+import { buildPastLocationSql } from '../venues/versions.js';
 
 /** The `entries` columns that rules/attendance.js and the attendance history need. */
 export const ATTENDANCE_COLUMNS_SQL = `
@@ -26,6 +29,7 @@ export const normaliseEntry = (entry) => ({
 /**
  * Selects all inputs of an attendance entry in one round trip. Prefers the assignment of
  * `:userId`, then the current one. `location` is that of `:postId`, or of the booked post if null.
+ * The last three columns say what has changed since the instant `:at`.
  */
 export const selectAssignment = prepareStatement(`
   select a."shiftId", a."eventId", a."userId", a."postId", a.start, a."end",
@@ -34,7 +38,10 @@ export const selectAssignment = prepareStatement(`
     (select to_json(p) from post_locations p
       where p."postId" = coalesce(:postId, a."postId") and p."venueId" = e."venueId") as location,
     ${buildUserEntriesSql("'attendance'")} as "userEntries",
-    ${buildLicenceColumnsSql('a."userId"')}
+    ${buildLicenceColumnsSql('a."userId"')},
+    ${buildPastLocationSql('coalesce(:postId, a."postId")')} as "pastLocation",
+    ${PAST_CERTIFICATE_TYPES_SQL} as "pastTypes",
+    ${buildLaterCertificateChangeSql('a."userId"')} as "hasLaterCertificateChange"
   from assignments a
   join events e on e.id = a."eventId"
   join teams t on t.id = a."teamId"

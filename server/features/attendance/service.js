@@ -7,6 +7,8 @@ import {
 import { isAdmin } from '../../../rules/roles.js';
 import { deriveUuid } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
+import { selectPastCertificates } from '../board/pastQueries.js';
+import { appendMissedRejectionNotes } from '../certificates/rejectionNotes.js';
 import { hadLeaderRole, isBackdatedUndo, wasCaptainOf } from '../events/pastAccess.js';
 import { appendEntries } from '../record/append.js';
 import { buildAttendanceEntry } from './entries.js';
@@ -28,12 +30,30 @@ async function assertAuthorised(context, assignment, input) {
   }
 }
 
-/** Authorises `input`, and returns the `assignment` that it refers to with its `entries`. */
-export async function loadAttendance(context, input) {
+/** Returns `assignment` with its `location`, `types` and `certificates` as of the instant `at`. */
+async function restorePastValues(db, assignment, at) {
+  return {
+    ...assignment,
+    location: assignment.pastLocation ?? assignment.location,
+    types: assignment.pastTypes ?? assignment.types,
+    certificates: assignment.hasLaterCertificateChange
+      ? await selectPastCertificates(db, { at, userIds: [assignment.userId], includedIds: [] })
+      : assignment.certificates,
+  };
+}
+
+/** Authorises `input`, and returns its `assignment`, as of the instant `at`, with its `entries`. */
+export async function loadAttendance(context, input, at) {
   const { db, actor } = context;
   const userId = isBadgeAction(input) ? actor.id : (input.userId ?? null);
   const { shiftId, postId = null } = input;
-  const [assignment] = await selectAssignment(db, { orgId: actor.orgId, shiftId, userId, postId });
+  const [assignment] = await selectAssignment(db, {
+    orgId: actor.orgId,
+    shiftId,
+    userId,
+    postId,
+    at,
+  });
   if (!assignment) throw new ApiError('not_found', 'That shift can’t be found.');
   await assertAuthorised(context, assignment, input);
 
@@ -46,7 +66,17 @@ export async function loadAttendance(context, input) {
   }
 
   const entries = assignment.userEntries.filter((entry) => entry.shiftId === shiftId);
-  return { assignment, entries: entries.map(normaliseEntry) };
+  return {
+    assignment: await restorePastValues(db, assignment, at),
+    entries: entries.map(normaliseEntry),
+  };
+}
+
+/** Appends and returns `newEntry`, noting any later rejection of a certificate that it relies on. */
+export async function appendAttendanceEntry(context, assignment, newEntry) {
+  const [entry] = await appendEntries(context, [newEntry]);
+  if (assignment.hasLaterCertificateChange) await appendMissedRejectionNotes(context, entry);
+  return entry;
 }
 
 function assertUndoable(entries, entryId) {
@@ -82,7 +112,7 @@ function createRecordedError(entry, reason) {
 
 export async function recordAttendance(context) {
   const { clientId, input, provenance } = context;
-  const { assignment, entries } = await loadAttendance(context, input);
+  const { assignment, entries } = await loadAttendance(context, input, provenance.occurredAt);
   const newEntry = {
     id: clientId,
     ...provenance,
@@ -95,6 +125,6 @@ export async function recordAttendance(context) {
     throw createRecordedError(newEntry, errorMessage);
   }
 
-  const [entry] = await appendEntries(context, [newEntry]);
+  const entry = await appendAttendanceEntry(context, assignment, newEntry);
   return serialiseAttendance(entry, deriveAttendance([...entries, entry]));
 }

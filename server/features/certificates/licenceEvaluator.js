@@ -2,10 +2,13 @@ import { getDistinctValues, groupBy } from '../../../rules/collections.js';
 import { evaluateLicence, getRequiredTypes } from '../../../rules/licences.js';
 import { prepareStatement } from '../../db/statements.js';
 
+export const CERTIFICATE_TYPES_SQL = `(
+  select coalesce(json_agg(t order by t.name), '[]') from certificate_types t
+  where t."orgId" = :orgId)`;
+
 /** SQL for the `types` and `certificates` columns. `userIdSql` is compared with "userId". */
 export const buildLicenceColumnsSql = (userIdSql) => `
-  (select coalesce(json_agg(t order by t.name), '[]') from certificate_types t
-    where t."orgId" = :orgId) as types,
+  ${CERTIFICATE_TYPES_SQL} as types,
   (select coalesce(json_agg(c), '[]') from (
     select id, "userId", "typeId", number, "issuedOn", "expiresOn", review
     from certificates where "userId" = ${userIdSql}) c) as certificates`;

@@ -12,9 +12,25 @@ const insertVersions = prepareBulkInsert('certificate_versions', [
   'supersededAt',
 ]);
 
-/** Call before changing or deleting `certificate`, so that past boards keep their answer. */
+/** Call before changing or deleting `certificate`, so that it can still be read as of an earlier time. */
 export const saveCertificateVersion = ({ db, now }, certificate) =>
   insertVersions(db, [{ ...certificate, supersededAt: now }]);
+
+/** SQL for whether a certificate of `userIdSql` was added, reviewed or removed after `:at`. */
+export const buildLaterCertificateChangeSql = (userIdSql) => `(
+  exists (select from certificates where "userId" = ${userIdSql} and "createdAt" > :at) or
+  exists (select from certificate_versions where "userId" = ${userIdSql} and "supersededAt" > :at))`;
+
+/** Those of `:certificateIds` that were rejected after `:occurredAt` and have no note in `:eventId`. */
+export const selectUnnotedRejections = prepareStatement(`
+  select c.*, t.name as "typeName", reviewer.name as "reviewerName"
+  from certificates c
+  join certificate_types t on t.id = c."typeId"
+  join users reviewer on reviewer.id = c."reviewedBy"
+  where c.id = any(:certificateIds) and c.review = 'rejected' and c."reviewedAt" > :occurredAt
+    and not exists (
+      select from entries
+      where "eventId" = :eventId and kind = 'licence_note' and "subjectId" = c.id)`);
 
 /** The events whose record holds a licence snapshot that names `:certificateId`. */
 export const selectRelyingEvents = prepareStatement(`

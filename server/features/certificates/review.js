@@ -2,25 +2,20 @@ import { getOrgRow, updateOrgRow } from '../../db/orgScope.js';
 import { ApiError } from '../../http/errors.js';
 import { raiseAlerts } from '../alerts/service.js';
 import { appendEntries } from '../record/append.js';
-import { snapshotUser } from '../record/snapshots.js';
 import { saveCertificateVersion, selectRelyingEvents } from './queries.js';
+import { buildRejectionNote } from './rejectionNotes.js';
 import { serialiseCertificate } from './serialise.js';
 
 /** Notes the rejection in each event that relied on `certificate`, and alerts its holder. */
 async function reportRejection(context, certificate) {
-  const { id, userId, number, reviewNote: note } = certificate;
+  const { id, userId, reviewNote: note } = certificate;
   const user = await getOrgRow(context, 'users', userId);
   const type = await getOrgRow(context, 'certificate_types', certificate.typeId);
 
   const events = await selectRelyingEvents(context.db, { userId, certificateId: id });
-  const entries = events.map(({ eventId }) => ({
-    eventId,
-    kind: 'licence_note',
-    action: 'rejected',
-    subjectId: id,
-    userId,
-    detail: { user: snapshotUser(user), typeName: type.name, number, note },
-  }));
+  const entries = events.map(({ eventId }) =>
+    buildRejectionNote(eventId, { ...certificate, typeName: type.name }, user),
+  );
   await appendEntries(context, entries);
   await raiseAlerts(context, 'certificate-rejected', [
     { userId, title: `Your ${type.name} was rejected`, text: `Control says: ${note}` },

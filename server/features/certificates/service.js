@@ -53,7 +53,9 @@ export async function createCertificate(context) {
   context.invalidateTopics(['licences', userId]);
   const computedExpiresOn = computeExpiry(input.issuedOn, type);
   const expiresOn = input.expiresOn ?? computedExpiresOn;
-  const values = { ...input, userId, expiresOn, computedExpiresOn, createdAt: now };
+  // A check-in that was queued after this certificate must count it, however late both are sent.
+  const createdAt = context.provenance.occurredAt;
+  const values = { ...input, userId, expiresOn, computedExpiresOn, createdAt };
   return serialiseCertificate(await insertOrgRow(context, 'certificates', values), now);
 }
 

@@ -2,8 +2,7 @@ import { getCorrectionTimeError } from '../../../rules/corrections.js';
 import { getOrgRow } from '../../db/orgScope.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { buildAttendanceEntry } from '../attendance/entries.js';
-import { loadAttendance } from '../attendance/service.js';
-import { appendEntries } from '../record/append.js';
+import { appendAttendanceEntry, loadAttendance } from '../attendance/service.js';
 
 function getVoidableEntry(entries, entryId) {
   const entry = entries.find(({ id, kind }) => id === entryId && kind === 'attendance');
@@ -34,7 +33,7 @@ export async function recordCorrection(context) {
   );
   const voidedEntry = voidedEntryId ? getVoidableEntry(entries, voidedEntryId) : null;
   const postId = (voidedEntry ?? booking)?.postId;
-  const { assignment } = await loadAttendance(context, { ...input, postId });
+  const { assignment } = await loadAttendance(context, { ...input, postId }, occurredAt);
 
   const timeError = input.occurredAt && getCorrectionTimeError(assignment, occurredAt, now);
   if (timeError) throw createFieldError('occurredAt', timeError);
@@ -44,6 +43,9 @@ export async function recordCorrection(context) {
     { ...input, isCorrection: true },
     occurredAt,
   );
-  const [{ detail, ...entry }] = await appendEntries(context, [{ id: clientId, ...newEntry }]);
+  const { detail, ...entry } = await appendAttendanceEntry(context, assignment, {
+    id: clientId,
+    ...newEntry,
+  });
   return { ...entry, reason: detail.reason, postName: detail.location.postName };
 }

@@ -4,9 +4,11 @@ import { createFieldError } from '../../http/errors.js';
 import { assertArchivable } from '../events/archiving.js';
 import { attachFile } from '../files/attachments.js';
 import { serialiseFloor } from './serialise.js';
+import { saveLocationVersions } from './versions.js';
 
 async function updateArchivableRow(context, table, changes) {
   await assertArchivable(context);
+  await saveLocationVersions(context, context.params.id);
   return updateOrgRow(context, table, context.params.id, changes);
 }
 
