@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 import { createDraftStorage } from '../../redux/draftStorage';
 import { DAY_MS } from '../../rules/time';
 import { exportFile } from '../../services/device/fileExport';
+import { createFileStorage } from '../../services/offline/fileStorage';
 import {
   advanceTime,
   openTab,
@@ -110,6 +112,28 @@ describe('a draft that cannot be written', () => {
     await restartApp();
     await openTab('Report');
     expect(screen.getByDisplayValue('Bins across the exit')).toBeOnTheScreen();
+  });
+});
+
+describe('exclusion from iOS backups', () => {
+  const { excludeFromBackupKey } = ReactNativeBlobUtil.ios;
+
+  test('applies to a new files directory', async () => {
+    await createFileStorage('files').writeFile('photo', new Uint8Array(8));
+    expect(excludeFromBackupKey).toHaveBeenCalledWith('/documents/files');
+  });
+
+  test('applies to an existing files directory', () => {
+    new File(Paths.document, 'files', 'photo.bin').create();
+    createFileStorage('files');
+    expect(excludeFromBackupKey).toHaveBeenCalledWith('/documents/files');
+  });
+
+  test('can fail without failing the write', async () => {
+    excludeFromBackupKey.mockRejectedValueOnce(new Error('EUNSPECIFIED'));
+    const fileStorage = createFileStorage('files');
+    await fileStorage.writeFile('photo', new Uint8Array(8));
+    expect(await fileStorage.hasFile('photo')).toBe(true);
   });
 });
 

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { excludeFromBackup } from '../device/backupExclusion';
 
 // React Native's iOS image loader appends ".png" to a file URI that has no extension.
 const EXTENSION = '.bin';
@@ -8,10 +9,17 @@ export function createFileStorage(storeName) {
   const directory = new Directory(Paths.document, storeName);
   const getFile = (fileId) => new File(directory, fileId + EXTENSION);
   const getTemporaryFile = (fileId) => new File(directory, `${fileId}.tmp`);
+  // A failure must not lose a photo, and the next launch tries again.
+  const excludeDirectory = () => excludeFromBackup(directory.uri).catch(() => {});
+
+  if (directory.exists) excludeDirectory();
 
   return {
     async writeFile(fileId, bytes) {
-      directory.create({ idempotent: true });
+      if (!directory.exists) {
+        directory.create({ idempotent: true });
+        excludeDirectory();
+      }
       // Writing then renaming means that a crash cannot leave a truncated file under `fileId`.
       const temporaryFile = getTemporaryFile(fileId);
       temporaryFile.create({ overwrite: true });
