@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { createDraftStorage } from '../../redux/draftStorage';
 import { DAY_MS } from '../../rules/time';
+import { pickDocument } from '../../services/device/documentPicker';
 import { exportFile } from '../../services/device/fileExport';
 import { createFileStorage } from '../../services/offline/fileStorage';
 import {
@@ -15,6 +16,7 @@ import {
 } from '../../test-utils/app/appDriver';
 import { fillReport, launchAtEvent, takePhoto } from '../../test-utils/app/concernDriver';
 import { File, Paths } from '../../test-utils/app/fakeFileSystem';
+import { stubPickedDocument } from '../../test-utils/app/pickedDocuments';
 
 const moveClock = (dayCount) => jest.setSystemTime(Date.now() + dayCount * DAY_MS);
 const loadDrafts = () => createDraftStorage().getItem();
@@ -135,6 +137,12 @@ describe('exclusion from iOS backups', () => {
     await fileStorage.writeFile('photo', new Uint8Array(8));
     expect(await fileStorage.hasFile('photo')).toBe(true);
   });
+});
+
+test('the picker’s copy of an oversized document is deleted', async () => {
+  stubPickedDocument({ name: 'plan.png', bytes: new Uint8Array(9) });
+  await expect(pickDocument({ mimeTypes: [], maxBytes: 8 })).rejects.toThrow('over the limit');
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 describe('at launch', () => {

@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
 
-/** `asset.uri` is the picker's copy in the cache directory, which is deleted once it is read. */
-export async function readAssetBytes(asset) {
+export const readAssetBytes = (asset) => new File(asset.uri).bytes();
+
+/** Deletes `asset.uri`, which is the picker's copy in the cache directory. */
+export function releaseAsset(asset) {
   const file = new File(asset.uri);
-  const bytes = await file.bytes();
-  file.delete();
-  return bytes;
+  if (file.exists) file.delete();
 }

@@ -1,4 +1,3 @@
-export async function readAssetBytes(asset) {
-  URL.revokeObjectURL(asset.uri);
-  return new Uint8Array(await asset.file.arrayBuffer());
-}
+export const readAssetBytes = async (asset) => new Uint8Array(await asset.file.arrayBuffer());
+
+export const releaseAsset = (asset) => URL.revokeObjectURL(asset.uri);
