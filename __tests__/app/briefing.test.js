@@ -80,6 +80,20 @@ describe('the PDF viewer', () => {
     expect(screen.getByText('Page 2 of 4')).toBeVisible();
   });
 
+  test('does not pass a pinch back to the native view', async () => {
+    fireEvent(await screen.findByTestId('pdf'), 'scaleChanged', 2);
+    expect(screen.getByTestId('pdf').props.scale).toBe(1);
+  });
+
+  test.each([
+    [2.8, 'Zoom in', 3],
+    [1.2, 'Zoom out', 1.001],
+  ])('after a pinch to %d, %s requests %d', async (pinchScale, buttonName, expectedScale) => {
+    fireEvent(await screen.findByTestId('pdf'), 'scaleChanged', pinchScale);
+    await pressButton(buttonName);
+    expect(screen.getByTestId('pdf').props.scale).toBe(expectedScale);
+  });
+
   test('reports a file that it cannot open', async () => {
     fireEvent(await screen.findByTestId('pdf'), 'error', new Error('Load pdf failed'));
     expect(screen.getByText('The PDF can’t be shown')).toBeVisible();

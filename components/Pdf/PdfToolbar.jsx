@@ -17,14 +17,14 @@ export function PdfToolbar({ pageNumber, pageCount, scale, onScaleChange }) {
         icon="remove"
         tone="brand"
         disabled={scale <= MIN_SCALE}
-        onPress={() => onScaleChange(scale - SCALE_STEP)}
+        onPress={() => onScaleChange(Math.max(scale - SCALE_STEP, MIN_SCALE))}
       />
       <IconButton
         label="Zoom in"
         icon="add"
         tone="brand"
         disabled={scale >= MAX_SCALE}
-        onPress={() => onScaleChange(scale + SCALE_STEP)}
+        onPress={() => onScaleChange(Math.min(scale + SCALE_STEP, MAX_SCALE))}
       />
     </Row>
   );
