@@ -71,7 +71,7 @@ export function findUndoableEntry(row) {
   return entry && !isBadgeAction(entry) && !entry.flags.includes('correction') ? entry : null;
 }
 
-/** One item for each person booked in `rows`, unbriefed first. `briefedAt` is their first sitting. */
+/** One item for each person booked in `rows`, unbriefed first. `briefedAt` is their first briefing. */
 export function listBriefingMembers(rows, briefings) {
   const briefedAtByUser = new Map();
   for (const { attendeeIds, at } of briefings) {

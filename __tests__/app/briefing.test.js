@@ -32,7 +32,7 @@ test('Tick all who have arrived leaves out the others', async () => {
   expect(getBriefings()).toMatchObject([{ attendeeIds: [rows[0].userId] }]);
 });
 
-test('a second sitting ticks only the latecomer', async () => {
+test('a second briefing ticks only the latecomer', async () => {
   await openCaptainTool('Briefing');
   await briefArrivals();
   rows[1].status = 'arrived';

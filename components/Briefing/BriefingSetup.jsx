@@ -7,9 +7,9 @@ import { Button, Column, Heading, ListItem, Panel } from '../common';
 import { CheckboxItem } from './CheckboxItem';
 
 function DocumentList({ briefing }) {
-  const { event, sittings, teamIds, now } = briefing;
-  const teamSittings = sittings.filter((sitting) =>
-    sitting.teamIds.some((id) => teamIds.includes(id)),
+  const { event, recordedBriefings, teamIds, now } = briefing;
+  const teamBriefings = recordedBriefings.filter((recordedBriefing) =>
+    recordedBriefing.teamIds.some((id) => teamIds.includes(id)),
   );
   return (
     <Panel isList>
@@ -27,20 +27,21 @@ function DocumentList({ briefing }) {
           subtitle="You can still record who you briefed."
         />
       )}
-      {teamSittings.map((sitting) => {
-        const usedEarlierPdf = Boolean(sitting.fileId) && sitting.fileId !== event.briefingFileId;
+      {teamBriefings.map((teamBriefing) => {
+        const usedEarlierPdf =
+          Boolean(teamBriefing.fileId) && teamBriefing.fileId !== event.briefingFileId;
         return (
           <ListItem
-            key={sitting.id}
+            key={teamBriefing.id}
             icon="checkmark-done"
             tone="good"
-            title={`${sitting.attendeeIds.length} briefed at ${formatTimeRelativeTo(sitting.at, now)}`}
+            title={`${teamBriefing.attendeeIds.length} briefed at ${formatTimeRelativeTo(teamBriefing.at, now)}`}
             subtitle={joinParts(
-              `By ${sitting.captainName}`,
+              `By ${teamBriefing.captainName}`,
               usedEarlierPdf && 'Earlier PDF',
-              sitting.isPending && 'Not sent yet',
+              teamBriefing.isPending && 'Not sent yet',
             )}
-            onPress={usedEarlierPdf ? () => briefing.showDocument(sitting.fileId) : undefined}
+            onPress={usedEarlierPdf ? () => briefing.showDocument(teamBriefing.fileId) : undefined}
           />
         );
       })}

@@ -14,7 +14,7 @@ import { useLedEvent } from './useLedEvent';
 import { useTeamRows } from './useTeamRows';
 
 export const ALL_TEAMS = 'all';
-const NO_SITTINGS = [];
+const NO_BRIEFINGS = [];
 
 const getIds = (records) => records.map((record) => record.id);
 const toggleId = (ids, id) =>
@@ -26,7 +26,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   const submitAction = useSubmitAction();
   const { query: eventQuery, event, eventLabel } = useLedEvent(eventId);
   const { query: rowsQuery, rows } = useTeamRows(eventId);
-  const sittings = useServerQuery(briefingsQuery, { eventId }).data?.items ?? NO_SITTINGS;
+  const recordedBriefings = useServerQuery(briefingsQuery, { eventId }).data?.items ?? NO_BRIEFINGS;
   // { teamIds, attendeeIds, shownFileId }, each absent until the user sets it.
   const [draft = {}, setDraft] = useDraft(`briefing.${eventId}`);
   const updateDraft = (changes) => setDraft({ ...draft, ...changes });
@@ -41,8 +41,8 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
   }, [teams, requestedIdList]);
   const members = useMemo(() => {
     const teamRows = rows.filter((row) => teamIds.includes(row.teamId));
-    return listBriefingMembers(teamRows, sittings);
-  }, [rows, teamIds, sittings]);
+    return listBriefingMembers(teamRows, recordedBriefings);
+  }, [rows, teamIds, recordedBriefings]);
 
   const tickedIds = new Set(draft.attendeeIds);
   const attendeeIds = getIds(members).filter((id) => tickedIds.has(id));
@@ -66,7 +66,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
       { summary: { title, detail: event.name }, successMessage: 'Briefing saved' },
     );
     playSuccessHaptic();
-    // The same teams stay selected for a second sitting.
+    // The same teams stay selected for a second briefing.
     navigation.setParams({ teamIds: teamIds.join() });
     setDraft(null);
   });
@@ -80,7 +80,7 @@ export function useBriefing({ eventId, teamIds: initialTeamIds = '' }) {
     teamIds,
     members,
     attendeeIds,
-    sittings,
+    recordedBriefings,
     toggleTeam: (teamId) => updateDraft({ teamIds: toggleId(teamIds, teamId) }),
     toggleAttendee: useStableCallback((userId) => setAttendeeIds(toggleId(attendeeIds, userId))),
     tickArrivals: () => setAttendeeIds([...attendeeIds, ...untickedArrivalIds]),

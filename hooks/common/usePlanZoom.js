@@ -66,7 +66,7 @@ export function usePlanZoom(viewRef, viewSize) {
     setSettledZoom(target);
   }
 
-  const handleWheel = useEffectEvent((event) => {
+  const applyWheelZoom = useEffectEvent((event) => {
     const { left, top } = event.currentTarget.getBoundingClientRect();
     const focalPoint = { x: event.clientX - left, y: event.clientY - top };
     const factor = Math.exp(-event.deltaY * WHEEL_SENSITIVITY);
@@ -80,14 +80,14 @@ export function usePlanZoom(viewRef, viewSize) {
     if (Platform.OS !== 'web') return undefined;
     const element = viewRef.current;
     let settleTimer;
-    function listener(event) {
-      handleWheel(event);
+    function handleWheelEvent(event) {
+      applyWheelZoom(event);
       clearTimeout(settleTimer);
       settleTimer = setTimeout(() => setSettledZoom(zoom.get()), WHEEL_DEBOUNCE_MS);
     }
     // React registers onWheel as passive, which cannot prevent the page from scrolling.
-    element.addEventListener('wheel', listener, { passive: false });
-    return () => element.removeEventListener('wheel', listener);
+    element.addEventListener('wheel', handleWheelEvent, { passive: false });
+    return () => element.removeEventListener('wheel', handleWheelEvent);
   }, [viewRef, zoom]);
 
   return { zoom, settledZoom, zoomBy, gesture: Gesture.Simultaneous(pinchGesture, panGesture) };

@@ -50,7 +50,7 @@ async function attachBriefingPdf(seed, event) {
   await seed.admin.ok.patch(`/events/${event.id}`, { briefingFileId: seed.briefingFile.id });
 }
 
-/** At a live event, two of each team's arrivals are left for a second sitting. */
+/** At a live event, two of each team's arrivals are left for a second briefing. */
 async function recordBriefings(seed, { event, teams, shifts, timing }) {
   seed.setTime(toMillis(shifts[0].start) - 2 * MINUTE_MS);
   const { items: rows } = await seed.admin.ok.get(`/events/${event.id}/board`);

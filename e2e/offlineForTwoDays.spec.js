@@ -46,7 +46,7 @@ async function triggerFailedPoll(page) {
   await failure;
 }
 
-test('Two days dark: a steward’s shift, badge, checklist, plan and PDF open', async ({
+test('Offline for two days: a steward’s shift, badge, checklist, plan and PDF open', async ({
   openApp,
   server,
 }) => {
@@ -76,7 +76,7 @@ test('Two days dark: a steward’s shift, badge, checklist, plan and PDF open', 
   await expectPdfText(page, PDF_TEXT);
 });
 
-test('Two days dark: a captain’s team, zones and PDF open', async ({ openApp, server }) => {
+test('Offline for two days: a captain’s team, zones and PDF open', async ({ openApp, server }) => {
   const { captain, fileIds } = await createUpcomingEvent(server);
   const page = await openApp(captain, { goesOffline: true });
   await goOfflineAfterPrefetch(page, fileIds);
