@@ -61,8 +61,8 @@ export const areIntervalsOverlapping = (a, b) =>
   toMillis(a.start) < toMillis(b.end) && toMillis(b.start) < toMillis(a.end);
 
 // date-fns uses the system time zone. Noon avoids that zone's DST transitions.
-const toLocalNoon = (date) => new Date(`${date}T12:00:00`);
-const toDateString = (localDate) => format(localDate, 'yyyy-MM-dd');
+export const toLocalNoon = (date) => new Date(`${date}T12:00:00`);
+export const toDateString = (localDate) => format(localDate, 'yyyy-MM-dd');
 
 export const addDaysToDate = (date, dayCount) => toDateString(addDays(toLocalNoon(date), dayCount));
 export const addMonthsToDate = (date, monthCount) =>

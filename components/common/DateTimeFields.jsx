@@ -3,14 +3,14 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { usePalette } from '../../hooks/common/usePalette';
-import { formatDate, getLondonDate } from '../../rules/time';
+import { formatDate, getLondonDate, toDateString, toLocalNoon } from '../../rules/time';
 import { Button } from './Button';
 import { FieldFrame, PickerButton } from './FieldFrame';
 import { Column } from './Layout';
 import { Sheet } from './Sheet';
 
 // The pickers edit a Date in the device's time zone. Only its local fields are used.
-const parseDate = (date) => (date ? new Date(`${date}T12:00:00`) : undefined);
+const parseDate = (date) => (date ? toLocalNoon(date) : undefined);
 const parseTime = (time) => new Date(`2000-01-01T${time}:00`);
 
 function NativePickerField({
@@ -87,7 +87,7 @@ export function DateField({ value, onChange, minDate, maxDate, ...props }) {
         minimumDate: parseDate(minDate),
         maximumDate: parseDate(maxDate),
       }}
-      onPick={(date) => onChange(format(date, 'yyyy-MM-dd'))}
+      onPick={(date) => onChange(toDateString(date))}
       {...props}
     />
   );

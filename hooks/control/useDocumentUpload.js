@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useSelector } from 'react-redux';
 import { ENTITY_TYPES } from '../../constants/entityTypes';
+import { IMAGE_MIME_TYPES } from '../../constants/mimeTypes';
 import { LIMITS } from '../../rules/limits';
 import { pickDocument } from '../../services/device/documentPicker';
 import { useAsyncTask } from '../common/useAsyncTask';
@@ -11,7 +12,7 @@ export const DOCUMENT_TYPES = {
   plan: {
     entityType: ENTITY_TYPES.floor,
     fieldName: 'planFileId',
-    mimeTypes: ['image/jpeg', 'image/png', 'image/webp'],
+    mimeTypes: IMAGE_MIME_TYPES,
     maxBytes: LIMITS.imageBytes,
   },
   briefing: {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
+import { IMAGE_MIME_TYPES } from '../../constants/mimeTypes';
 import { LIMITS } from '../../rules/limits';
 import { pickDocument } from '../../services/device/documentPicker';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useSession } from '../data/useSession';
 
 const PICKER_OPTIONS = {
-  mimeTypes: ['image/jpeg', 'image/png', 'image/webp'],
+  mimeTypes: IMAGE_MIME_TYPES,
   maxBytes: LIMITS.imageBytes,
 };
 

@@ -68,7 +68,7 @@ const DATES_AND_TIMES = [
   '+275760-09-13T00:00:00Z',
 ];
 
-export const MALFORMED_VALUES = [
+const MALFORMED_VALUES = [
   ...WRONG_TYPES,
   ...RESERVED_KEYS,
   ...NUMBERS,

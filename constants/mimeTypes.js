@@ -1,0 +1,1 @@
+export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
