@@ -126,11 +126,22 @@ describe('the position service', () => {
   test.each([
     [1, true],
     [0, false],
-  ])('prompts %i times in a launch when canAskAgain is %s', async (promptCount, canAskAgain) => {
-    denyPermission({ canAskAgain });
+  ])(
+    'prompts a refusing user %i times when canAskAgain is %s',
+    async (promptCount, canAskAgain) => {
+      Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+      denyPermission({ canAskAgain });
+      await position.preparePosition();
+      await position.preparePosition();
+      expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(promptCount);
+    },
+  );
+
+  test('prompts again once a one-time grant has expired', async () => {
+    denyPermission({ canAskAgain: true });
     await position.preparePosition();
     await position.preparePosition();
-    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(promptCount);
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(2);
   });
 
   test('does not prompt on submit', async () => {

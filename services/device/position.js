@@ -4,17 +4,19 @@ const MAX_FIX_AGE_MS = 10_000;
 // `requiredAccuracy` is in metres. It rejects a coarse fix that another app requested.
 const LAST_KNOWN_FIX_OPTIONS = { maxAge: MAX_FIX_AGE_MS, requiredAccuracy: 100 };
 
-let hasPrompted = false;
+let isPromptOpenOrRefused = false;
 
 /**
- * Prompts at most once per launch. Resolves to whether access is granted. `status` is not used,
- * because Android reports an expired "Only this time" grant as "denied".
+ * Resolves to whether access is granted. After a refusal it does not prompt until the next launch.
+ * `status` is not used, because Android reports an expired "Only this time" grant as "denied".
  */
 async function requestPermission() {
   const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
-  if (granted || !canAskAgain || hasPrompted) return granted;
-  hasPrompted = true;
-  return (await Location.requestForegroundPermissionsAsync()).granted;
+  if (granted || !canAskAgain || isPromptOpenOrRefused) return granted;
+  isPromptOpenOrRefused = true;
+  const response = await Location.requestForegroundPermissionsAsync();
+  isPromptOpenOrRefused = !response.granted;
+  return response.granted;
 }
 
 const requestFix = () =>
