@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_HEIGHT } from '../../constants/tokens';
 import { listEditableRows } from '../../hooks/control/useRotaList';
+import { formatNumber } from '../../rules/schemas/fields';
 import { joinParts } from '../../utils/text';
 import { Chip, Column, IconButton, Row, StyledText, Tappable } from '../common';
 import { CheckMark } from './CheckMark';
 
 const formatFilledCount = ({ filled, needed }) =>
-  needed === 0 ? 'No slots' : `${filled} of ${needed} filled`;
+  needed === 0 ? 'No slots' : `${formatNumber(filled)} of ${formatNumber(needed)} filled`;
 
 function getFilledTone({ open, needed }) {
   if (needed === 0) return 'neutral';
