@@ -187,11 +187,23 @@ describe('the licence of someone who had arrived', () => {
     expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['valid']);
   });
 
-  test('follows a new requirement of the post from their next entry', async () => {
+  test('follows a new requirement of the post from its time', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.requireLicence(fixture.post, '19:00');
+    expect(await listLicenceStates(fixture, ['18:59', '19:00'])).toEqual([
+      'not_required',
+      'expired',
+    ]);
+  });
+
+  test('follows a requirement that predates the version tables from their next entry', async () => {
     const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
     await fixture.recordAction('check_in', '17:55');
     await fixture.requireLicence(fixture.post, '19:00');
     await fixture.recordAction('arrived', '19:30', { agent: fixture.captain });
+    await server.db('post_location_versions').delete();
+    await server.db('certificate_type_versions').delete();
     expect(await listLicenceStates(fixture, ['18:30', '19:30'])).toEqual([
       'not_required',
       'expired',

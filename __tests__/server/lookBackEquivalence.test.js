@@ -15,7 +15,7 @@ const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...['check_in', 'check_out', 'arrived', 'stood_down', 'left', 'undo', 'correct'],
     ...['move', 'reassign', 'unassign', 'toggle_cancelled'],
-    ...['add_certificate', 'reject_certificate'],
+    ...['add_certificate', 'reject_certificate', 'change_requirement'],
   ),
   shiftIndex: fc.nat(3),
   stewardIndex: fc.nat(2),
@@ -24,7 +24,7 @@ const stepArbitrary = fc.record({
 
 /** Sends one random write. A refusal is a valid outcome. */
 async function applyStep(fixture, step, nowMs) {
-  const { admin, captain, stewards, event, post, otherPost, certificate } = fixture;
+  const { admin, captain, stewards, event, post, otherPost, certificate, postType } = fixture;
   const { items: shifts } = await admin.ok.get(`/events/${event.id}/rota`);
   const shift = shifts[step.shiftIndex % shifts.length];
   const shiftChanges = {
@@ -43,6 +43,10 @@ async function applyStep(fixture, step, nowMs) {
   if (step.action === 'reject_certificate') {
     const review = { review: 'rejected', note: 'Not on the register' };
     return admin.post(`/certificates/${certificate.id}/review`, review);
+  }
+  if (step.action === 'change_requirement') {
+    const requiredTypeIds = shift.postId === post.id ? [postType.id] : [];
+    return admin.patch(`/posts/${shift.postId}`, { requiredTypeIds });
   }
 
   const subject = { shiftId: shift.id, userId: steward.id };
@@ -87,7 +91,11 @@ async function assertBoardsMatch(steps) {
   for (const step of steps) {
     nowMs += STEP_MS;
     server.setTime(nowMs);
-    const { status } = await applyStep({ ...fixture, stewards, certificate }, step, nowMs);
+    const { status } = await applyStep(
+      { ...fixture, stewards, certificate, postType },
+      step,
+      nowMs,
+    );
     expect(status).toBeLessThan(500);
   }
 

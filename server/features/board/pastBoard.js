@@ -51,7 +51,7 @@ export async function getPastBoard(context) {
   const event = await getOrgRow(context, 'events', params.id);
   if (!isAdmin(actor)) throw new ApiError('forbidden', 'Only control can look back.');
 
-  const bindings = { eventId: event.id, at: input.at };
+  const bindings = { orgId: event.orgId, eventId: event.id, at: input.at };
   const locationRows = await selectPastLocations(db, bindings);
   const locations = new Map(locationRows.map(({ id, snapshot }) => [id, snapshot]));
   const [pastRows, floors, concerns, headcountRows] = await Promise.all([

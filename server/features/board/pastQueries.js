@@ -1,5 +1,8 @@
 import { prepareStatement } from '../../db/statements.js';
 import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
+import { CERTIFICATE_TYPES_SQL } from '../certificates/licenceEvaluator.js';
+import { PAST_CERTIFICATE_TYPES_SQL } from '../certificateTypes/versions.js';
+import { buildPastLocationSql } from '../venues/versions.js';
 
 // Each query reads the record of `:eventId` as of the instant `:at`.
 
@@ -55,6 +58,20 @@ export const selectPastCertificates = prepareStatement(`
   where "userId" in (select unnest(cast(:userIds as uuid[])))
     and ("createdAt" <= :at or id in (select unnest(cast(:includedIds as uuid[]))))
   order by id, "versionNumber" nulls last`);
+
+export const selectPastCertificateTypes = prepareStatement(`
+  select coalesce(${PAST_CERTIFICATE_TYPES_SQL}, to_jsonb(${CERTIFICATE_TYPES_SQL})) as types`);
+
+/** Omits a post unless it or the types have a version by `:at`, which shows that history was kept. */
+export const selectPastRequirements = prepareStatement(`
+  select p.id, coalesce(
+    ${buildPastLocationSql('p.id')} -> 'requiredTypeIds',
+    to_jsonb(p."requiredTypeIds")) as "requiredTypeIds"
+  from posts p
+  where p.id = any(:postIds) and (
+    exists (select from post_location_versions where "postId" = p.id and "supersededAt" <= :at)
+    or exists (
+      select from certificate_type_versions where "orgId" = :orgId and "supersededAt" <= :at))`);
 
 export const selectPastBriefings = prepareStatement(`
   select "userId", min("occurredAt") as "briefedAt"

@@ -55,8 +55,9 @@ export async function loadPastRows(db, bindings, locations) {
   const usersById = new Map(users.map(({ id, snapshot }) => [id, snapshot]));
   const pastAttendance = attendance.filter((entry) => entry.occurredAt <= bindings.at);
   const getLicence = await loadPastLicenceEvaluator(db, {
-    at: bindings.at,
+    ...bindings,
     userIds: [...usersById.keys()],
+    postIds: [...locations.keys()],
     attendance: pastAttendance,
   });
   const briefingTimes = new Map(briefings.map(({ userId, briefedAt }) => [userId, briefedAt]));
