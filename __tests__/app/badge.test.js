@@ -129,7 +129,6 @@ describe('the position service', () => {
   ])(
     'prompts a refusing user %i times when canAskAgain is %s',
     async (promptCount, canAskAgain) => {
-      Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
       denyPermission({ canAskAgain });
       await position.preparePosition();
       await position.preparePosition();
@@ -138,6 +137,7 @@ describe('the position service', () => {
   );
 
   test('prompts again once a one-time grant has expired', async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
     denyPermission({ canAskAgain: true });
     await position.preparePosition();
     await position.preparePosition();
