@@ -129,6 +129,16 @@ describe('an entry that is received after its post or licence changed', () => {
     expect(detail.location.postName).toBe('Renamed at 17:00');
   });
 
+  test('does not replace a newer post name in the look-back', async () => {
+    const { admin, event, post, saveShift, syncAction } = await createBookedFixture();
+    server.setTime(EDIT_TIME);
+    await admin.ok.patch(`/posts/${post.id}`, { name: 'Car park B' });
+    await saveShift({ userId: null });
+    await syncAction('check_in');
+    const { items } = await admin.ok.get(`/events/${event.id}/board?at=${SYNC_TIME}`);
+    expect(items[0].postName).toBe('Car park B');
+  });
+
   test('has a post requirement that was added after booking and dropped after the tap', async () => {
     const { admin, post, type, addCertificate, syncAction } = await createBookedFixture({
       requiredForRole: false,

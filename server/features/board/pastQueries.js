@@ -28,19 +28,23 @@ export const selectPastAttendance = prepareStatement(`
     and ("occurredAt" <= :at or "voidedEntryId" is not null)
   order by number`);
 
-// A snapshot is taken on receipt, so one received after `:at` is used only if there is no other.
-const prepareSnapshotQuery = (idColumn, detailKey) =>
+// A snapshot may date from receipt, so one received after `:at` is used only if there is no other.
+// Of the rest, the latest by `timeColumn` is used.
+const prepareSnapshotQuery = (idColumn, detailKey, timeColumn) =>
   prepareStatement(`
     select e."${idColumn}" as id, e.detail -> '${detailKey}' as snapshot
     from (
-      select coalesce(max(number) filter (where "receivedAt" <= :at), min(number)) as number
+      select coalesce(
+        (array_agg(number order by "${timeColumn}" desc, number desc)
+          filter (where "receivedAt" <= :at))[1],
+        min(number)) as number
       from ${PAST_ENTRIES_SQL} and kind in ('shift', 'attendance') and "${idColumn}" is not null
       group by "${idColumn}") latest
     join entries e using (number)
-    order by e."receivedAt" <= :at, number`);
+    order by e."receivedAt" <= :at, e."${timeColumn}", number`);
 
-export const selectPastUsers = prepareSnapshotQuery('userId', 'user');
-export const selectPastLocations = prepareSnapshotQuery('postId', 'location');
+export const selectPastUsers = prepareSnapshotQuery('userId', 'user', 'receivedAt');
+export const selectPastLocations = prepareSnapshotQuery('postId', 'location', 'occurredAt');
 
 const CERTIFICATE_COLUMNS_SQL = 'id, "userId", "typeId", number, "issuedOn", "expiresOn"';
 // A review made before migration 101 has no row in certificate_versions.
