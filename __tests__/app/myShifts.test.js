@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { buildInterval } from '../../rules/time';
 import {
   advanceTime,
@@ -29,6 +30,30 @@ test('Forgot to check out: yesterday’s shift says so', async () => {
   await launchWithShift({ ...buildInterval('2027-07-09', '13:00', '18:00'), status: 'arrived' });
   await pressButton('Show the past week');
   expect(screen.getByText('No check-out recorded')).toBeOnTheScreen();
+});
+
+test('a past shift with no arrival is tagged Never arrived', async () => {
+  await launchWithShift(buildInterval('2027-07-09', '13:00', '18:00'));
+  await pressButton('Show the past week');
+  expect(screen.getByText('Never arrived')).toBeOnTheScreen();
+});
+
+test('past shifts are listed under their own heading', async () => {
+  await launchWithShift(buildInterval('2027-07-06', '13:00', '18:00'));
+  await pressButton('Show the past week');
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  expect(headings.slice(-2)).toEqual(['Past week', 'Tue 6 Jul']);
+});
+
+test('the list scrolls to the Past week heading on its first layout only', async () => {
+  await launchWithShift(buildInterval('2027-07-06', '13:00', '18:00'));
+  await pressButton('Show the past week');
+  ScrollView.prototype.getScrollResponder.mockReturnThis();
+  View.prototype.measureLayout.mockImplementation((parent, onSuccess) => onSuccess(0, 900));
+  const heading = screen.getByText('Past week');
+  fireEvent(heading, 'layout');
+  fireEvent(heading, 'layout');
+  expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: 900 }]]);
 });
 
 test('a shift changed by control is tagged until it is opened', async () => {

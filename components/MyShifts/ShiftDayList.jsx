@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
 import { useIsNarrow } from '../../hooks/common/useIsNarrow';
-import { usePalette } from '../../hooks/common/usePalette';
+import { useScrollOnReveal } from '../../hooks/common/useScrollOnReveal';
 import { ROLE_LABELS } from '../../rules/roles';
 import { formatInterval, getLondonTime } from '../../rules/time';
 import { formatRelativeDate } from '../../utils/shifts';
 import { joinParts } from '../../utils/text';
-import { Column, ListItem, PanelSegment, StyledText } from '../common';
+import { Column, Heading, ListItem, PanelSegment, StyledText } from '../common';
 import { ShiftChips } from './ShiftChips';
+
+const PAST_WEEK_SECTION = { key: 'pastWeek', data: [] };
+
+const buildDaySection = ({ date, shifts }) => ({ key: shifts[0].id, date, data: shifts });
 
 function ShiftTimes({ shift }) {
   return (
@@ -39,27 +43,42 @@ function ShiftItem({ shift, now }) {
   );
 }
 
-export function ShiftDayList({ days, now, header, empty, footer }) {
-  const { page } = usePalette();
+export function ShiftDayList({ upcomingDays, pastDays, now, header, empty, footer }) {
+  const hasPastDays = pastDays.length > 0;
+  const { listRef, targetProps } = useScrollOnReveal(hasPastDays);
+  const pastSections = hasPastDays ? [PAST_WEEK_SECTION, ...pastDays.map(buildDaySection)] : [];
+
+  function renderSectionHeader({ section }) {
+    if (section.key === PAST_WEEK_SECTION.key) {
+      return (
+        <View {...targetProps} style={styles.pastWeek}>
+          <Heading title="Past week" />
+        </View>
+      );
+    }
+    return (
+      <StyledText
+        role="heading"
+        aria-level={2}
+        variant="bodyStrong"
+        color="second"
+        style={styles.date}
+      >
+        {formatRelativeDate(section.date, now)}
+      </StyledText>
+    );
+  }
+
   return (
     <SectionList
-      sections={days.map(({ date, shifts }) => ({ key: shifts[0].id, date, data: shifts }))}
-      stickySectionHeadersEnabled
+      ref={listRef}
+      sections={[...upcomingDays.map(buildDaySection), ...pastSections]}
+      stickySectionHeadersEnabled={false}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
-      renderSectionHeader={({ section }) => (
-        <StyledText
-          role="heading"
-          aria-level={2}
-          variant="bodyStrong"
-          color="second"
-          style={[styles.date, { backgroundColor: page }]}
-        >
-          {formatRelativeDate(section.date, now)}
-        </StyledText>
-      )}
+      renderSectionHeader={renderSectionHeader}
       renderItem={({ item, index, section }) => (
         <PanelSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
           <ShiftItem shift={item} now={now} />
@@ -73,5 +92,6 @@ const styles = StyleSheet.create({
   times: { minWidth: 52 },
   chips: { marginTop: GAP.xs },
   date: { paddingTop: GAP.xl, paddingBottom: GAP.sm, paddingHorizontal: GAP.xs },
+  pastWeek: { paddingTop: GAP.section, paddingHorizontal: GAP.xs },
   footer: { paddingVertical: GAP.md },
 });

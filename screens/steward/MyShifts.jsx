@@ -18,7 +18,8 @@ export function MyShifts({ navigation }) {
     user,
     currentShift,
     licenceWarning,
-    days,
+    upcomingDays,
+    pastDays,
     hasPastShifts,
     showsPastShifts,
     togglePastShifts,
@@ -40,7 +41,8 @@ export function MyShifts({ navigation }) {
   return (
     <Page title="My Shifts" scrolls={false}>
       <ShiftDayList
-        days={days}
+        upcomingDays={upcomingDays}
+        pastDays={pastDays}
         now={now}
         header={
           <Column>
