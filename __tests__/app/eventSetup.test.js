@@ -11,6 +11,7 @@ import {
   server,
   setConnected,
 } from '../../test-utils/app/appDriver';
+import { storeStaffedEvent } from '../../test-utils/app/boardFixtures';
 import { buildUser } from '../../test-utils/app/fixtures';
 import { MemoryApiError } from '../../test-utils/memoryServer/createMemoryServer';
 
@@ -53,7 +54,28 @@ test('Control lists the first steps until all are done', async () => {
   server.state.setupProgress = { hasVenue: true, hasPost: true };
   await openControlHome();
 
-  expect(await screen.findByText('2 of 5 done')).toBeOnTheScreen();
+  expect(await screen.findByText('2 of 6 done')).toBeOnTheScreen();
+});
+
+test.each([
+  ['for everyone', { requiredForRole: true, requiredTypeIds: [] }],
+  ['by a post', { requiredForRole: false, requiredTypeIds: ['sia'] }],
+])(
+  'the licence step is done once a type is required %s',
+  async (description, { requiredForRole, requiredTypeIds }) => {
+    server.state.setupProgress = {};
+    server.state.certificateTypes.push({ id: 'sia', name: 'SIA licence', requiredForRole });
+    storeStaffedEvent().post.requiredTypeIds = requiredTypeIds;
+    await openControlHome();
+
+    expect(await screen.findByText('1 of 6 done')).toBeOnTheScreen();
+  },
+);
+
+test('Get started is hidden when only the licence step remains', async () => {
+  await openControlHome();
+
+  expect(screen.queryByText('Get started')).toBeNull();
 });
 
 test('Control counts the open slots of the next event', async () => {

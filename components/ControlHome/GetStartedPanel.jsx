@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useVenueRecords } from '../../hooks/control/useSetupRecords';
+import { useCertificateTypeRecords, useVenueRecords } from '../../hooks/control/useSetupRecords';
+import { listVenuePosts } from '../../utils/venues';
 import { Chip, ListItem, Panel } from '../common';
 
-// `flag` is a field of GET /setup-progress, and `destination` the arguments for `navigate`.
+// `flag` is a field of `progress`, and `destination` the arguments for `navigate`.
 const buildSteps = (progress, venue) => [
   {
     flag: 'hasVenue',
@@ -17,6 +18,14 @@ const buildSteps = (progress, venue) => [
     title: 'Place the posts',
     subtitle: 'Tap the plan wherever a steward stands',
     destination: venue ? ['VenueDetail', { venueId: venue.id }] : ['Events', { section: 'venues' }],
+  },
+  {
+    flag: 'hasRequiredLicence',
+    isOptional: true,
+    icon: 'ribbon-outline',
+    title: 'Choose required licences',
+    subtitle: 'Only these go in the evidence. Skip this if you need none',
+    destination: ['CertificateTypes'],
   },
   {
     flag: 'hasStaff',
@@ -41,13 +50,18 @@ const buildSteps = (progress, venue) => [
   },
 ];
 
-/** Renders nothing once every step of `progress` is complete. */
-export function GetStartedPanel({ progress }) {
+function hasRequiredLicence(types, venues) {
+  const postTypeIds = venues.flatMap(listVenuePosts).flatMap((post) => post.requiredTypeIds);
+  return types.some((type) => type.requiredForRole || postTypeIds.includes(type.id));
+}
+
+function StepList({ serverProgress }) {
   const navigation = useNavigation();
-  const [venue] = useVenueRecords().activeRecords;
-  const steps = buildSteps(progress, venue);
+  const venues = useVenueRecords().activeRecords;
+  const types = useCertificateTypeRecords().activeRecords;
+  const progress = { ...serverProgress, hasRequiredLicence: hasRequiredLicence(types, venues) };
+  const steps = buildSteps(progress, venues[0]);
   const completedCount = steps.filter((step) => progress[step.flag]).length;
-  if (completedCount === steps.length) return null;
 
   return (
     <Panel isList title="Get started" subtitle={`${completedCount} of ${steps.length} done`}>
@@ -64,4 +78,10 @@ export function GetStartedPanel({ progress }) {
       ))}
     </Panel>
   );
+}
+
+/** `progress` is the response of GET /setup-progress. Renders nothing once only optional steps remain. */
+export function GetStartedPanel({ progress }) {
+  const isComplete = buildSteps(progress).every((step) => step.isOptional || progress[step.flag]);
+  return isComplete ? null : <StepList serverProgress={progress} />;
 }
