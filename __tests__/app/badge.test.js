@@ -10,6 +10,7 @@ import {
   pressButton,
   server,
   setAppState,
+  setConnected,
 } from '../../test-utils/app/appDriver';
 import { EVENT_DATE } from '../../test-utils/app/fixtures';
 
@@ -63,6 +64,22 @@ test('a check-in sends the shift, post, user and position', async () => {
       lng: -1.8904,
     },
   ]);
+});
+
+test('an offline check-in marks as seen the version that the badge showed', async () => {
+  const { shift } = await launchWithShift({ version: 1, seenByUser: false });
+  await setConnected(false);
+  await pressButton('Open badge to check in');
+  await pressButton('Check in');
+  shift.version = 2;
+  await setConnected(true);
+  expect(server.getWrites('POST /me/shifts/:id/seen')).toMatchObject([{ version: 1 }]);
+});
+
+test('a check-in does not mark a shift that is already seen', async () => {
+  await openBadge();
+  await pressButton('Check in');
+  expect(server.getWrites('POST /me/shifts/:id/seen')).toEqual([]);
 });
 
 test('a check-in is confirmed with a haptic', async () => {

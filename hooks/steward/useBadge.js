@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ACTION_LABELS, getBadgeActionError } from '../../rules/attendance';
 import { getLondonDate, toMillis } from '../../rules/time';
 import { playSuccessHaptic } from '../../services/device/haptics';
+import { showErrorToast } from '../../utils/toast';
 import { useAsyncTask } from '../common/useAsyncTask';
 import { useNow } from '../common/useNow';
 import { useCurrentUser } from '../data/useCurrentUser';
@@ -38,6 +39,11 @@ export function useBadge(shift) {
       },
     );
     playSuccessHaptic();
+    // The badge shows the post and times, so a check-in acknowledges this version of the shift.
+    if (action === 'check_in' && !shift.seenByUser) {
+      const payload = { shiftId: shift.id, version: shift.version };
+      submitAction('markShiftSeen', payload).catch(showErrorToast);
+    }
   });
 
   const checkOut = () => recording.runTask('check_out');
