@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { QUEUED_MESSAGE } from '../../hooks/data/useSubmitAction';
 import { useBadge } from '../../hooks/steward/useBadge';
 import { ACTION_LABELS, getEffectiveEntries } from '../../rules/attendance';
 import { isLapsed, LICENCE_LABELS } from '../../rules/licences';
 import { formatTimeRelativeTo } from '../../rules/time';
-import { LicenceWarning } from '../Certificates';
-import { Button, ConfirmSheet, Notice, Page, StyledText } from '../common';
+import { Button, ConfirmSheet, Notice, Page, Row, StyledText } from '../common';
 import { BadgePass } from './BadgePass';
 
 function LapsedLicenceNotice({ licence, canCheckIn }) {
@@ -12,11 +13,25 @@ function LapsedLicenceNotice({ licence, canCheckIn }) {
   const lapsedItems = licence.items.filter((item) => isLapsed(item.state));
   const checkInMessage = `You can still check in. It will be marked “${LICENCE_LABELS[licence.state].toLowerCase()}”.`;
   return (
-    <LicenceWarning
-      typeId={lapsedItems[0].typeId}
+    <Notice
       tone="danger"
       title={lapsedItems.map((item) => `${item.typeName}: ${item.state}`).join('\n')}
       message={canCheckIn ? checkInMessage : null}
+    />
+  );
+}
+
+function AddCertificateButton({ licence }) {
+  const navigation = useNavigation();
+  const lapsedItem = licence?.items.find((item) => isLapsed(item.state));
+  if (!lapsedItem) return null;
+  return (
+    <Button
+      label="Add certificate"
+      tone="danger"
+      size="large"
+      style={styles.footerButton}
+      onPress={() => navigation.navigate('AddCertificate', { typeId: lapsedItem.typeId })}
     />
   );
 }
@@ -41,22 +56,28 @@ export function UnlockedBadge({ shift }) {
           {badge.checkInError}
         </StyledText>
       )}
-      {badge.isCheckedIn ? (
-        <Button
-          label="Check out"
-          icon="log-out-outline"
-          size="large"
-          onPress={badge.requestCheckOut}
-        />
-      ) : (
-        <Button
-          label="Check in"
-          icon="log-in-outline"
-          size="large"
-          disabled={Boolean(badge.checkInError)}
-          onPress={badge.checkIn}
-        />
-      )}
+      {/* One row, because a taller footer would cover the QR code on a small phone. */}
+      <Row gap="sm" wraps>
+        <AddCertificateButton licence={badge.licence} />
+        {badge.isCheckedIn ? (
+          <Button
+            label="Check out"
+            icon="log-out-outline"
+            size="large"
+            style={styles.footerButton}
+            onPress={badge.requestCheckOut}
+          />
+        ) : (
+          <Button
+            label="Check in"
+            icon="log-in-outline"
+            size="large"
+            style={styles.footerButton}
+            disabled={Boolean(badge.checkInError)}
+            onPress={badge.checkIn}
+          />
+        )}
+      </Row>
     </>
   );
 
@@ -80,3 +101,5 @@ export function UnlockedBadge({ shift }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ footerButton: { flexGrow: 1, flexShrink: 1 } });
