@@ -1,14 +1,11 @@
 import { toViewPoint } from '../rules/plans';
 
-export const PIN_TITLE_WIDTH = 132;
-
 // Sizes are in points. Each spacing is a minimum distance between the heads of two pins.
 const PIN_SPACING = { x: 40, y: 30 };
 // Larger, so that the pins of a crowded floor do not hide its plan.
 const CROWDED_PIN_SPACING = { x: 64, y: 50 };
 // Smaller, so that a highlighted pin merges only with one that it would hide.
 const HIGHLIGHTED_PIN_SPACING = { x: 24, y: 20 };
-const TITLED_PIN_SPACING = { x: PIN_TITLE_WIDTH, y: 60 };
 const TIP_TO_HEAD_DISTANCE = 22;
 const MIN_EDGE_DISTANCE = 32;
 
@@ -48,10 +45,6 @@ export function clusterPins(pins) {
   }
   return clusters;
 }
-
-/** Whether none of the other laid-out `pins` is close enough to `pin` to overlap its title. */
-export const hasRoomForTitle = (pin, pins) =>
-  !pins.some((other) => other !== pin && areWithin(pin, other, TITLED_PIN_SPACING));
 
 export const getCentroid = (pins) => ({
   x: getMean(pins.map((pin) => pin.x)),

@@ -1,4 +1,5 @@
 import { buildClusterPin, clusterPins, layOutPins } from '../../utils/pinClusters';
+import { findTitleOffset } from '../../utils/pinTitles';
 
 const PLAN_RECT = { left: 0, top: 0, width: 400, height: 400 };
 
@@ -40,4 +41,20 @@ test('a pin at the top edge is inverted', () => {
 test('a cluster takes the most severe tone', () => {
   const pins = ['good', 'danger', 'caution'].map((tone) => buildPin(tone, { tone }));
   expect(buildClusterPin(pins)).toMatchObject({ tone: 'danger', text: '3' });
+});
+
+describe('the title of a post', () => {
+  const buildPost = (y) => buildPin('post', { y, title: 'Gate 4' });
+  const buildConcern = (y) => buildPin('concern', { y, isInverted: true });
+
+  test.each([
+    ['is below its pin by default', [buildPost(0.5)], 30],
+    ['moves above its pin if a concern is at the post', [buildPost(0.5), buildConcern(0.5)], -28],
+    ['moves below the concern near the top edge', [buildPost(0.1), buildConcern(0.1)], 69],
+    ['avoids the title of a post above', [buildPost(0.5), buildConcern(0.5), buildPost(0.34)], 69],
+    ['is hidden beside another post', [buildPost(0.5), buildPost(0.6)], null],
+  ])('%s', (description, pins, expectedOffset) => {
+    const laidOutPins = layOutPins(pins, PLAN_RECT, 1);
+    expect(findTitleOffset(laidOutPins[0], laidOutPins)).toBe(expectedOffset);
+  });
 });

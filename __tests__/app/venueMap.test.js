@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import ImageViewing from 'react-native-image-viewing';
+import { MapLegend } from '../../components/StaffingMap/MapLegend';
 import {
   launchSignedIn,
   pressButton,
@@ -58,6 +59,14 @@ test('posts at one position are listed when their cluster is pressed', async () 
   await pressButton('Bag search: Nobody due');
 
   expect(screen.getByRole('heading', { name: 'Bag search' })).toBeOnTheScreen();
+});
+
+test('the legend counts urgent concerns separately', () => {
+  render(
+    <MapLegend posts={[]} concerns={[{ urgent: true }, { urgent: false }, { urgent: false }]} />,
+  );
+  expect(screen.getByText('Urgent 1')).toBeOnTheScreen();
+  expect(screen.getByText('Other concerns 2')).toBeOnTheScreen();
 });
 
 describe('a concern’s pin', () => {

@@ -1,11 +1,6 @@
 import { toViewPoint } from '../../rules/plans';
-import {
-  buildClusterPin,
-  clusterPins,
-  hasRoomForTitle,
-  isInView,
-  layOutPins,
-} from '../../utils/pinClusters';
+import { buildClusterPin, clusterPins, isInView, layOutPins } from '../../utils/pinClusters';
+import { findTitleOffset } from '../../utils/pinTitles';
 import { PlanPin } from './PlanPin';
 
 // Pins this far outside the view are mounted too, so that they are in place during a pan.
@@ -24,11 +19,12 @@ export function PinLayer({ pins, planRect, viewSize, zoom, settledZoom, onPressC
     return { ...buildClusterPin(cluster), onPress };
   }
 
-  /** The width at which a centred title would reach the nearer side of the view, or 0 to hide it. */
-  function getMaxTitleWidth(pin) {
-    if (!pin.title || !hasRoomForTitle(pin, laidOutPins)) return 0;
+  /** Null hides the title. At `maxWidth`, a centred title reaches the nearer side of the view. */
+  function getTitleLayout(pin) {
+    const offset = pin.title ? findTitleOffset(pin, laidOutPins) : null;
+    if (offset === null) return null;
     const { x } = toViewPoint(pin, planRect, settledZoom);
-    return 2 * Math.min(x, viewSize.width - x);
+    return { offset, maxWidth: 2 * Math.min(x, viewSize.width - x) };
   }
 
   // Upper pins are drawn last, so that the empty top of a touch target covers no other pin.
@@ -43,7 +39,7 @@ export function PinLayer({ pins, planRect, viewSize, zoom, settledZoom, onPressC
       pin={pin}
       planRect={planRect}
       zoom={zoom}
-      maxTitleWidth={getMaxTitleWidth(pin)}
+      titleLayout={getTitleLayout(pin)}
       isFocusable={isVisible(pin)}
     />
   ));

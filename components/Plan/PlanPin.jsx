@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { BRAND, PALETTES } from '../../constants/palettes';
 import { CORNER, GAP, MIN_HEIGHT, TRANSITION_MS } from '../../constants/tokens';
 import { toViewPoint } from '../../rules/plans';
-import { PIN_TITLE_WIDTH } from '../../utils/pinClusters';
+import { PIN_TITLE_HEIGHT, PIN_TITLE_WIDTH } from '../../utils/pinTitles';
 import { Icon, StyledText, Tappable } from '../common';
 
 const PIN_WIDTH = 56;
@@ -28,8 +28,8 @@ function PinContent({ pin: { text, icon }, colour }) {
   );
 }
 
-const PinTitle = ({ title, maxWidth }) => (
-  <View aria-hidden style={styles.titleFrame}>
+const PinTitle = ({ title, offset, maxWidth }) => (
+  <View aria-hidden style={[styles.titleFrame, { marginTop: offset }]}>
     <StyledText
       variant="label"
       color={BRAND.navy}
@@ -43,7 +43,7 @@ const PinTitle = ({ title, maxWidth }) => (
 );
 
 /** The tip of the pin is at (`pin.x`, `pin.y`). Its size does not change with `zoom`. */
-export function PlanPin({ pin, planRect, zoom, isFocusable, maxTitleWidth }) {
+export function PlanPin({ pin, planRect, zoom, isFocusable, titleLayout }) {
   const { x, y, label, tone = 'brand', isHighlighted, isInverted, isCluster, onPress } = pin;
   const { fill, ink } = getPinColours(tone);
 
@@ -90,7 +90,7 @@ export function PlanPin({ pin, planRect, zoom, isFocusable, maxTitleWidth }) {
         </View>
         <View style={[styles.tip, { borderTopColor: fill }, isInverted && styles.invertedTip]} />
       </Container>
-      {maxTitleWidth >= PIN_WIDTH && <PinTitle title={pin.title} maxWidth={maxTitleWidth} />}
+      {titleLayout?.maxWidth >= PIN_WIDTH && <PinTitle title={pin.title} {...titleLayout} />}
     </Animated.View>
   );
 }
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   },
   titleFrame: {
     position: 'absolute',
-    top: PIN_HEIGHT,
+    top: (PIN_HEIGHT - PIN_TITLE_HEIGHT) / 2,
     left: (PIN_WIDTH - PIN_TITLE_WIDTH) / 2,
     width: PIN_TITLE_WIDTH,
     alignItems: 'center',

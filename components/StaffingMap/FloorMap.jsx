@@ -36,7 +36,7 @@ export function FloorMap({ mapData, selection, planStyle, onPressConcern }) {
         caption={ownPost && `Your post: ${ownPost.name}`}
         style={planStyle}
       />
-      <MapLegend posts={posts} concernCount={concerns.length} />
+      <MapLegend posts={posts} concerns={concerns} />
       {concerns.some((concern) => hasDifferentPlan(concern, floor)) && (
         <Notice message={DIFFERENT_PLAN_MESSAGE} />
       )}

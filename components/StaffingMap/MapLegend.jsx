@@ -15,8 +15,9 @@ function LegendItem({ icon, color, label, count }) {
   );
 }
 
-/** What each colour means, and how many of the floor's `posts` have it. */
-export function MapLegend({ posts, concernCount }) {
+/** What each colour means, and how many of the floor's `posts` or `concerns` have it. */
+export function MapLegend({ posts, concerns }) {
+  const urgentCount = concerns.filter((concern) => concern.urgent).length;
   return (
     <Row gap="md" wraps style={{ rowGap: 0 }}>
       {Object.entries(COVERAGE_LABELS).map(([level, label]) => (
@@ -28,7 +29,13 @@ export function MapLegend({ posts, concernCount }) {
           count={posts.filter((post) => post.coverage?.level === level).length}
         />
       ))}
-      <LegendItem icon="warning" color="info" label="Concerns" count={concernCount} />
+      <LegendItem icon="warning" color="danger" label="Urgent" count={urgentCount} />
+      <LegendItem
+        icon="warning"
+        color="info"
+        label={urgentCount > 0 ? 'Other concerns' : 'Concerns'}
+        count={concerns.length - urgentCount}
+      />
     </Row>
   );
 }
