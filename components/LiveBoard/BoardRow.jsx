@@ -14,7 +14,7 @@ function TableRow({ portrait, name, booking, statusChip, times, source, chips })
   return (
     <Row style={styles.tableRow}>
       {portrait}
-      <Column flex={1} gap={null}>
+      <Column gap={null} style={styles.nameCell}>
         <StyledText variant="bodyStrong">{name}</StyledText>
         <StyledText variant="support" color="second">
           {booking}
@@ -23,7 +23,7 @@ function TableRow({ portrait, name, booking, statusChip, times, source, chips })
       <Column align="flex-start" style={styles.statusCell}>
         {statusChip}
       </Column>
-      <Row flex={1.5} gap="xs" wraps>
+      <Row gap={null} wraps style={styles.detailCells}>
         <Column gap={null} style={styles.timesCell}>
           {times !== '' && <StyledText isNumeric>{times}</StyledText>}
           {source !== '' && (
@@ -32,7 +32,7 @@ function TableRow({ portrait, name, booking, statusChip, times, source, chips })
             </StyledText>
           )}
         </Column>
-        {chips}
+        <View style={styles.chipsCell}>{chips}</View>
       </Row>
     </Row>
   );
@@ -100,7 +100,11 @@ export const BoardRow = memo(function BoardRow({
 
 const styles = StyleSheet.create({
   tableRow: { minHeight: MIN_HEIGHT.row, paddingVertical: GAP.sm, paddingHorizontal: GAP.lg },
+  nameCell: { flexBasis: 168, flexGrow: 1 },
   statusCell: { width: 104 },
-  timesCell: { minWidth: 120 },
+  // No width depends on content, so chips are beside the times in every row or below them in every row.
+  detailCells: { flexBasis: 304, flexGrow: 3, flexShrink: 1, columnGap: GAP.md, rowGap: GAP.xs },
+  timesCell: { width: 160 },
+  chipsCell: { flexBasis: 132, flexGrow: 1 },
   chips: { maxWidth: '100%' },
 });
