@@ -111,6 +111,15 @@ test('a steward who is moved to another post is asked about their draft', async 
   expect(await screen.findByText('You have an unfinished report')).toBeOnTheScreen();
 });
 
+test('a move to another post does not interrupt a report that is being written', async () => {
+  const { shift } = await launchAtEvent();
+  await fillReport();
+  shift.x = 0.9;
+  await advanceTime(70_000);
+  await pressButton('Send report');
+  expect(getSentConcerns()).toMatchObject([{ x: 0.25 }]);
+});
+
 test('an unsent report says that control has not got it, until it is sent', async () => {
   await launchAtEvent();
   await setConnected(false);

@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import { useNow } from '../../hooks/common/useNow';
 import { useSectionScroll } from '../../hooks/common/useSectionScroll';
 import { useConcernForm } from '../../hooks/steward/useConcernForm';
 import { useIsOnline } from '../../hooks/data/useSyncStatus';
+import { MINUTE_MS } from '../../rules/time';
 import {
   Column,
   EmptyMessage,
@@ -21,6 +24,7 @@ import { DraftChoice } from './DraftChoice';
 import { LocationFields } from './LocationFields';
 import { PinSummary } from './PinSummary';
 
+const RECENT_EDIT_MS = 10 * MINUTE_MS;
 const HINTS_BY_SOURCE = {
   app: {
     description: 'What can you see? Is anyone at risk?',
@@ -32,12 +36,14 @@ const HINTS_BY_SOURCE = {
   },
 };
 
-function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
+function ConcernForm({ defaults, source, isRecentlyEdited, onEdit, onSubmitted, ...pageProps }) {
   const isOnline = useIsOnline();
   const { scrollRef, contentRef, registerSection, scrollToSection } = useSectionScroll();
   const { form, location, draftChoice } = useConcernForm({
     defaults,
     source,
+    isRecentlyEdited,
+    onEdit,
     onInvalidSection: scrollToSection,
     onSubmitted,
   });
@@ -114,10 +120,21 @@ function ConcernForm({ defaults, source, onSubmitted, ...pageProps }) {
 /** `defaults` is a useReportDefaults result. `source` is "app" or "radio". */
 export function ConcernFormPage({ title, actions, ...formProps }) {
   const { query, eventId, getInitialPin } = formProps.defaults;
+  const now = useNow(MINUTE_MS);
+  const [lastEditMs, setLastEditMs] = useState(0);
   if (query.data && eventId) {
     // Remounting gives an untouched form the new defaults. An edited one reloads its draft.
     const key = JSON.stringify([eventId, getInitialPin(eventId)]);
-    return <ConcernForm key={key} title={title} actions={actions} {...formProps} />;
+    return (
+      <ConcernForm
+        key={key}
+        title={title}
+        actions={actions}
+        isRecentlyEdited={now - lastEditMs < RECENT_EDIT_MS}
+        onEdit={() => setLastEditMs(now)}
+        {...formProps}
+      />
+    );
   }
   return (
     <Page title={title} actions={actions}>

@@ -11,7 +11,12 @@ export function DraftChoice({ values, location, draftChoice }) {
     event && formatDate(event.date),
     hasPin && formatConcernPlace({ postName: nearestPost?.name, floorLabel: floor.label }),
   );
-  const contentText = joinParts(values.category, values.photoFileId && 'Photo', values.description);
+  const contentText = joinParts(
+    values.urgent && 'Urgent',
+    values.category,
+    values.photoFileId && 'Photo',
+    values.description,
+  );
 
   return (
     <Panel title="You have an unfinished report" subtitle={locationText}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { findNearestPost } from '../../rules/concerns';
 import { concernSchema } from '../../rules/schemas/concerns';
 import { validateSchema } from '../../rules/schemas/validate';
@@ -25,8 +25,18 @@ function findInvalidSection(values) {
   return errors.description || errors.callerName ? 'description' : 'location';
 }
 
-/** `defaults` is a useReportDefaults result. `source` is "app" or "radio". */
-export function useConcernForm({ defaults, source, onInvalidSection, onSubmitted }) {
+/**
+ * `defaults` is a useReportDefaults result. `source` is "app" or "radio". `isRecentlyEdited` means
+ * that `onEdit` ran shortly before this mount, so the draft is one that the user is still writing.
+ */
+export function useConcernForm({
+  defaults,
+  source,
+  isRecentlyEdited,
+  onEdit,
+  onInvalidSection,
+  onSubmitted,
+}) {
   const submitAction = useSubmitAction();
   const enqueueUpload = useEnqueueUpload();
   const { events, eventId, getFloors, getInitialPin } = defaults;
@@ -39,9 +49,17 @@ export function useConcernForm({ defaults, source, onInvalidSection, onSubmitted
   });
   const { values } = form;
   // A restored draft keeps its event and pin, which would misplace a new report typed over it.
-  const [needsDraftChoice, setNeedsDraftChoice] = useState(() =>
-    Object.entries(defaultLocation).some(([field, value]) => values[field] !== value),
+  const [needsDraftChoice, setNeedsDraftChoice] = useState(
+    () =>
+      !isRecentlyEdited &&
+      Object.entries(defaultLocation).some(([field, value]) => values[field] !== value),
   );
+
+  const [mountedValues] = useState(values);
+  const reportEdit = useEffectEvent(onEdit);
+  useEffect(() => {
+    if (values !== mountedValues) reportEdit();
+  }, [values, mountedValues]);
 
   function resolveLocation(fields) {
     const floors = getFloors(fields.eventId);
