@@ -69,6 +69,19 @@ test('a shift that changed hands twice is copied as one open slot', async () => 
   ]);
 });
 
+test('a slot that was filled and then moved is copied whole, at its last post', async () => {
+  const slot = await fixture.saveShift({ userId: null });
+  server.setTime(toEventInstant('18:20'));
+  await fixture.saveShift({ ...slot, userId: steward.id });
+  server.setTime(toEventInstant('20:00'));
+  const postId = fixture.otherPost.id;
+  await fixture.saveShift({ ...(await listShifts(admin, event)).at(-1), postId });
+
+  expect((await createCopy()).shifts).toMatchObject([
+    { postId, ...buildInterval(COPY_DATE, '18:00', '22:00') },
+  ]);
+});
+
 test('includesPeople books the same people', async () => {
   await fixture.saveShift();
 

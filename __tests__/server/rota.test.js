@@ -148,6 +148,16 @@ test('filling an open slot in progress books only the rest of it', async () => {
   ]);
 });
 
+test('a slot that is filled in progress counts as one filled shift', async () => {
+  const { admin, event, steward, saveShift } = await createEventFixture(server);
+  const slot = await saveShift({ userId: null });
+  server.setTime(toEventInstant('20:00'));
+  await saveShift({ ...slot, userId: steward.id });
+
+  const totals = { shiftCount: 1, filledCount: 1 };
+  expect(await admin.ok.get(`/events/${event.id}`)).toMatchObject({ ...totals, teams: [totals] });
+});
+
 test.each(['postId', 'teamId', 'userId', 'id'])(
   'a %s from another organisation returns 404',
   async (field) => {

@@ -1,14 +1,18 @@
 import { prepareStatement } from '../../db/statements.js';
 
+// Filling a running slot ends its first part at the time of the save. Its second part is counted.
+const SHIFT_COUNT_SQL =
+  'count(s.id) filter (where s."userId" is not null or s."end" <> s."updatedAt")';
+
 export const selectStaffingTotals = prepareStatement(`
-  select e.id, count(s.id) as "shiftCount", count(s."userId") as "filledCount",
+  select e.id, ${SHIFT_COUNT_SQL} as "shiftCount", count(s."userId") as "filledCount",
     min(s.start) as start, max(s."end") as "end"
   from unnest(cast(:eventIds as uuid[])) as e (id)
   left join shifts s on s."eventId" = e.id and not s.cancelled
   group by e.id`);
 
 export const selectTeamTotals = prepareStatement(`
-  select t.id, count(s.id) as "shiftCount", count(s."userId") as "filledCount"
+  select t.id, ${SHIFT_COUNT_SQL} as "shiftCount", count(s."userId") as "filledCount"
   from teams t
   left join shifts s on s."eventId" = t."eventId" and s."teamId" = t.id and not s.cancelled
   where t."eventId" = :eventId
