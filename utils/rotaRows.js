@@ -66,7 +66,9 @@ function buildRow(shift, lookups, now) {
     teamName: lookups.teamsById.get(shift.teamId)?.name,
     requiredTypes: getRequiredTypes(lookups.certificateTypes, post),
     absence: absence?.userId === shift.userId && !shift.cancelled ? absence : null,
-    hasEnded: period.endMs <= now,
+    // `now` is rounded down, so it can precede a split that a save has just made.
+    hasEnded: period.endMs <= now || shift.end === stored?.updatedAt,
+    hasStarted: period.startMs <= now || shift.start === stored?.updatedAt,
     isUnfilledPart,
     isHandover: isInProgress && stored.userId !== shift.userId,
     period: stored?.userId === shift.userId ? period : handoverPeriod,

@@ -1,8 +1,10 @@
 import { isInCheckInWindow } from '../rules/attendance';
-import { toMillis } from '../rules/time';
 
-const mayHaveCheckedIn = (row, now) =>
-  Boolean(row.userId) && row.userId === row.stored?.userId && isInCheckInWindow(row, now);
+// A running open slot is excluded, because moving it would move its past gap to another post.
+const canMoveShift = (row, now) =>
+  row.userId === row.stored?.userId &&
+  isInCheckInWindow(row, now) &&
+  (Boolean(row.userId) || !row.hasStarted);
 
 /**
  * The changes that swap the people in two rota rows. Attendance belongs to a shift, so people who
@@ -13,18 +15,15 @@ export function buildSwapChanges([first, second], now) {
     [first, second],
     [second, first],
   ];
-  const hasStarted = (row) => toMillis(row.start) <= now;
   const keepsShifts =
-    mayHaveCheckedIn(first, now) &&
-    mayHaveCheckedIn(second, now) &&
-    hasStarted(first) === hasStarted(second);
+    canMoveShift(first, now) && canMoveShift(second, now) && first.hasStarted === second.hasStarted;
 
   if (!keepsShifts) return pairs.map(([row, other]) => ({ id: row.id, userId: other.userId }));
   return pairs.map(([row, other]) => ({
     id: row.id,
     postId: other.postId,
     teamId: other.teamId,
-    start: hasStarted(row) ? row.start : other.start,
+    start: row.hasStarted ? row.start : other.start,
     end: other.end,
   }));
 }

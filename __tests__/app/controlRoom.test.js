@@ -1,9 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildInterval } from '../../rules/time';
 import {
   advanceTime,
   fillField,
+  pickTime,
   pressButton,
   pressByRole,
   server,
@@ -15,14 +15,7 @@ import { EVENT_DATE } from '../../test-utils/app/fixtures';
 async function addArrivalTime(time) {
   await pressButton(/Asha Patel/);
   await pressButton('Add a time');
-  await pressButton('Time: Choose');
-  fireEvent(
-    screen.UNSAFE_getByType(DateTimePicker),
-    'valueChange',
-    {},
-    new Date(`${EVENT_DATE}T${time}`),
-  );
-  await pressButton('Done');
+  await pickTime('Time', time);
   await fillField('Reason', 'Phone died');
   await pressButton('Save');
 }

@@ -8,6 +8,7 @@ import {
   fillField,
   launchSignedIn,
   openTab,
+  pickTime,
   pressButton,
   pressByRole,
   restartApp,
@@ -286,6 +287,29 @@ describe('during a shift', () => {
     expect(getSavedShifts()).toMatchObject([
       { id: shift.id, userId: person.id, postId: otherPost.id },
       { id: otherShift.id, userId: otherPerson.id, postId: posts[0].id },
+    ]);
+  });
+
+  test('extending a post leaves its ended shift and each start as they are', async () => {
+    const { shift } = await launchRota({ shift: RUNNING_INTERVAL });
+    const buildSlot = (...times) => ({
+      ...shift,
+      id: randomUUID(),
+      ...buildInterval(EVENT_DATE, ...times),
+    });
+    const laterSlot = buildSlot('17:20', '22:00');
+    server.state.rotaShifts.push(buildSlot('17:00', '17:20'), laterSlot);
+    await restartApp();
+    await openRota();
+
+    await pressByRole('checkbox', /^All slots at Gate 4/);
+    await pressButton('Change times');
+    await pickTime('End', '23:00');
+    await pressButton('Apply');
+    await saveRota();
+    expect(getSavedShifts()).toMatchObject([
+      { id: shift.id, ...buildInterval(EVENT_DATE, '17:00', '23:00') },
+      { id: laterSlot.id, ...buildInterval(EVENT_DATE, '17:20', '23:00') },
     ]);
   });
 

@@ -73,7 +73,7 @@ function SaveFooter({ review, onClose }) {
   return (
     <>
       {stagedRows.some((row) => row.isHandover) && (
-        <Notice message="A shift that has started changes hands from the moment you save. Anyone taken off must check out, or be marked Left." />
+        <Notice message="A shift that has started changes hands once this is sent. Anyone taken off must check out, and anyone put on must check in." />
       )}
       {!isOnline && (
         <Notice tone="caution" message="You are offline. Nobody is told until this syncs." />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_HEIGHT } from '../../constants/tokens';
-import { listEditableRows } from '../../hooks/control/useRotaList';
+import { listSelectableRows } from '../../hooks/control/useRotaList';
 import { formatNumber } from '../../rules/schemas/fields';
 import { joinParts } from '../../utils/text';
 import { Chip, Column, IconButton, Row, StyledText, Tappable } from '../common';
@@ -16,9 +16,9 @@ function getFilledTone({ open, needed }) {
 
 /** A checkbox that selects every one of `rows`. */
 function SectionCheckbox({ name, rows, selectedIds, onToggleRows, children }) {
-  const editableRows = listEditableRows(rows);
-  const isDisabled = editableRows.length === 0;
-  const isChecked = !isDisabled && editableRows.every((row) => selectedIds.has(row.id));
+  const selectableRows = listSelectableRows(rows);
+  const isDisabled = selectableRows.length === 0;
+  const isChecked = !isDisabled && selectableRows.every((row) => selectedIds.has(row.id));
   return (
     <Tappable
       role="checkbox"

@@ -69,6 +69,9 @@ export function RetimeSheet({ rota, rows, onStage, onClose }) {
   const hasMixedTimes = rows.some(
     ({ start, end }) => start !== rows[0].start || end !== rows[0].end,
   );
+  const effectText = rows.some((row) => row.hasStarted)
+    ? 'All will get the times below, but those under way keep their start unless you change it.'
+    : 'All will get the times below.';
   return (
     <FormSheet
       form={form}
@@ -77,9 +80,7 @@ export function RetimeSheet({ rota, rows, onStage, onClose }) {
       submitLabel="Apply"
       onClose={onClose}
     >
-      {hasMixedTimes && (
-        <Notice message="These slots have different times now. All will get the times below." />
-      )}
+      {hasMixedTimes && <Notice message={`These slots have different times now. ${effectText}`} />}
       <SlotTimeFields form={form} />
     </FormSheet>
   );

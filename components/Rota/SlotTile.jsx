@@ -66,7 +66,7 @@ export const SlotTile = memo(function SlotTile(props) {
           <WarningChips warnings={warnings} />
         </Column>
       </Tappable>
-      {!row.userId && !row.cancelled && !row.isPending && (
+      {!row.userId && !row.cancelled && !row.isPending && !row.isUnfilledPart && (
         <IconButton
           label={`Assign ${row.postName}, ${times}`}
           icon="person-add-outline"

@@ -6,14 +6,20 @@ import { useFilters } from './useFilters';
 const NO_SELECTION = new Set();
 
 // A queued shift's next version is unknown until the server answers, so it cannot be edited.
-export const listEditableRows = (rows) => rows.filter((row) => !row.isPending);
+const listEditableRows = (rows) => rows.filter((row) => !row.isPending);
+
+/** What one checkbox over `rows` selects. It leaves out ended shifts, unless all have ended. */
+export function listSelectableRows(rows) {
+  const unfinishedRows = rows.filter((row) => !row.hasEnded);
+  return listEditableRows(unfinishedRows.length > 0 ? unfinishedRows : rows);
+}
 
 function useRowSelection(listItems) {
   const [selectedIds, setSelectedIds] = useState(NO_SELECTION);
 
   /** Deselects `rows` if they are all selected, and otherwise selects them. */
   const toggleRows = useCallback((rows) => {
-    const ids = new Set(listEditableRows(rows).map((row) => row.id));
+    const ids = new Set(listSelectableRows(rows).map((row) => row.id));
     setSelectedIds((current) =>
       [...ids].every((id) => current.has(id))
         ? new Set([...current].filter((id) => !ids.has(id)))
@@ -27,7 +33,8 @@ function useRowSelection(listItems) {
     // Excludes rows that a filter hides, so that an action changes only what is listed.
     selectedRows: listEditableRows(listedRows).filter((row) => selectedIds.has(row.id)),
     toggleRows,
-    selectAllRows: () => setSelectedIds(new Set(listEditableRows(listedRows).map(({ id }) => id))),
+    selectAllRows: () =>
+      setSelectedIds(new Set(listSelectableRows(listedRows).map(({ id }) => id))),
     clearSelection: () => setSelectedIds(NO_SELECTION),
   };
 }

@@ -44,20 +44,25 @@ const keepEquivalentInstant = (oldInstant, newInstant) =>
     ? oldInstant
     : newInstant;
 
+/** A shift that has started keeps its own start, unless the form's start is edited. */
 export function useRetimeForm({ rows, onStage }) {
+  const initialValues = toLocalTimes(rows[0]);
+
   function stageTimes({ date, startTime, endTime }) {
     const { start, end } = buildInterval(date, startTime, endTime);
+    const isStartEdited = date !== initialValues.date || startTime !== initialValues.startTime;
+    const getStart = (row) =>
+      row.hasStarted && !isStartEdited ? row.start : keepEquivalentInstant(row.start, start);
     onStage(
       rows.map((row) => ({
         id: row.id,
         version: row.version,
-        start: keepEquivalentInstant(row.start, start),
+        start: getStart(row),
         end: keepEquivalentInstant(row.end, end),
       })),
     );
   }
 
-  const initialValues = toLocalTimes(rows[0]);
   return useSchemaForm({ schema: slotTimesFormSchema, initialValues, onSubmit: stageTimes });
 }
 

@@ -1,11 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { deviceLock } from '../../services/device/deviceLock';
 import { createMemoryServer } from '../memoryServer/createMemoryServer';
 import { deviceEvents } from './deviceEvents';
-import { buildOwnShift, buildUser } from './fixtures';
+import { buildOwnShift, buildUser, EVENT_DATE } from './fixtures';
 
 const routeDirectory = join(__dirname, '../memoryServer/routes');
 const routeModules = readdirSync(routeDirectory).map((fileName) =>
@@ -62,6 +63,13 @@ export const openTab = (label) => pressByRole('tab', new RegExp(label));
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
+}
+
+export async function pickTime(label, time) {
+  await pressButton(new RegExp(`^${label}:`));
+  const date = new Date(`${EVENT_DATE}T${time}`);
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  await pressButton('Done');
 }
 
 export async function signIn(user) {
