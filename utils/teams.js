@@ -44,14 +44,16 @@ export const listTeams = (rows) =>
     }))
     .sort(compareByName);
 
-/** One item for each distinct start and end in `rows`. */
-export const listShiftIntervals = (rows, now) =>
-  [...groupBy(rows, getIntervalKey)].map(([key, intervalRows]) => ({
+/** One item for each distinct start and end in `rows`, except those of slots that ended unfilled. */
+export function listShiftIntervals(rows, now) {
+  const shiftRows = rows.filter((row) => getRowStatus(row, now) !== 'unfilled');
+  return [...groupBy(shiftRows, getIntervalKey)].map(([key, intervalRows]) => ({
     key,
     start: intervalRows[0].start,
     end: intervalRows[0].end,
     counts: countRows(intervalRows, now),
   }));
+}
 
 /**
  * Whether releasing the team marks `row` as left. It excludes a shift that a later one in `rows` has
