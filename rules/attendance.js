@@ -41,7 +41,7 @@ const STATUS_BY_ACTION = {
 const CHECK_IN_LEAD_MS = 2 * HOUR_MS;
 const LATE_AFTER_MS = 10 * MINUTE_MS;
 // Shifts routinely overrun, so a check-out counts as missing only after this grace period.
-const CHECK_OUT_GRACE_MS = 2 * HOUR_MS;
+export const CHECK_OUT_GRACE_MS = 2 * HOUR_MS;
 
 /** Attendance belongs to a shift and the person named in it. */
 export const getAssignmentKey = ({ shiftId, userId }) => `${shiftId} ${userId}`;

@@ -42,7 +42,8 @@ export const getRequiredTypes = (types, post) =>
     (type) => !type.archived && (type.requiredForRole || post?.requiredTypeIds.includes(type.id)),
   );
 
-const getStateRank = (state) => STATES_BEST_FIRST.indexOf(state);
+/** Higher is worse. "not_required" ranks lowest. */
+export const getStateRank = (state) => STATES_BEST_FIRST.indexOf(state);
 const hasLaterExpiry = (a, b) => (a.expiresOn ?? MAX_DATE) > (b.expiresOn ?? MAX_DATE);
 
 /** Selects from one user's `certificates`, ignoring any issued after `date`. */

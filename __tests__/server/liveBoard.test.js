@@ -3,6 +3,7 @@ import { createEventFixture, toEventInstant } from '../../test-utils/server/fixt
 import {
   createLicensedPostFixture,
   EXPIRED_ISSUE_DATE,
+  LAST_DAY_ISSUE_DATE,
   VALID_ISSUE_DATE,
 } from '../../test-utils/server/licensedPostFixture.js';
 import { setUpTestServer } from '../../test-utils/server/testServer.js';
@@ -151,10 +152,56 @@ describe('the licence state of someone who has checked in', () => {
     server.setTime(toEventInstant('22:00'));
     expect(await fixture.getLicenceState()).toBe('not_required');
   });
+
+  test('is the one recorded at check-in once the check-out is overdue, even if cached', async () => {
+    const fixture = await createCheckedInFixture(EXPIRED_ISSUE_DATE);
+    await fixture.requireLicence(fixture.post, '23:00');
+    expect(await fixture.getLicenceState()).toBe('expired');
+    server.setTime(toEventInstant('00:01', 1));
+    expect(await fixture.getLicenceState()).toBe('not_required');
+  });
+
+  test('ignores a departure on the day after the shift', async () => {
+    const fixture = await createCheckedInFixture(LAST_DAY_ISSUE_DATE);
+    await fixture.moveSteward(fixture.otherPost, '18:30');
+    await fixture.recordAction('check_out', '00:05', { dayOffset: 1 });
+    expect(await fixture.getLicenceState()).toBe('expiring');
+  });
+});
+
+describe('the licence state after a check-in at a licensed post that is not the booked one', () => {
+  let fixture;
+
+  beforeEach(async () => {
+    fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_in', '17:55', { postId: fixture.otherPost.id });
+  });
+
+  const getLicenceState = async () => (await fixture.getBoardRows())[0].licenceState;
+
+  test('is the worse of the two posts', async () => {
+    expect(await getLicenceState()).toBe('expired');
+  });
+
+  test('follows a renewal', async () => {
+    await fixture.renewCertificate('19:00');
+    expect(await getLicenceState()).toBe('valid');
+  });
+
+  test('follows a changed requirement of that post, even if cached', async () => {
+    await getLicenceState();
+    await fixture.admin.ok.patch(`/posts/${fixture.otherPost.id}`, { requiredTypeIds: [] });
+    expect(await getLicenceState()).toBe('not_required');
+  });
+
+  test('is still the worse after a check-out at the booked post', async () => {
+    await fixture.recordAction('check_out', '22:00');
+    expect(await getLicenceState()).toBe('expired');
+  });
 });
 
 test('a certificate that expired between the shift’s start and the arrival is flagged', async () => {
-  const fixture = await createLicensedPostFixture(server, '2024-07-10');
+  const fixture = await createLicensedPostFixture(server, LAST_DAY_ISSUE_DATE);
   const interval = { start: toEventInstant('23:30'), end: toEventInstant('04:00', 1) };
   const nightShift = await fixture.saveShift({ ...interval, postId: fixture.otherPost.id });
   await fixture.recordAttendance(nightShift, 'check_in', '00:05', { dayOffset: 1 });

@@ -12,8 +12,8 @@ import { setUpTestServer } from '../../test-utils/server/testServer.js';
 
 const server = setUpTestServer();
 
-const getPastBoard = ({ admin, event }, time) =>
-  admin.ok.get(`/events/${event.id}/board?at=${toEventInstant(time)}`);
+const getPastBoard = ({ admin, event }, time, dayOffset) =>
+  admin.ok.get(`/events/${event.id}/board?at=${toEventInstant(time, dayOffset)}`);
 
 function postAt(time, agent, path, body) {
   server.setTime(toEventInstant(time));
@@ -154,6 +154,24 @@ describe('the licence of someone who had arrived', () => {
     expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['expired']);
   });
 
+  test('is that of the post of the check-in, if worse, until the next move', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_in', '17:55', { postId: fixture.otherPost.id });
+    await fixture.moveSteward(fixture.otherPost, '20:30');
+    await fixture.moveSteward(fixture.post, '20:40');
+    const states = await listLicenceStates(fixture, ['20:00', '21:00']);
+    expect(states).toEqual(['expired', 'not_required']);
+  });
+
+  test('is the one recorded at the last move once the check-out is overdue', async () => {
+    const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+    await fixture.recordAction('check_in', '17:55');
+    await fixture.moveSteward(fixture.otherPost, '18:30');
+    await fixture.renewCertificate('23:00');
+    const { itemDetails } = await getPastBoard(fixture, '09:00', 1);
+    expect(itemDetails[0].licences).toMatchObject([{ number: '111', state: 'expired' }]);
+  });
+
   test('is valid from the time of a renewal', async () => {
     const fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
     await fixture.moveSteward(fixture.otherPost, '17:00');
@@ -185,6 +203,61 @@ describe('the licence of someone who had arrived', () => {
     await fixture.renewCertificate('23:00', { deviceAt: toEventInstant('17:30') });
     await fixture.recordAction('check_in', '23:00', { deviceAt: toEventInstant('17:55') });
     expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['valid']);
+  });
+
+  describe('with a renewal that was queued at 17:30 and received at 23:00', () => {
+    let fixture, renewal;
+
+    beforeEach(async () => {
+      fixture = await createLicensedPostFixture(server, EXPIRED_ISSUE_DATE);
+      await fixture.moveSteward(fixture.otherPost, '17:00');
+      renewal = await fixture.renewCertificate('23:00', { deviceAt: toEventInstant('17:30') });
+    });
+
+    const syncCheckIn = () =>
+      fixture.recordAction('check_in', '23:00', { deviceAt: toEventInstant('17:55') });
+
+    async function correctEntry(voidedEntryId, action, time) {
+      const [{ shiftId, userId }] = await fixture.getBoardRows();
+      const occurredAt = time && toEventInstant(time);
+      const body = { shiftId, userId, voidedEntryId, action, occurredAt, reason: 'Paper sheet' };
+      return fixture.admin.ok.post('/corrections', body);
+    }
+
+    test('ignores it if no entry relied on it', async () => {
+      expect(await listLicenceStates(fixture, ['20:00', '23:00'])).toEqual(['expired', 'valid']);
+    });
+
+    test('ignores its copy in certificate_versions', async () => {
+      await fixture.admin.ok.post(`/certificates/${renewal.id}/review`, { review: 'checked' });
+      expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['expired']);
+    });
+
+    test('ignores it if only a voided entry relied on it', async () => {
+      await correctEntry((await syncCheckIn()).id, 'undo');
+      expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['expired']);
+    });
+
+    test('ignores it after a correction adds an arrival', async () => {
+      await correctEntry(undefined, 'arrived', '17:55');
+      expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['expired']);
+    });
+
+    test('ignores it after a correction backdates an arrival made after its receipt', async () => {
+      const { id } = await fixture.recordAction('arrived', '23:10', { agent: fixture.captain });
+      await correctEntry(id, 'arrived', '17:55');
+      expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['expired']);
+    });
+
+    test('counts it after a correction of the offline check-in that relied on it', async () => {
+      await correctEntry((await syncCheckIn()).id, 'arrived', '17:45');
+      expect(await listLicenceStates(fixture, ['20:00'])).toEqual(['valid']);
+    });
+
+    test('counts it from createdAt if it has no receivedAt, as before migration 161', async () => {
+      await server.db('certificates').where({ id: renewal.id }).update({ receivedAt: null });
+      expect(await listLicenceStates(fixture, ['17:29', '17:30'])).toEqual(['expired', 'valid']);
+    });
   });
 
   test('follows a new requirement of the post from its time', async () => {

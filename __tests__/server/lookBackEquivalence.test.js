@@ -8,6 +8,7 @@ const server = setUpTestServer();
 const FIRST_STEP_MS = toMillis(toEventInstant('17:00'));
 const STEP_MS = 7 * MINUTE_MS;
 const AFTER_SHIFTS_INSTANT = toEventInstant('23:00');
+const NEXT_DAY_INSTANT = toEventInstant('09:00', 1);
 const TIMEOUT_MS = 120_000;
 
 // `delayMinutes` makes entries arrive in a different order from that in which they occurred.
@@ -64,6 +65,8 @@ async function applyStep(fixture, step, nowMs) {
     ...subject,
     action: step.action,
     deviceAt: occurredAt,
+    // An offline phone can show a post that is no longer the booked one.
+    postId: [shift.postId, post.id, otherPost.id][step.stewardIndex],
     voidedEntryId: step.action === 'undo' ? voidedEntryId : null,
   });
 }
@@ -99,7 +102,7 @@ async function assertBoardsMatch(steps) {
     expect(status).toBeLessThan(500);
   }
 
-  for (const at of [toIso(nowMs), AFTER_SHIFTS_INSTANT]) {
+  for (const at of [toIso(nowMs), AFTER_SHIFTS_INSTANT, NEXT_DAY_INSTANT]) {
     server.setTime(at);
     const liveRows = await fixture.getBoardRows();
     const { items: pastRows } = await admin.ok.get(`/events/${event.id}/board?at=${at}`);

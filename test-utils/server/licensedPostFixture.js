@@ -2,6 +2,8 @@ import { createExportFixture } from './exportFixture.js';
 import { toEventInstant } from './fixtures.js';
 
 export const EXPIRED_ISSUE_DATE = '2022-01-10';
+/** The certificate's last valid day is EVENT_DATE. */
+export const LAST_DAY_ISSUE_DATE = '2024-07-10';
 export const VALID_ISSUE_DATE = '2027-01-10';
 
 /**

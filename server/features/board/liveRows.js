@@ -2,7 +2,7 @@ import { getDistinctValues, groupBy, indexById } from '../../../rules/collection
 import { evaluateLicence, getRequiredTypes } from '../../../rules/licences.js';
 import { queryOrgRows } from '../../db/orgScope.js';
 import { loadPostLocations } from '../venues/locations.js';
-import { getLicenceBasis } from './licenceBasis.js';
+import { loadLicenceBases } from './licenceBasis.js';
 import { selectEventAttendance, selectTeamAssignments } from './queries.js';
 import { serialiseBoardRow } from './serialise.js';
 
@@ -25,21 +25,27 @@ export async function loadBoardRows(context, { eventId, teams, loadLookups }) {
   const { locations, types } = await loadLookups();
 
   const entriesByUserId = groupBy(attendanceEntries, (entry) => entry.userId);
-  const listEntries = ({ userId, shiftId }) =>
-    entriesByUserId.get(userId)?.filter((entry) => entry.shiftId === shiftId) ?? [];
+  for (const assignment of assignments) {
+    const userEntries = entriesByUserId.get(assignment.userId) ?? [];
+    assignment.entries = userEntries.filter((entry) => entry.shiftId === assignment.shiftId);
+  }
+  const bases = await loadLicenceBases(context.db, assignments, { eventId, now: context.now });
   const teamsById = indexById(teams);
 
-  function getLicenceState(assignment, location, entries) {
-    const { departure, date } = getLicenceBasis(assignment, entries, context.now);
-    if (departure) return departure.licenceState;
-    return evaluateLicence(date, getRequiredTypes(types, location), assignment.certificates).state;
+  const listPostTypes = ({ postId }) => getRequiredTypes(types, locations.get(postId));
+
+  function getLicenceState(assignment, { finalEntry, date, arrival }) {
+    if (finalEntry) return finalEntry.licenceState;
+    const requiredTypes = listPostTypes(assignment);
+    if (arrival) requiredTypes.push(...listPostTypes(arrival));
+    return evaluateLicence(date, requiredTypes, assignment.certificates).state;
   }
 
-  function buildRow(assignment) {
-    const entries = listEntries(assignment);
+  function buildRow(assignment, index) {
+    const { entries } = assignment;
     const location = locations.get(assignment.postId);
     const team = teamsById.get(assignment.teamId);
-    const licenceState = assignment.userId && getLicenceState(assignment, location, entries);
+    const licenceState = assignment.userId && getLicenceState(assignment, bases[index]);
     return serialiseBoardRow({ assignment, location, team, licenceState, entries });
   }
 

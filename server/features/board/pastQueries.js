@@ -22,7 +22,7 @@ export const selectPastBookings = prepareStatement(`
 /** Includes later undos and corrections, which may void an earlier entry. */
 export const selectPastAttendance = prepareStatement(`
   select ${ATTENDANCE_COLUMNS_SQL},
-    detail - 'user' - 'location' || jsonb_build_object('postId', "postId") as snapshot
+    detail - 'user' - 'location' || jsonb_build_object('postId', "postId") as detail
   from entries
   where "eventId" = :eventId and kind = 'attendance'
     and ("occurredAt" <= :at or "voidedEntryId" is not null)
@@ -52,12 +52,14 @@ const PAST_REVIEW_SQL = `case when "reviewedAt" > :at then 'unchecked' else revi
 
 /** The certificates of `:userIds` that had been added, and `:includedIds` even if added later. */
 export const selectPastCertificates = prepareStatement(`
-  select distinct on (id) ${CERTIFICATE_COLUMNS_SQL}, review
+  select distinct on (id) ${CERTIFICATE_COLUMNS_SQL}, review,
+    coalesce("receivedAt", "createdAt") as "receivedAt"
   from (
-    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", "versionNumber", review
+    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", "receivedAt", "versionNumber", review
     from certificate_versions where "supersededAt" > :at
     union all
-    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", cast(null as bigint), ${PAST_REVIEW_SQL}
+    select ${CERTIFICATE_COLUMNS_SQL}, "createdAt", "receivedAt", cast(null as bigint),
+      ${PAST_REVIEW_SQL}
     from certificates) versions
   where "userId" in (select unnest(cast(:userIds as uuid[])))
     and ("createdAt" <= :at or id in (select unnest(cast(:includedIds as uuid[]))))

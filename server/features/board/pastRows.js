@@ -1,4 +1,5 @@
 import { groupBy } from '../../../rules/collections.js';
+import { loadLicenceBases } from './licenceBasis.js';
 import { loadPastLicenceEvaluator } from './pastLicences.js';
 import {
   selectPastAttendance,
@@ -30,8 +31,8 @@ function listAssignments(bookings = [], entries = []) {
   const retrospectiveAssignments = [...entriesByUser.values()]
     .filter(([{ userId }]) => !bookings.some((booking) => booking.userId === userId))
     .map((userEntries) => {
-      const [{ shiftId, userId, occurredAt: bookedAt, snapshot }] = userEntries;
-      return { ...snapshot, shiftId, userId, bookedAt, removed: false, entries: userEntries };
+      const [{ shiftId, userId, occurredAt: bookedAt, detail }] = userEntries;
+      return { ...detail, shiftId, userId, bookedAt, removed: false, entries: userEntries };
     });
 
   return [...bookedAssignments, ...retrospectiveAssignments]
@@ -63,30 +64,41 @@ export async function loadPastRows(db, bindings, locations) {
   const briefingTimes = new Map(briefings.map(({ userId, briefedAt }) => [userId, briefedAt]));
   const excludedIds = findExcludedIds(attendance, bindings.at);
 
-  function serialisePastRow(assignment) {
-    const { userId, postId, team } = assignment;
-    const { name = null, tabardNumber = null } = usersById.get(userId) ?? {};
+  function removeExcludedEntries(assignment) {
     const entries = assignment.entries.filter((entry) => !excludedIds.has(entry.id));
-    const licence = userId && getLicence(assignment, entries);
+    return {
+      ...assignment,
+      entries,
+      wasCorrectedLater: entries.length < assignment.entries.length,
+    };
+  }
+
+  function serialisePastRow(assignment, licenceBasis) {
+    const { userId, postId, team, entries, wasCorrectedLater } = assignment;
+    const { name = null, tabardNumber = null } = usersById.get(userId) ?? {};
+    const licence = userId && getLicence(assignment, licenceBasis);
     const row = serialiseBoardRow({
       assignment: { ...assignment, name, tabardNumber, phone: null },
       location: locations.get(postId),
       team,
       licenceState: licence?.state ?? null,
-      entries: entries.map(({ snapshot, ...entry }) => entry),
+      entries: entries.map(({ detail, ...entry }) => entry),
     });
     const details = {
       licences: licence?.items ?? [],
       briefedAt: briefingTimes.get(userId) ?? null,
-      wasCorrectedLater: entries.length < assignment.entries.length,
+      wasCorrectedLater,
     };
     return { row, details };
   }
 
   const bookingsByShift = groupBy(bookings, (booking) => booking.shiftId);
   const entriesByShift = groupBy(pastAttendance, (entry) => entry.shiftId);
-  return [...new Set([...bookingsByShift.keys(), ...entriesByShift.keys()])]
+  const assignments = [...new Set([...bookingsByShift.keys(), ...entriesByShift.keys()])]
     .flatMap((id) => listAssignments(bookingsByShift.get(id), entriesByShift.get(id)))
     .sort(compareAssignments)
-    .map(serialisePastRow);
+    .map(removeExcludedEntries);
+  const { eventId, at } = bindings;
+  const bases = await loadLicenceBases(db, assignments, { eventId, now: at, bookedBy: at });
+  return assignments.map((assignment, index) => serialisePastRow(assignment, bases[index]));
 }

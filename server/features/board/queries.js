@@ -20,6 +20,18 @@ export const selectEventAttendance = prepareStatement(`
     where "eventId" = :eventId and kind = 'attendance' and "userId" = user_id
     order by "shiftId", number) entry`);
 
+/** The bookings up to `:bookedBy` and the attendance of `:userIds`, as postPeriods.js reads them. */
+export const selectPostHistory = prepareStatement(`
+  select entry.* from unnest(cast(:userIds as uuid[])) as user_id, lateral (
+    select number, id, kind, action, "shiftId", "userId", "postId", "occurredAt", "deviceId",
+      "sequenceNumber", "voidedEntryId", "licenceState",
+      json_build_object(
+        'start', detail -> 'start', 'end', detail -> 'end', 'licence', detail -> 'licence') as detail
+    from entries
+    where "eventId" = :eventId and kind in ('shift', 'attendance') and "userId" = user_id
+      and (kind = 'attendance' or (action <> 'cancelled' and "occurredAt" <= :bookedBy))
+    order by number) entry`);
+
 const prepareTeamsQuery = (teamConditionSql) =>
   prepareStatement(`
     select id, name from teams where "eventId" = :eventId and ${teamConditionSql} order by name, id`);

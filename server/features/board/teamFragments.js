@@ -28,8 +28,8 @@ async function revalidateFragments(context, { eventId, teams, revision }) {
   return teams.map(({ id }, index) => {
     const cachedFragment = cachedFragments[index];
     const { checksum } = checksumsById.get(id) ?? cachedFragment;
-    const { entryCount = 0, endedShiftCount = 0 } = countsById.get(id) ?? {};
-    const version = `${checksum} ${entryCount} ${endedShiftCount}`;
+    const { entryCount = 0, endedShiftCount = 0, overdueShiftCount = 0 } = countsById.get(id) ?? {};
+    const version = `${checksum} ${entryCount} ${endedShiftCount} ${overdueShiftCount}`;
     const json = cachedFragment?.version === version ? cachedFragment.json : null;
     return { json, version, checksum, revision };
   });

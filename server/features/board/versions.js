@@ -1,3 +1,5 @@
+import { CHECK_OUT_GRACE_MS } from '../../../rules/attendance.js';
+import { toIso, toMillis } from '../../../rules/time.js';
 import { prepareStatement } from '../../db/statements.js';
 import { buildRevisionSql, ORGANISATION_TOPIC } from '../../http/revisions.js';
 
@@ -22,16 +24,22 @@ const buildRowHashSql = (alias) =>
 const buildChecksumSql = (table, conditionSql) => `
   (select sum(${buildRowHashSql('r')}) from ${table} r where ${conditionSql})`;
 
-// Must cover every table that liveRows.js reads, except entries.
+// Must cover every table that liveRows.js reads, except entries. A row can depend on the
+// requirements of any post of the venue, because an arrival may be at one that is not booked.
 const selectChecksums = prepareStatement(`
   with a as (select * from assignments where "eventId" = :eventId and "teamId" = any(:teamIds)),
-    t as (select * from teams where id = any(:teamIds))
+    t as (select * from teams where id = any(:teamIds)),
+    requirements as (
+      select "postId", "requiredTypeIds" from post_locations
+      where "venueId" = (select "venueId" from events where id = :eventId)
+        and cardinality("requiredTypeIds") > 0)
   select id, sum(hash) as checksum from (
     select id, ${buildRowHashSql('t')} as hash from t
     union all select "teamId", ${buildRowHashSql('a')} from a
     union all select "teamId", ${buildChecksumSql('users', 'r.id = a."userId"')} from a
     union all select "teamId", ${buildChecksumSql('certificates', 'r."userId" = a."userId"')} from a
     union all select id, ${buildChecksumSql('certificate_types', 'r."orgId" = :orgId')} from t
+    union all select id, ${buildChecksumSql('requirements', 'true')} from t
     union all select "teamId", ${buildChecksumSql('post_locations', 'r."postId" = a."postId"')}
       from a group by "teamId", "postId") hashes
   group by id`);
@@ -43,7 +51,8 @@ export async function selectTeamChecksums({ db, actor }, eventId, teamIds) {
 }
 
 const selectCounts = prepareStatement(`
-  select a."teamId" as id, count(*) filter (where a."end" <= :now) as "endedShiftCount", sum((
+  select a."teamId" as id, count(*) filter (where a."end" <= :now) as "endedShiftCount",
+    count(*) filter (where a."end" < :overdueBefore) as "overdueShiftCount", sum((
     select count(*) from entries
     where "eventId" = :eventId and kind = 'attendance' and "userId" = a."userId")) as "entryCount"
   from assignments a
@@ -52,7 +61,9 @@ const selectCounts = prepareStatement(`
 
 /**
  * Entries are append-only, so `entryCount` changes whenever a team's attendance does.
- * `endedShiftCount` covers the dependence of getLicenceBasis on `now`.
+ * The two shift counts cover the dependence of loadLicenceBases on `now`.
  */
-export const selectTeamCounts = ({ db, now }, eventId, teamIds) =>
-  selectCounts(db, { eventId, teamIds, now });
+export function selectTeamCounts({ db, now }, eventId, teamIds) {
+  const overdueBefore = toIso(toMillis(now) - CHECK_OUT_GRACE_MS);
+  return selectCounts(db, { eventId, teamIds, now, overdueBefore });
+}

@@ -9,6 +9,7 @@ const insertVersions = prepareBulkInsert('certificate_versions', [
   'expiresOn',
   'review',
   'createdAt',
+  'receivedAt',
   'supersededAt',
 ]);
 

@@ -54,8 +54,8 @@ export async function createCertificate(context) {
   const computedExpiresOn = computeExpiry(input.issuedOn, type);
   const expiresOn = input.expiresOn ?? computedExpiresOn;
   // A check-in that was queued after this certificate must count it, however late both are sent.
-  const createdAt = context.provenance.occurredAt;
-  const values = { ...input, userId, expiresOn, computedExpiresOn, createdAt };
+  const { occurredAt: createdAt, receivedAt } = context.provenance;
+  const values = { ...input, userId, expiresOn, computedExpiresOn, createdAt, receivedAt };
   return serialiseCertificate(await insertOrgRow(context, 'certificates', values), now);
 }
 

@@ -3,7 +3,8 @@ import { groupBy } from '../../../rules/collections.js';
 import { deriveShiftOutcome } from '../../../rules/hours.js';
 import { isLapsed } from '../../../rules/licences.js';
 import { formatTimeRelativeTo, getStartOfDay, toMillis } from '../../../rules/time.js';
-import { findUnattendedBooking, listPostPeriods } from './postPeriods.js';
+import { findUnattendedBooking, listPostPeriods } from '../attendance/postPeriods.js';
+import { isLicenceCounted } from '../attendance/recordedLicences.js';
 
 /** Whether `booking`, its user's last entry in `shiftHistory`, still stood when the shift ended. */
 function isBookingInForce(booking, shiftHistory) {
@@ -34,10 +35,10 @@ function buildAssignments(shiftEntries, attendanceEntries, now) {
 }
 
 /** For each post of `periods`, the first entry there that recorded a lapsed licence. */
-function listLicenceExceptions({ periods }) {
+function listLicenceExceptions({ periods, end }) {
   const lapsedEntries = periods
     .flatMap((period) => period.entries)
-    .filter((entry) => isLapsed(entry.licenceState));
+    .filter((entry) => isLapsed(entry.licenceState) && isLicenceCounted(entry, end));
   return [...groupBy(lapsedEntries, (entry) => entry.postId).values()].map(([entry]) => entry);
 }
 

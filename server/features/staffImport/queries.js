@@ -17,4 +17,5 @@ export const insertCertificates = prepareBulkInsert('certificates', [
   'expiresOn',
   'computedExpiresOn',
   'createdAt',
+  'receivedAt',
 ]);

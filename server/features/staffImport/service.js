@@ -58,6 +58,7 @@ async function saveBatch(context, changes) {
         orgId,
         userId: user.id,
         createdAt: now,
+        receivedAt: now,
       });
     }
   }

@@ -2,11 +2,13 @@ import { isArrival } from '../../../../rules/attendance.js';
 import { compareText, indexById } from '../../../../rules/collections.js';
 import { describeEntry } from '../../../../rules/entryText.js';
 import { isLapsed } from '../../../../rules/licences.js';
+import { isMove } from '../../attendance/postPeriods.js';
 import { drawHeading, drawParagraph } from '../pdf/document.js';
 import { drawTable, toLine } from '../pdf/table.js';
-import { isMove } from '../postPeriods.js';
 import { describeLicenceItem } from './licenceCells.js';
 
+const LICENCE_SCOPE_TEXT =
+  'Licences are recorded at check-in, at a move and at check-out (unless that is on a later day than the shift), and not in between.';
 const LICENCE_COLUMNS = { Person: 24, Post: 22, Recorded: 16, Exception: 44 };
 const AMENDMENT_COLUMNS = {
   Time: 12,
@@ -33,11 +35,11 @@ export function drawLicenceExceptions(doc, { licenceExceptions, listEntries, for
   const rows = licenceExceptions
     .toSorted((a, b) => compareText(a.detail.user.name, b.detail.user.name))
     .map((entry) => buildExceptionRow(entry, formatTime));
-  const subject = rows.length > 0 ? 'These people were' : 'Nobody was';
+  const subject = rows.length > 0 ? 'these people' : 'nobody';
   drawHeading(
     doc,
     'Licence exceptions',
-    `${subject} recorded on a post with a required licence expired, rejected or missing.`,
+    `${LICENCE_SCOPE_TEXT} At those times, ${subject} had a required licence expired, rejected or missing.`,
   );
   drawTable(doc, LICENCE_COLUMNS, rows);
 

@@ -14,6 +14,7 @@ export function describeLicenceItem({ typeName, state, number, expiresOn }) {
 
 /** The licence that the first of `entries` recorded, then each change of state with its time. */
 export function buildLicenceCell(entries, { rejectedCertificateIds, formatTime }) {
+  if (entries.length === 0) return toLine('Not recorded', 'caution');
   const changes = entries.filter(
     (entry, index) => entry.licenceState !== entries[index - 1]?.licenceState,
   );

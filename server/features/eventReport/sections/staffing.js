@@ -2,10 +2,11 @@ import { compareText } from '../../../../rules/collections.js';
 import { OUTCOME_LABELS } from '../../../../rules/hours.js';
 import { formatShiftTimes } from '../../../../rules/shiftText.js';
 import { formatInterval, getLondonDate } from '../../../../rules/time.js';
+import { isMove } from '../../attendance/postPeriods.js';
+import { isLicenceCounted } from '../../attendance/recordedLicences.js';
 import { describeLateness, describeMethod, listEntryNotes } from '../../record/labels.js';
 import { drawHeading } from '../pdf/document.js';
 import { drawTable, toLine } from '../pdf/table.js';
-import { isMove } from '../postPeriods.js';
 import { buildLicenceCell } from './licenceCells.js';
 
 const COLUMNS = { Person: 18, Shift: 12, Arrived: 17, Left: 16.5, Briefed: 8, Licence: 33.5 };
@@ -61,7 +62,7 @@ function buildUnattendedCells(assignment, formatTime) {
 /** One row for each period at a post, and one for a booked post that has no period. */
 function buildAssignmentRows(assignment, report) {
   const { event, briefedUserIds, formatTime } = report;
-  const { userId, user, start, periods, unattendedBooking } = assignment;
+  const { userId, user, start, end, periods, unattendedBooking } = assignment;
   const startsOnEventDate = getLondonDate(start) === event.date;
   const shiftCell = startsOnEventDate ? formatInterval(assignment) : formatShiftTimes(assignment);
   if (!userId) {
@@ -77,7 +78,10 @@ function buildAssignmentRows(assignment, report) {
       shiftCell,
       ...attendanceCells,
       briefedUserIds.has(userId) ? 'Yes' : 'No',
-      buildLicenceCell(entries, report),
+      buildLicenceCell(
+        entries.filter((entry) => isLicenceCounted(entry, end)),
+        report,
+      ),
     ],
   });
   const rows = periods.map(({ entries }, index) =>
@@ -100,7 +104,7 @@ export function drawStaffing(doc, report) {
     .sort((a, b) => compareText(a.group, b.group) || compareText(a.sortKey, b.sortKey));
   const description =
     rows.length > 0
-      ? 'Licences are as recorded on arrival or at a move, or at booking for anyone who did not arrive.'
+      ? 'Licences are as recorded at check-in, a move or check-out, or at booking for anyone not recorded at the post.'
       : 'No shifts were booked.';
   drawHeading(doc, 'Staffing by post', description);
   drawTable(doc, COLUMNS, rows);

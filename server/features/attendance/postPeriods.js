@@ -3,19 +3,21 @@ import { getDisplayStatus, getEffectiveEntries, isArrival } from '../../../rules
 // Derives where one person was during one shift. `bookings` are their shift entries in number order.
 
 export const isMove = (entry) => entry.kind === 'shift';
-const isDeparture = (entry) => !isMove(entry) && !isArrival(entry);
+export const isDeparture = (entry) => !isMove(entry) && !isArrival(entry);
 
 const isBefore = (a, b) =>
   a.occurredAt === b.occurredAt ? a.number < b.number : a.occurredAt < b.occurredAt;
 
-const isCheckOutOverdue = ({ detail: { start, end }, occurredAt }) =>
-  getDisplayStatus({ status: 'arrived', start, end }, occurredAt) === 'no_check_out';
+export const isCheckOutOverdue = ({ start, end }, instant) =>
+  getDisplayStatus({ status: 'arrived', start, end }, instant) === 'no_check_out';
 
 /** The bookings that changed the post, except those made long after the shift. */
 const listMoves = (bookings) =>
   bookings.filter(
     (booking, index) =>
-      index > 0 && booking.postId !== bookings[index - 1].postId && !isCheckOutOverdue(booking),
+      index > 0 &&
+      booking.postId !== bookings[index - 1].postId &&
+      !isCheckOutOverdue(booking.detail, booking.occurredAt),
   );
 
 /** Every arrival, and each departure that directly follows one. */
@@ -26,7 +28,7 @@ const listPresenceEntries = (attendanceEntries) =>
 
 /**
  * The `moves` that took effect between `arrival` and `nextEntry`. They include an earlier move that
- * the phone had not received at `arrival`, unless the person is next recorded at the same post.
+ * the phone had not received at `arrival`, if the person is next recorded at another post.
  */
 function listMovesBetween(moves, arrival, nextEntry) {
   const laterMoves = moves.filter(
@@ -34,7 +36,7 @@ function listMovesBetween(moves, arrival, nextEntry) {
   );
   const earlierMove = moves.findLast((move) => isBefore(move, arrival));
   const wasMissed = earlierMove && earlierMove.postId !== arrival.postId;
-  const hasStayed = (laterMoves[0] ?? nextEntry)?.postId === arrival.postId;
+  const hasStayed = (laterMoves[0] ?? nextEntry ?? arrival).postId === arrival.postId;
   return wasMissed && !hasStayed ? [earlierMove, ...laterMoves] : laterMoves;
 }
 
@@ -74,6 +76,12 @@ export function listPostPeriods(bookings, attendanceEntries) {
     });
   }
   return periods;
+}
+
+/** The latest arrival, if no move follows it. Its post may differ from the booked one. */
+export function findArrivalAfterLastMove(bookings, attendanceEntries) {
+  const arrival = getEffectiveEntries(attendanceEntries).findLast(isArrival);
+  return arrival && listMoves(bookings).every((move) => isBefore(move, arrival)) ? arrival : null;
 }
 
 /** The final booking, if it predates `periods` and none of them is at its post. Otherwise null. */
