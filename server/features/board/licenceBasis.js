@@ -1,4 +1,8 @@
-import { deriveAttendance, getAssignmentKey } from '../../../rules/attendance.js';
+import {
+  deriveAttendance,
+  getAssignmentKey,
+  getEffectiveEntries,
+} from '../../../rules/attendance.js';
 import { getDistinctValues, groupBy } from '../../../rules/collections.js';
 import { getLondonDate } from '../../../rules/time.js';
 import { findArrivalAfterLastMove, isCheckOutOverdue } from '../attendance/postPeriods.js';
@@ -7,7 +11,7 @@ import { selectPostHistory } from './queries.js';
 
 /** The basis from `assignment.entries` alone. If `needsHistory`, applyHistory must complete it. */
 function getInitialBasis(assignment, now) {
-  const { start, end, entries } = assignment;
+  const { start, end, bookedAt, entries } = assignment;
   const { arrival, departure, checkInAt } = deriveAttendance(entries);
   if (!arrival) return { date: getLondonDate(start), needsHistory: false };
 
@@ -15,8 +19,10 @@ function getInitialBasis(assignment, now) {
   // Until `end` the user may return, and their captain may be offline when they do.
   const isOver = now >= end && (departure || isCheckOutOverdue(assignment, now));
   if (isOver) {
-    const needsHistory = hasOtherPost || !departure || !isLicenceCounted(departure, end);
-    return { finalEntry: departure, needsHistory };
+    const finalEntry = departure ?? getEffectiveEntries(entries).at(-1);
+    // Without a departure, a booking change after the arrival may be a move with a later licence.
+    const isFinal = departure ? isLicenceCounted(departure, end) : bookedAt < checkInAt;
+    return { finalEntry, needsHistory: hasOtherPost || !isFinal };
   }
   // A certificate can expire at midnight, between `start` and a late arrival.
   return { date: getLondonDate(checkInAt > start ? checkInAt : start), needsHistory: hasOtherPost };

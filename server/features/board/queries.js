@@ -3,7 +3,7 @@ import { ATTENDANCE_COLUMNS_SQL } from '../attendance/queries.js';
 
 // `certificates` has only the columns that decide a licence state, because every row carries it.
 export const selectTeamAssignments = prepareStatement(`
-  select a."shiftId", a."userId", a."postId", a."teamId", a.start, a."end",
+  select a."shiftId", a."userId", a."postId", a."teamId", a.start, a."end", a."updatedAt" as "bookedAt",
     a.cancelled or a.former as removed, u.name, u."tabardNumber", u.phone, u."photoFileId",
     (select coalesce(json_agg(c), '[]') from (
       select "typeId", "issuedOn", "expiresOn", review
