@@ -14,8 +14,8 @@ const TONES_BY_SEVERITY = ['danger', 'caution', 'info', 'good', 'neutral'];
 
 const getMean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-const areWithin = (a, b, spacing) =>
-  Math.abs(a.head.x - b.head.x) < spacing.x && Math.abs(a.head.y - b.head.y) < spacing.y;
+export const arePointsWithin = (a, b, distance) =>
+  Math.abs(a.x - b.x) < distance.x && Math.abs(a.y - b.y) < distance.y;
 
 /** Adds each pin's `head` position at `scale`, and flips any that the top or bottom edge would clip. */
 export function layOutPins(pins, planRect, scale) {
@@ -33,8 +33,8 @@ export function layOutPins(pins, planRect, scale) {
 export function clusterPins(pins) {
   const spacing = pins.length > CROWDED_PIN_COUNT ? CROWDED_PIN_SPACING : PIN_SPACING;
   function shouldMerge(a, b) {
-    if (!a.isHighlighted && !b.isHighlighted) return areWithin(a, b, spacing);
-    return a.onPress && b.onPress && areWithin(a, b, HIGHLIGHTED_PIN_SPACING);
+    if (!a.isHighlighted && !b.isHighlighted) return arePointsWithin(a.head, b.head, spacing);
+    return a.onPress && b.onPress && arePointsWithin(a.head, b.head, HIGHLIGHTED_PIN_SPACING);
   }
 
   const clusters = [];

@@ -1,3 +1,5 @@
+import { arePointsWithin } from './pinClusters';
+
 export const PIN_TITLE_WIDTH = 132;
 export const PIN_TITLE_HEIGHT = 16;
 
@@ -11,15 +13,16 @@ const TITLED_PIN_SPACING = { x: PIN_TITLE_WIDTH, y: 60 };
 const UNTITLED_PIN_CLEARANCE = { x: PIN_TITLE_WIDTH / 2 + 20, y: 24 };
 const TITLED_PIN_CLEARANCE = { x: PIN_TITLE_WIDTH, y: DEFAULT_OFFSET + PIN_TITLE_HEIGHT };
 
-const isHeadNear = ({ head }, point, distance) =>
-  Math.abs(head.x - point.x) < distance.x && Math.abs(head.y - point.y) < distance.y;
-
 /** The offset at which the title of `pin` overlaps none of the other laid-out `pins`, or null. */
 export function findTitleOffset(pin, pins) {
   const hasTitledPinNear = (point, distance) =>
-    pins.some((other) => other !== pin && other.title && isHeadNear(other, point, distance));
+    pins.some(
+      (other) => other !== pin && other.title && arePointsWithin(other.head, point, distance),
+    );
   const hasUntitledPinNear = (point) =>
-    pins.some((other) => !other.title && isHeadNear(other, point, UNTITLED_PIN_CLEARANCE));
+    pins.some(
+      (other) => !other.title && arePointsWithin(other.head, point, UNTITLED_PIN_CLEARANCE),
+    );
   const getTitleCentre = (offset) => ({ x: pin.head.x, y: pin.head.y + offset });
 
   function isFallbackFree(offset) {
