@@ -30,19 +30,22 @@ function applyEdit(id, stored, edit) {
   return { ...stored, cancelled: false, ...edit, id, stored, isStaged: true, isStale };
 }
 
+/** The ids of the stored shifts, then those of the new shifts in `edits`. */
+function listShiftIds(storedById, edits) {
+  const newIds = Object.keys(edits).filter((id) => !storedById.has(id) && !edits[id].version);
+  return [...storedById.keys(), ...newIds];
+}
+
 /**
  * The rota as it would be after saving. Each shift gains `stored`, `isStaged` and `isStale`, which
  * means that someone else has saved the shift since the edit was staged.
  */
 export function applyEdits(storedById, edits) {
-  const newIds = Object.keys(edits).filter((id) => !storedById.has(id) && !edits[id].version);
-  return [...storedById.keys(), ...newIds].map((id) =>
-    applyEdit(id, storedById.get(id), edits[id]),
-  );
+  return listShiftIds(storedById, edits).map((id) => applyEdit(id, storedById.get(id), edits[id]));
 }
 
 export const countStagedShifts = (storedById, edits) =>
-  applyEdits(storedById, edits).filter((shift) => shift.isStaged).length;
+  listShiftIds(storedById, edits).filter((id) => isEffective(storedById.get(id), edits[id])).length;
 
 /** The item of POST /events/:id/rota that saves `shift`. */
 export const toShiftRequest = (shift) =>
